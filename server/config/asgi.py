@@ -1,0 +1,11 @@
+import os
+
+from django.core.asgi import get_asgi_application
+
+os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
+django_application = get_asgi_application()
+
+# The routing module imports models, which need the set-up that get_asgi_application performs.
+from config.routing import build_application  # noqa: E402
+
+application = build_application(django_application)

@@ -1,0 +1,38 @@
+"""Publishes socket events to channel layer groups once the current transaction commits."""
+
+import asyncio
+from typing import Any
+from uuid import UUID
+
+from asgiref.sync import async_to_sync
+from channels.layers import get_channel_layer
+from django.db import transaction
+
+from core.encoding import encode_json
+
+PUBLISH_TIMEOUT_SECONDS = 2
+
+
+def get_user_group(user_id: UUID) -> str:
+    return f"user.{user_id}"
+
+
+def get_tournament_group(tournament_id: UUID) -> str:
+    return f"tournament.{tournament_id}"
+
+
+async def send_to_group(group: str, message: dict[str, Any]) -> None:
+    channel_layer = get_channel_layer()
+    assert channel_layer is not None, "CHANNEL_LAYERS has no default layer"
+    async with asyncio.timeout(PUBLISH_TIMEOUT_SECONDS):
+        await channel_layer.group_send(group, message)
+
+
+def send_after_commit(group: str, message: dict[str, Any]) -> None:
+    # With robust=True a Redis failure is logged and the committed request still succeeds.
+    transaction.on_commit(lambda: async_to_sync(send_to_group)(group, message), robust=True)
+
+
+def publish_frame(group: str, frame: dict[str, Any]) -> None:
+    """Send frame, encoded once, to every socket in group."""
+    send_after_commit(group, {"type": "socket.frame", "text": encode_json(frame).decode()})
