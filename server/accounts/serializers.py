@@ -1,0 +1,70 @@
+import re
+from typing import Any
+
+from rest_framework import serializers
+
+from accounts.models import User
+
+
+class NormalizedEmailField(serializers.EmailField):
+    default_error_messages = {
+        "blank": "Enter your email.",
+        "invalid": "That doesn't look like an email address.",
+    }
+
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(max_length=254, **kwargs)
+
+    def to_internal_value(self, data: Any) -> str:
+        return super().to_internal_value(data).lower()
+
+
+class SendCodeSerializer(serializers.Serializer[Any]):
+    email = NormalizedEmailField()
+
+
+class VerifyCodeSerializer(serializers.Serializer[Any]):
+    email = NormalizedEmailField()
+    code = serializers.CharField()
+
+    def validate_code(self, value: str) -> str:
+        code = re.sub(r"[\s-]", "", value)
+        if not re.fullmatch(r"[0-9]{6}", code):
+            raise serializers.ValidationError("Enter the 6-digit code from the email.")
+        return code
+
+
+class CurrentPlayerSerializer(serializers.Serializer[Any]):
+    display_name = serializers.CharField()
+    gamer_tag = serializers.CharField()
+    varsity_score = serializers.IntegerField()
+    visibility = serializers.ChoiceField(["public", "recruiters"])
+
+
+class CurrentSchoolSerializer(serializers.Serializer[Any]):
+    id = serializers.UUIDField()
+    name = serializers.CharField()
+    state = serializers.CharField()
+
+
+class CurrentRecruiterSerializer(serializers.Serializer[Any]):
+    display_name = serializers.CharField()
+    title = serializers.CharField()
+    status = serializers.ChoiceField(["pending", "verified", "rejected"])
+    rejection_reason = serializers.CharField()
+    school = CurrentSchoolSerializer()
+
+
+class CurrentUserSerializer(serializers.ModelSerializer[User]):
+    player = CurrentPlayerSerializer(source="player_profile", allow_null=True)
+    recruiter = CurrentRecruiterSerializer(source="recruiter_profile", allow_null=True)
+
+    class Meta:
+        model = User
+        fields = ["id", "email", "role", "status", "created_at", "player", "recruiter"]
+        read_only_fields = fields
+
+
+class SessionSerializer(serializers.Serializer[Any]):
+    token = serializers.CharField()
+    user = CurrentUserSerializer()
