@@ -1,0 +1,23 @@
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from accounts.base_views import SignedInView
+from accounts.permissions import IsSignedIn
+from core.pagination import PageQuerySerializer, build_page_serializer, paginate
+from core.validation import validate_query
+from games.models import Game
+from games.serializers import GameSerializer
+
+
+class GameListView(SignedInView):
+    permission = IsSignedIn
+
+    @extend_schema(
+        operation_id="games_list",
+        parameters=[PageQuerySerializer],
+        responses=build_page_serializer(GameSerializer),
+    )
+    def get(self, request: Request) -> Response:
+        query = validate_query(PageQuerySerializer, request)
+        return Response(paginate(Game.objects.all(), ["name"], query).serialize(GameSerializer))

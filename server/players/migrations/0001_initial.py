@@ -1,0 +1,268 @@
+import uuid
+
+import django.db.models.deletion
+import django.utils.timezone
+from django.conf import settings
+from django.db import migrations, models
+
+
+class Migration(migrations.Migration):
+    initial = True
+
+    dependencies = [
+        ("accounts", "0001_initial"),
+        ("games", "0001_initial"),
+        ("schools", "0001_initial"),
+    ]
+
+    operations = [
+        migrations.CreateModel(
+            name="PlayerProfile",
+            fields=[
+                (
+                    "user",
+                    models.OneToOneField(
+                        on_delete=django.db.models.deletion.CASCADE,
+                        primary_key=True,
+                        related_name="player_profile",
+                        serialize=False,
+                        to=settings.AUTH_USER_MODEL,
+                    ),
+                ),
+                ("display_name", models.CharField(max_length=40)),
+                ("gamer_tag", models.CharField(max_length=24)),
+                ("gamer_tag_key", models.CharField(max_length=200, null=True, unique=True)),
+                ("grad_year", models.PositiveSmallIntegerField()),
+                (
+                    "state",
+                    models.CharField(
+                        choices=[
+                            ("AL", "Alabama"),
+                            ("AK", "Alaska"),
+                            ("AZ", "Arizona"),
+                            ("AR", "Arkansas"),
+                            ("CA", "California"),
+                            ("CO", "Colorado"),
+                            ("CT", "Connecticut"),
+                            ("DE", "Delaware"),
+                            ("DC", "District of Columbia"),
+                            ("FL", "Florida"),
+                            ("GA", "Georgia"),
+                            ("HI", "Hawaii"),
+                            ("ID", "Idaho"),
+                            ("IL", "Illinois"),
+                            ("IN", "Indiana"),
+                            ("IA", "Iowa"),
+                            ("KS", "Kansas"),
+                            ("KY", "Kentucky"),
+                            ("LA", "Louisiana"),
+                            ("ME", "Maine"),
+                            ("MD", "Maryland"),
+                            ("MA", "Massachusetts"),
+                            ("MI", "Michigan"),
+                            ("MN", "Minnesota"),
+                            ("MS", "Mississippi"),
+                            ("MO", "Missouri"),
+                            ("MT", "Montana"),
+                            ("NE", "Nebraska"),
+                            ("NV", "Nevada"),
+                            ("NH", "New Hampshire"),
+                            ("NJ", "New Jersey"),
+                            ("NM", "New Mexico"),
+                            ("NY", "New York"),
+                            ("NC", "North Carolina"),
+                            ("ND", "North Dakota"),
+                            ("OH", "Ohio"),
+                            ("OK", "Oklahoma"),
+                            ("OR", "Oregon"),
+                            ("PA", "Pennsylvania"),
+                            ("RI", "Rhode Island"),
+                            ("SC", "South Carolina"),
+                            ("SD", "South Dakota"),
+                            ("TN", "Tennessee"),
+                            ("TX", "Texas"),
+                            ("UT", "Utah"),
+                            ("VT", "Vermont"),
+                            ("VA", "Virginia"),
+                            ("WA", "Washington"),
+                            ("WV", "West Virginia"),
+                            ("WI", "Wisconsin"),
+                            ("WY", "Wyoming"),
+                            ("AS", "American Samoa"),
+                            ("GU", "Guam"),
+                            ("MP", "Northern Mariana Islands"),
+                            ("PR", "Puerto Rico"),
+                            ("VI", "U.S. Virgin Islands"),
+                        ],
+                        max_length=2,
+                    ),
+                ),
+                ("gpa", models.DecimalField(decimal_places=2, max_digits=3, null=True)),
+                ("gpa_verified", models.BooleanField(default=False)),
+                ("bio", models.CharField(blank=True, max_length=500)),
+                (
+                    "visibility",
+                    models.CharField(
+                        choices=[("public", "Public"), ("recruiters", "Recruiters")],
+                        default="recruiters",
+                        max_length=16,
+                    ),
+                ),
+                ("age_checked_at", models.DateTimeField(default=django.utils.timezone.now)),
+                ("is_active", models.BooleanField(default=True)),
+                ("ready_clip_count", models.PositiveSmallIntegerField(default=0)),
+                ("completed_match_count", models.PositiveIntegerField(default=0)),
+                ("varsity_score", models.PositiveIntegerField(default=1000)),
+                ("score_reached_at", models.DateTimeField(default=django.utils.timezone.now)),
+                (
+                    "committed_school",
+                    models.ForeignKey(
+                        null=True,
+                        on_delete=django.db.models.deletion.SET_NULL,
+                        related_name="committed_players",
+                        to="schools.school",
+                    ),
+                ),
+            ],
+        ),
+        migrations.CreateModel(
+            name="GameEntry",
+            fields=[
+                (
+                    "id",
+                    models.UUIDField(
+                        default=uuid.uuid4, editable=False, primary_key=True, serialize=False
+                    ),
+                ),
+                ("rank_tier", models.PositiveSmallIntegerField()),
+                ("rank_label", models.CharField(blank=True, max_length=40)),
+                ("role", models.CharField(blank=True, max_length=40)),
+                ("stats", models.JSONField(default=dict)),
+                ("updated_at", models.DateTimeField(default=django.utils.timezone.now)),
+                (
+                    "game",
+                    models.ForeignKey(
+                        on_delete=django.db.models.deletion.PROTECT,
+                        related_name="entries",
+                        to="games.game",
+                    ),
+                ),
+                (
+                    "player",
+                    models.ForeignKey(
+                        on_delete=django.db.models.deletion.CASCADE,
+                        related_name="game_entries",
+                        to="players.playerprofile",
+                    ),
+                ),
+            ],
+        ),
+        migrations.CreateModel(
+            name="SchoolFollow",
+            fields=[
+                (
+                    "id",
+                    models.UUIDField(
+                        default=uuid.uuid4, editable=False, primary_key=True, serialize=False
+                    ),
+                ),
+                ("created_at", models.DateTimeField(default=django.utils.timezone.now)),
+                (
+                    "player",
+                    models.ForeignKey(
+                        on_delete=django.db.models.deletion.CASCADE,
+                        related_name="school_follows",
+                        to="players.playerprofile",
+                    ),
+                ),
+                (
+                    "school",
+                    models.ForeignKey(
+                        on_delete=django.db.models.deletion.CASCADE,
+                        related_name="follows",
+                        to="schools.school",
+                    ),
+                ),
+            ],
+        ),
+        migrations.CreateModel(
+            name="ScoreEvent",
+            fields=[
+                (
+                    "id",
+                    models.UUIDField(
+                        default=uuid.uuid4, editable=False, primary_key=True, serialize=False
+                    ),
+                ),
+                ("delta", models.IntegerField()),
+                (
+                    "reason",
+                    models.CharField(
+                        choices=[
+                            ("profile_complete", "Profile Complete"),
+                            ("match_win", "Match Win"),
+                            ("match_loss", "Match Loss"),
+                            ("tournament_win", "Tournament Win"),
+                            ("runner_up", "Runner Up"),
+                            ("semifinal", "Semifinal"),
+                            ("correction", "Correction"),
+                        ],
+                        max_length=32,
+                    ),
+                ),
+                ("description", models.CharField(blank=True, max_length=200)),
+                ("source_match", models.UUIDField(db_index=True, null=True)),
+                ("source_tournament", models.UUIDField(db_index=True, null=True)),
+                ("created_at", models.DateTimeField(default=django.utils.timezone.now)),
+                (
+                    "player",
+                    models.ForeignKey(
+                        on_delete=django.db.models.deletion.CASCADE,
+                        related_name="score_events",
+                        to="players.playerprofile",
+                    ),
+                ),
+                (
+                    "reversed_event",
+                    models.OneToOneField(
+                        null=True,
+                        on_delete=django.db.models.deletion.CASCADE,
+                        related_name="reversal",
+                        to="players.scoreevent",
+                    ),
+                ),
+            ],
+        ),
+        migrations.AddConstraint(
+            model_name="playerprofile",
+            constraint=models.CheckConstraint(
+                condition=models.Q(("gpa__range", (0, 4))), name="player_gpa_range"
+            ),
+        ),
+        migrations.AddConstraint(
+            model_name="gameentry",
+            constraint=models.UniqueConstraint(
+                fields=("player", "game"), name="one_entry_per_game"
+            ),
+        ),
+        migrations.AddConstraint(
+            model_name="gameentry",
+            constraint=models.CheckConstraint(
+                condition=models.Q(("rank_tier__range", (1, 10))), name="entry_rank_tier_range"
+            ),
+        ),
+        migrations.AddConstraint(
+            model_name="schoolfollow",
+            constraint=models.UniqueConstraint(
+                fields=("school", "player"), name="one_follow_per_school"
+            ),
+        ),
+        migrations.AddConstraint(
+            model_name="scoreevent",
+            constraint=models.UniqueConstraint(
+                condition=models.Q(("reason", "profile_complete")),
+                fields=("player",),
+                name="one_profile_bonus_per_player",
+            ),
+        ),
+    ]

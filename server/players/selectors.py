@@ -1,0 +1,27 @@
+from uuid import UUID
+
+from django.db.models import Q, QuerySet
+
+from accounts.models import Role, User
+from core.errors import NotFoundError
+from players.models import PlayerProfile, Visibility
+from schools.permissions import is_verified_recruiter
+
+
+def can_view_hidden_profiles(viewer: User) -> bool:
+    return viewer.role == Role.ORGANIZER or is_verified_recruiter(viewer)
+
+
+def get_visible_players(viewer: User) -> QuerySet[PlayerProfile]:
+    players = PlayerProfile.objects.filter(is_active=True)
+    if can_view_hidden_profiles(viewer):
+        return players
+    return players.filter(Q(visibility=Visibility.PUBLIC) | Q(user_id=viewer.id))
+
+
+def get_visible_player(viewer: User, player_id: UUID) -> PlayerProfile:
+    """Return the player. A hidden player raises the same NotFoundError as a missing one."""
+    player = get_visible_players(viewer).filter(user_id=player_id).first()
+    if player is None:
+        raise NotFoundError("This profile isn't available.")
+    return player

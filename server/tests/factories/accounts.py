@@ -1,0 +1,14 @@
+import factory
+
+from accounts.models import Role, User
+
+
+class UserFactory(factory.django.DjangoModelFactory):
+    class Meta:
+        model = User
+
+    email = factory.Sequence(lambda index: f"user{index}@example.com")
+
+
+class OrganizerFactory(UserFactory):
+    role = Role.ORGANIZER
