@@ -87,6 +87,29 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Refusal'
+  /devices:
+    post:
+      operationId: devices_create
+      description: The base of every route that needs a session.
+      tags:
+      - devices
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeviceRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
   /games:
     get:
       operationId: games_list
@@ -160,6 +183,130 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/CurrentUser'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /me/notification-settings:
+    get:
+      operationId: me_notification_settings_retrieve
+      description: The base of every route that needs a session.
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationSettings'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+    patch:
+      operationId: me_notification_settings_partial_update
+      description: The base of every route that needs a session.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedNotificationSettingsRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationSettings'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /notifications:
+    get:
+      operationId: notifications_list
+      description: The base of every route that needs a session.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 25
+      tags:
+      - notifications
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationPage'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /notifications/read:
+    post:
+      operationId: notifications_read_create
+      description: The base of every route that needs a session.
+      tags:
+      - notifications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MarkNotificationsReadRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /notifications/unread:
+    get:
+      operationId: notifications_unread_retrieve
+      description: The base of every route that needs a session.
+      tags:
+      - notifications
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnreadNotifications'
           description: ''
         default:
           description: Refusal
@@ -273,6 +420,21 @@ components:
       - recruiter
       - role
       - status
+    DeviceRequest:
+      type: object
+      properties:
+        token:
+          type: string
+          minLength: 1
+          maxLength: 512
+        platform:
+          enum:
+          - ios
+          - android
+          type: string
+      required:
+      - platform
+      - token
     Game:
       type: object
       properties:
@@ -330,6 +492,106 @@ components:
       required:
       - database
       - redis
+    MarkNotificationsReadRequest:
+      type: object
+      properties:
+        created_until:
+          type: string
+          format: date-time
+          description: The created_at of the newest notification that the user has
+            seen.
+      required:
+      - created_until
+    Notification:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        kind:
+          enum:
+          - account
+          - tournament
+          - match
+          - clip
+          - saved_search
+          - recruiting
+          type: string
+          readOnly: true
+        title:
+          type: string
+          readOnly: true
+        body:
+          type: string
+          readOnly: true
+        path:
+          type: string
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        read_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+      required:
+      - body
+      - created_at
+      - id
+      - kind
+      - path
+      - read_at
+      - title
+    NotificationPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    NotificationSettings:
+      type: object
+      properties:
+        tournament:
+          type: boolean
+        match:
+          type: boolean
+        clip:
+          type: boolean
+        saved_search:
+          type: boolean
+        recruiting:
+          type: boolean
+        message:
+          type: boolean
+        message_email:
+          type: boolean
+    PatchedNotificationSettingsRequest:
+      type: object
+      properties:
+        tournament:
+          type: boolean
+        match:
+          type: boolean
+        clip:
+          type: boolean
+        saved_search:
+          type: boolean
+        recruiting:
+          type: boolean
+        message:
+          type: boolean
+        message_email:
+          type: boolean
     Refusal:
       type: object
       properties:
@@ -365,6 +627,13 @@ components:
       required:
       - token
       - user
+    UnreadNotifications:
+      type: object
+      properties:
+        unread_count:
+          type: integer
+      required:
+      - unread_count
     VerifyCodeRequest:
       type: object
       properties:

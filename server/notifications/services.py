@@ -1,9 +1,16 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
+from datetime import datetime
 from uuid import UUID
 
+from django.db import transaction
+from django.db.models import Q
+from django.utils import timezone
+
+from accounts.models import Session, User, UserStatus
 from core.events import get_user_group, publish_frame
-from notifications.models import Notification, NotificationKind
+from notifications.models import Device, Notification, NotificationKind, NotificationSettings
+from notifications.selectors import get_notification_settings
 from notifications.serializers import NotificationSerializer
 
 
@@ -17,8 +24,25 @@ class NotificationDraft:
     named_user_ids: Sequence[UUID] = ()
 
 
+def filter_deliverable_drafts(drafts: Sequence[NotificationDraft]) -> list[NotificationDraft]:
+    """Return the drafts whose recipient is active and has not turned their kind off."""
+    recipient_ids = {draft.recipient_id for draft in drafts}
+    active_users = User.objects.filter(id__in=recipient_ids, status=UserStatus.ACTIVE)
+    settings_by_user_id = {
+        user.id: get_notification_settings(user)
+        for user in active_users.select_related("notification_settings")
+    }
+    return [
+        draft
+        for draft in drafts
+        if draft.recipient_id in settings_by_user_id
+        and settings_by_user_id[draft.recipient_id].is_enabled(draft.kind)
+    ]
+
+
 def send_notifications(drafts: Sequence[NotificationDraft]) -> None:
     """Store drafts in a fixed number of queries and publish each as notification.new."""
+    drafts = filter_deliverable_drafts(drafts)
     notifications = Notification.objects.bulk_create(
         Notification(
             recipient_id=draft.recipient_id,
@@ -39,3 +63,27 @@ def send_notifications(drafts: Sequence[NotificationDraft]) -> None:
     for notification, body in zip(notifications, bodies, strict=True):
         frame = {"type": "notification.new", "notification": body}
         publish_frame(get_user_group(notification.recipient_id), frame)
+
+
+def mark_notifications_read(user: User, created_until: datetime) -> None:
+    unread_notifications = user.notifications.filter(read_at=None, created_at__lte=created_until)
+    if unread_notifications.update(read_at=timezone.now()):
+        publish_frame(get_user_group(user.id), {"type": "notification.read"})
+
+
+def update_notification_settings(user: User, toggles: dict[str, bool]) -> NotificationSettings:
+    settings, _ = NotificationSettings.objects.update_or_create(user=user, defaults=toggles)
+    return settings
+
+
+@transaction.atomic
+def register_device(session: Session, token: str, platform: str) -> None:
+    """Store token for session. A token moves to whoever last signed in on that phone."""
+    Device.objects.filter(Q(session=session) | Q(token=token)).delete()
+    device = Device(session=session, token=token, platform=platform)
+    # A conflict means that a concurrent request has just registered the same phone.
+    Device.objects.bulk_create([device], ignore_conflicts=True)
+
+
+def delete_notifications_naming(user: User) -> None:
+    Notification.objects.filter(named_users=user).delete()

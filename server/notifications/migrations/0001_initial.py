@@ -10,10 +10,60 @@ class Migration(migrations.Migration):
     initial = True
 
     dependencies = [
+        ("accounts", "0001_initial"),
         migrations.swappable_dependency(settings.AUTH_USER_MODEL),
     ]
 
     operations = [
+        migrations.CreateModel(
+            name="NotificationSettings",
+            fields=[
+                (
+                    "user",
+                    models.OneToOneField(
+                        on_delete=django.db.models.deletion.CASCADE,
+                        primary_key=True,
+                        related_name="notification_settings",
+                        serialize=False,
+                        to=settings.AUTH_USER_MODEL,
+                    ),
+                ),
+                ("tournament", models.BooleanField(default=True)),
+                ("match", models.BooleanField(default=True)),
+                ("clip", models.BooleanField(default=True)),
+                ("saved_search", models.BooleanField(default=True)),
+                ("recruiting", models.BooleanField(default=True)),
+                ("message", models.BooleanField(default=True)),
+                ("message_email", models.BooleanField(default=True)),
+            ],
+        ),
+        migrations.CreateModel(
+            name="Device",
+            fields=[
+                (
+                    "id",
+                    models.BigAutoField(
+                        auto_created=True, primary_key=True, serialize=False, verbose_name="ID"
+                    ),
+                ),
+                ("token", models.CharField(max_length=512, unique=True)),
+                (
+                    "platform",
+                    models.CharField(
+                        choices=[("ios", "Ios"), ("android", "Android")], max_length=16
+                    ),
+                ),
+                ("registered_at", models.DateTimeField(default=django.utils.timezone.now)),
+                (
+                    "session",
+                    models.OneToOneField(
+                        on_delete=django.db.models.deletion.CASCADE,
+                        related_name="device",
+                        to="accounts.session",
+                    ),
+                ),
+            ],
+        ),
         migrations.CreateModel(
             name="Notification",
             fields=[
@@ -58,7 +108,16 @@ class Migration(migrations.Migration):
                 ),
             ],
             options={
-                "abstract": False,
+                "indexes": [
+                    models.Index(
+                        fields=["recipient", "-created_at", "id"], name="notification_list"
+                    ),
+                    models.Index(
+                        condition=models.Q(("read_at", None)),
+                        fields=["recipient"],
+                        name="notification_unread",
+                    ),
+                ],
             },
         ),
     ]
