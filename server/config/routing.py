@@ -5,13 +5,19 @@ from typing import Any
 from channels.routing import ProtocolTypeRouter
 from django.conf import settings
 from starlette.middleware.cors import CORSMiddleware
+from starlette.types import Receive, Scope, Send
 
 from config.body_limit import BodyLimitMiddleware
+from core.media import MEDIA_PATH_PREFIX, media_application
 
 
 def build_application(django_application: Any) -> ProtocolTypeRouter:
+    async def route_http(scope: Scope, receive: Receive, send: Send) -> None:
+        is_media = scope["path"].startswith(MEDIA_PATH_PREFIX)
+        await (media_application if is_media else django_application)(scope, receive, send)
+
     http_application: Any = CORSMiddleware(
-        BodyLimitMiddleware(django_application),
+        BodyLimitMiddleware(route_http),
         allow_origin_regex=settings.CORS_ALLOWED_ORIGIN_REGEX,
         allow_methods=["*"],
         allow_headers=["*"],

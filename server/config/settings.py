@@ -81,6 +81,14 @@ else:
     DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {"min_size": 2, "max_size": 20}
 
 MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(BASE_DIR / "media"))
+if "MEDIA_BUCKET" in env:
+    # boto3 reads the credentials, region and endpoint from its own AWS_* variables.
+    STORAGES = {
+        "default": {
+            "BACKEND": "storages.backends.s3.S3Storage",
+            "OPTIONS": {"bucket_name": env.str("MEDIA_BUCKET"), "signature_version": "s3v4"},
+        }
+    }
 
 # Mail
 
