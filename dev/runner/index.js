@@ -1,0 +1,132 @@
+/** `npm run dev`: prepares the database, then runs the server's processes and Expo. */
+const fs = require('node:fs');
+
+const { engines } = require('../../package.json');
+const { startProcess } = require('./childProcess');
+const { pythonArguments } = require('./commands');
+const { SetupError, runScript } = require('./errors');
+const { buildEnvironment, getAppOrigins, prepareDataDirectory } = require('./localServer');
+const { checkPortsAreFree, parseFlags, resolveOptions } = require('./options');
+const { DEV_DIRECTORY, EXPO_CLI_PATH, ROOT_DIRECTORY, SERVER_DIRECTORY } = require('./paths');
+const { checkPythonPackages, findPython } = require('./python');
+
+const STOP_TIMEOUT_MS = 5000;
+
+function checkNode() {
+  const minimumVersion = engines.node.replace('>=', '');
+  if (process.versions.node.localeCompare(minimumVersion, 'en', { numeric: true }) < 0) {
+    throw new SetupError(`Node ${minimumVersion} or later is required, found ${process.version}.`);
+  }
+  if (!fs.existsSync(EXPO_CLI_PATH)) {
+    throw new SetupError("The app's packages are not installed. Run `npm ci`.");
+  }
+}
+
+/** These start first, because loading the demo world publishes events and queues tasks. */
+async function startStandIns(startPython, options) {
+  const { bindHost, ports, redisUrl } = options;
+  const mailSink = startPython(
+    pythonArguments.mailSink({
+      smtpPort: ports.smtp,
+      httpHost: bindHost,
+      httpPort: ports.mail,
+      allowedOrigins: getAppOrigins(options),
+    }),
+  );
+  if (!redisUrl) {
+    await startPython(pythonArguments.redisStandIn(ports.redis)).waitForPort(ports.redis);
+  }
+  await mailSink.waitForPort(ports.mail);
+}
+
+async function prepareDatabase(startPython, { shouldLoadDemo }) {
+  console.log('Migrating the database');
+  if ((await startPython(pythonArguments.migrate()).exited) !== 0) {
+    throw new SetupError('Migration failed. `npm run dev -- --reset` starts from a new database.');
+  }
+  if (shouldLoadDemo && (await startPython(pythonArguments.loadDemo()).exited) !== 0) {
+    throw new SetupError('The demo world did not load. `npm run dev -- --no-demo` skips it.');
+  }
+}
+
+function quoteCommand(words) {
+  return words.map((word) => `'${word.replaceAll("'", "'\\''")}'`).join(' ');
+}
+
+function buildServerCommands(python, env, { bindHost, dataDirectory, ports }) {
+  const argumentsByName = {
+    api: pythonArguments.api(bindHost, ports.api),
+    socket: pythonArguments.socket(bindHost, ports.socket),
+    worker: pythonArguments.worker(),
+    beat: pythonArguments.beat(dataDirectory),
+  };
+  const restartOnEdit = [python, '-m', 'watchfiles', '--filter=python', '--verbosity=warning'];
+  return Object.entries(argumentsByName).map(([name, args]) => ({
+    name,
+    command: `exec ${quoteCommand([...restartOnEdit, quoteCommand([python, ...args])])}`,
+    cwd: SERVER_DIRECTORY,
+    env,
+  }));
+}
+
+function buildExpoCommand({ isLoopbackOnly, ports, publicHost }) {
+  const args = ['start', DEV_DIRECTORY, '--go', '--port', String(ports.expo)];
+  if (isLoopbackOnly) args.push('--localhost');
+  return {
+    name: 'expo',
+    command: `exec ${quoteCommand([process.execPath, EXPO_CLI_PATH, ...args])}`,
+    cwd: ROOT_DIRECTORY,
+    // Expo needs the terminal for its QR code and its keyboard shortcuts.
+    raw: true,
+    env: {
+      EXPO_OFFLINE: process.env.EXPO_OFFLINE ?? '1',
+      REACT_NATIVE_PACKAGER_HOSTNAME: publicHost,
+      EXPO_PUBLIC_DEV_API_PORT: String(ports.api),
+      EXPO_PUBLIC_DEV_SOCKET_PORT: String(ports.socket),
+      EXPO_PUBLIC_DEV_MAIL_PORT: String(ports.mail),
+    },
+  };
+}
+
+function printAddresses({ isLoopbackOnly, ports, publicHost }) {
+  console.log(`\nBrowser preview  http://localhost:${ports.expo}`);
+  console.log(`Phone (Expo Go)  exp://${publicHost}:${ports.expo}`);
+  console.log(`API              http://${publicHost}:${ports.api}`);
+  if (!isLoopbackOnly) {
+    console.log('Anyone on this network can sign in. `npm run dev -- --localhost` prevents that.');
+  }
+  console.log('Ctrl-C stops everything.\n');
+}
+
+async function runDevelopmentServers() {
+  checkNode();
+  const python = findPython();
+  checkPythonPackages(python);
+  const options = resolveOptions(parseFlags());
+  await checkPortsAreFree(options.ports);
+
+  prepareDataDirectory(options);
+  const env = buildEnvironment(options);
+  const startPython = (args) => startProcess(python, args, { cwd: SERVER_DIRECTORY, env });
+  await startStandIns(startPython, options);
+  await prepareDatabase(startPython, options);
+
+  printAddresses(options);
+  // Loaded after checkNode, which explains a missing node_modules directory.
+  const { concurrently } = require('concurrently');
+  const { result } = concurrently(
+    [...buildServerCommands(python, env, options), buildExpoCommand(options)],
+    {
+      prefixColors: ['auto'],
+      killOthersOn: ['success', 'failure'],
+      killTimeout: STOP_TIMEOUT_MS,
+      successCondition: 'first',
+    },
+  );
+  return result.then(
+    () => 0,
+    () => 1,
+  );
+}
+
+runScript(runDevelopmentServers);

@@ -1,0 +1,67 @@
+const networks = new WeakMap();
+
+/** Relays the context's WebSockets, because Chromium's offline mode leaves open ones open. */
+export async function controlNetwork(context, stack) {
+  const network = { stack, isOffline: false, sockets: [] };
+  networks.set(context, network);
+  await context.routeWebSocket(stack.socketUrl, (socket) => {
+    if (network.isOffline) return socket.close({ code: 1006 });
+    network.sockets.push(socket, socket.connectToServer());
+  });
+}
+
+/** Closes the page's WebSockets and leaves it online. */
+export async function dropSockets(page) {
+  const { sockets } = networks.get(page.context());
+  await Promise.all(sockets.splice(0).map((socket) => socket.close()));
+}
+
+/** Cuts off the API and WebSockets. `page.reload()` then is a cold start without a network. */
+export async function goOffline(page) {
+  const context = page.context();
+  const network = networks.get(context);
+  network.isOffline = true;
+  // On a phone the app's own files are installed, so they stay available.
+  await context.route(`${network.stack.appUrl}/**`, async (route) => {
+    const reply = await fetch(route.request().url());
+    await route.fulfill({
+      contentType: reply.headers.get('content-type'),
+      body: Buffer.from(await reply.arrayBuffer()),
+    });
+  });
+  await context.setOffline(true);
+  await dropSockets(page);
+}
+
+export async function goOnline(page) {
+  networks.get(page.context()).isOffline = false;
+  await page.context().setOffline(false);
+}
+
+/** `path` is an API path without its query, or a regular expression for one. */
+function routeApi(page, path, handler) {
+  const { apiUrl } = networks.get(page.context()).stack;
+  const matchesPath = (pathname) =>
+    path instanceof RegExp ? path.test(pathname) : path === pathname;
+  return page.route((url) => url.origin === apiUrl && matchesPath(url.pathname), handler);
+}
+
+/** Requests for `path` get no reply. */
+export function stallApi(page, path) {
+  return routeApi(page, path, () => {});
+}
+
+/** Requests for `path` get `json`, which is an empty list by default. */
+export function stubApi(page, path, json = { results: [], next: null }, status = 200) {
+  return routeApi(page, path, (route) => route.fulfill({ json, status }));
+}
+
+/** Requests for `path` get a 500. */
+export function failApi(page, path) {
+  return routeApi(page, path, (route) => route.fulfill({ status: 500, body: 'Server Error' }));
+}
+
+/** Undoes `stallApi`, `stubApi` and `failApi`. */
+export function restoreApi(page) {
+  return page.unrouteAll({ behavior: 'ignoreErrors' });
+}
