@@ -34,10 +34,11 @@ function exportWebApp() {
     SOURCE_FILE_PATTERN.test(filePath),
   );
   return getCachedDirectory('web', sourcePaths, async (directory) => {
-    const args = ['export', DEV_DIRECTORY, '-p', 'web', '--no-minify', '--output-dir', directory];
+    const args = ['export', '-p', 'web', '--no-minify', '--output-dir', directory];
     const logPath = `${directory}.log`;
     const output = fs.openSync(logPath, 'w');
     const exitCode = await startProcess(process.execPath, [EXPO_CLI_PATH, ...args], {
+      cwd: DEV_DIRECTORY,
       env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
       output,
     }).exited;
