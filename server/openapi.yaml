@@ -3,6 +3,74 @@ info:
   title: FirstPick API
   version: 1.0.0
 paths:
+  /approvals/recruiters:
+    get:
+      operationId: approvals_recruiters_retrieve
+      description: The base of every route that needs a session.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 25
+      tags:
+      - approvals
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RecruiterApplicationPage'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /approvals/schools:
+    get:
+      operationId: approvals_schools_retrieve
+      description: The base of every route that needs a session.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 25
+      tags:
+      - approvals
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RequestedSchoolPage'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
   /auth/code/request:
     post:
       operationId: auth_code_request_create
@@ -314,8 +382,289 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Refusal'
+  /recruiters:
+    post:
+      operationId: recruiters_create
+      description: The base of every route that needs a session.
+      tags:
+      - recruiters
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateRecruiterRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CurrentUser'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /recruiters/{recruiter_id}:
+    patch:
+      operationId: recruiters_partial_update
+      description: A change of school, or any save after a rejection, makes the recruiter
+        pending.
+      parameters:
+      - in: path
+        name: recruiter_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - recruiters
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedUpdateRecruiterRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CurrentUser'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /recruiters/{recruiter_id}/approve:
+    post:
+      operationId: recruiters_approve_create
+      description: The base of every route that needs a session.
+      parameters:
+      - in: path
+        name: recruiter_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - recruiters
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ApproveRecruiterRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RecruiterApplication'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /recruiters/{recruiter_id}/reject:
+    post:
+      operationId: recruiters_reject_create
+      description: The base of every route that needs a session.
+      parameters:
+      - in: path
+        name: recruiter_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - recruiters
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RejectionRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RecruiterApplication'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /recruiters/{recruiter_id}/revoke:
+    post:
+      operationId: recruiters_revoke_create
+      description: The base of every route that needs a session.
+      parameters:
+      - in: path
+        name: recruiter_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - recruiters
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RejectionRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RecruiterApplication'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /school-directory:
+    get:
+      operationId: school_directory_search
+      description: 'Return the 25 best matches. There is no second page: a longer
+        query narrows the list.'
+      parameters:
+      - in: query
+        name: q
+        schema:
+          type: string
+          default: ''
+          maxLength: 120
+      tags:
+      - school-directory
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DirectorySchoolPage'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /schools/{school_id}/approve:
+    post:
+      operationId: schools_approve_create
+      description: The base of every route that needs a session.
+      parameters:
+      - in: path
+        name: school_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - schools
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DirectorySchool'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /schools/{school_id}/reject:
+    post:
+      operationId: schools_reject_create
+      description: The base of every route that needs a session.
+      parameters:
+      - in: path
+        name: school_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - schools
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RejectionRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DirectorySchool'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
 components:
   schemas:
+    ApproveRecruiterRequest:
+      type: object
+      properties:
+        school_id:
+          type: string
+          format: uuid
+          description: When given, the recruiter must still be at this school.
+    CreateRecruiterRequest:
+      type: object
+      properties:
+        display_name:
+          type: string
+          minLength: 2
+          maxLength: 40
+        title:
+          type: string
+          minLength: 2
+          maxLength: 60
+        school_id:
+          type: string
+          format: uuid
+        school_request:
+          $ref: '#/components/schemas/SchoolRequestRequest'
+        accepts_terms:
+          type: boolean
+      required:
+      - accepts_terms
+      - title
     CurrentPlayer:
       type: object
       properties:
@@ -435,6 +784,108 @@ components:
       required:
       - platform
       - token
+    DirectorySchool:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        city:
+          type: string
+          readOnly: true
+        state:
+          enum:
+          - AL
+          - AK
+          - AZ
+          - AR
+          - CA
+          - CO
+          - CT
+          - DE
+          - DC
+          - FL
+          - GA
+          - HI
+          - ID
+          - IL
+          - IN
+          - IA
+          - KS
+          - KY
+          - LA
+          - ME
+          - MD
+          - MA
+          - MI
+          - MN
+          - MS
+          - MO
+          - MT
+          - NE
+          - NV
+          - NH
+          - NJ
+          - NM
+          - NY
+          - NC
+          - ND
+          - OH
+          - OK
+          - OR
+          - PA
+          - RI
+          - SC
+          - SD
+          - TN
+          - TX
+          - UT
+          - VT
+          - VA
+          - WA
+          - WV
+          - WI
+          - WY
+          - AS
+          - GU
+          - MP
+          - PR
+          - VI
+          - FM
+          - MH
+          - PW
+          type: string
+          readOnly: true
+        website:
+          type: string
+          readOnly: true
+        verified:
+          type: boolean
+          readOnly: true
+      required:
+      - city
+      - id
+      - name
+      - state
+      - verified
+      - website
+    DirectorySchoolPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/DirectorySchool'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     Game:
       type: object
       properties:
@@ -592,6 +1043,78 @@ components:
           type: boolean
         message_email:
           type: boolean
+    PatchedUpdateRecruiterRequest:
+      type: object
+      properties:
+        display_name:
+          type: string
+          minLength: 2
+          maxLength: 40
+        title:
+          type: string
+          minLength: 2
+          maxLength: 60
+        school_id:
+          type: string
+          format: uuid
+        school_request:
+          $ref: '#/components/schemas/SchoolRequestRequest'
+    RecruiterApplication:
+      type: object
+      description: For the recruiter and Organizers only, because it holds the email
+        address.
+      properties:
+        id:
+          type: string
+          format: uuid
+        email:
+          type: string
+          format: email
+          nullable: true
+        display_name:
+          type: string
+          readOnly: true
+        title:
+          type: string
+          readOnly: true
+        status:
+          enum:
+          - pending
+          - verified
+          - rejected
+          type: string
+          readOnly: true
+        rejection_reason:
+          type: string
+          readOnly: true
+        applied_at:
+          type: string
+          format: date-time
+          readOnly: true
+        school:
+          $ref: '#/components/schemas/DirectorySchool'
+      required:
+      - applied_at
+      - display_name
+      - email
+      - id
+      - rejection_reason
+      - school
+      - status
+      - title
+    RecruiterApplicationPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/RecruiterApplication'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     Refusal:
       type: object
       properties:
@@ -607,6 +1130,184 @@ components:
       - code
       - fields
       - message
+    RejectionRequest:
+      type: object
+      properties:
+        reason:
+          type: string
+          minLength: 2
+          maxLength: 500
+      required:
+      - reason
+    RequestedSchool:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        state:
+          enum:
+          - AL
+          - AK
+          - AZ
+          - AR
+          - CA
+          - CO
+          - CT
+          - DE
+          - DC
+          - FL
+          - GA
+          - HI
+          - ID
+          - IL
+          - IN
+          - IA
+          - KS
+          - KY
+          - LA
+          - ME
+          - MD
+          - MA
+          - MI
+          - MN
+          - MS
+          - MO
+          - MT
+          - NE
+          - NV
+          - NH
+          - NJ
+          - NM
+          - NY
+          - NC
+          - ND
+          - OH
+          - OK
+          - OR
+          - PA
+          - RI
+          - SC
+          - SD
+          - TN
+          - TX
+          - UT
+          - VT
+          - VA
+          - WA
+          - WV
+          - WI
+          - WY
+          - AS
+          - GU
+          - MP
+          - PR
+          - VI
+          - FM
+          - MH
+          - PW
+          type: string
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        pending_recruiters:
+          type: array
+          items:
+            $ref: '#/components/schemas/RecruiterApplication'
+      required:
+      - created_at
+      - id
+      - name
+      - pending_recruiters
+      - state
+    RequestedSchoolPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/RequestedSchool'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    SchoolRequestRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 2
+          maxLength: 120
+        state:
+          enum:
+          - AL
+          - AK
+          - AZ
+          - AR
+          - CA
+          - CO
+          - CT
+          - DE
+          - DC
+          - FL
+          - GA
+          - HI
+          - ID
+          - IL
+          - IN
+          - IA
+          - KS
+          - KY
+          - LA
+          - ME
+          - MD
+          - MA
+          - MI
+          - MN
+          - MS
+          - MO
+          - MT
+          - NE
+          - NV
+          - NH
+          - NJ
+          - NM
+          - NY
+          - NC
+          - ND
+          - OH
+          - OK
+          - OR
+          - PA
+          - RI
+          - SC
+          - SD
+          - TN
+          - TX
+          - UT
+          - VT
+          - VA
+          - WA
+          - WV
+          - WI
+          - WY
+          - AS
+          - GU
+          - MP
+          - PR
+          - VI
+          type: string
+      required:
+      - name
+      - state
     SendCodeRequest:
       type: object
       properties:

@@ -19,6 +19,15 @@ class NormalizedEmailField(serializers.EmailField):
         return super().to_internal_value(data).lower()
 
 
+class AcceptsTermsField(serializers.BooleanField):
+    default_error_messages = {"required": "Accept the terms and community rules to continue."}
+
+    def to_internal_value(self, data: Any) -> bool:
+        if not super().to_internal_value(data):
+            self.fail("required")
+        return True
+
+
 class SendCodeSerializer(serializers.Serializer[Any]):
     email = NormalizedEmailField()
 

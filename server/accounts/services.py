@@ -1,8 +1,16 @@
+from uuid import UUID
+
 from django.db import transaction
 from django.utils import timezone
 
 from accounts.models import Role, User
 from core.errors import ConflictError
+from core.events import get_user_group, publish_frame
+
+
+def announce_account_change(user_id: UUID) -> None:
+    """Tell the user's open apps to fetch /me again."""
+    publish_frame(get_user_group(user_id), {"type": "account.updated"})
 
 
 def complete_onboarding(user: User, role: Role) -> None:

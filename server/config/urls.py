@@ -7,6 +7,7 @@ urlpatterns = [
     path("", include("accounts.urls")),
     path("", include("notifications.urls")),
     path("", include("games.urls")),
+    path("", include("schools.recruiter_urls")),
     path("", include("schools.urls")),
     path("", include("players.urls")),
     path("", include("scores.urls")),

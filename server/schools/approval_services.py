@@ -1,0 +1,122 @@
+"""Organizers' decisions on recruiters and requested schools."""
+
+from uuid import UUID
+
+from django.db import transaction
+from django.shortcuts import get_object_or_404
+
+from accounts.models import User, UserStatus
+from accounts.services import announce_account_change
+from audit.services import record_organizer_action
+from core.errors import ConflictError
+from notifications.models import NotificationKind
+from notifications.services import NotificationDraft, send_notifications
+from schools.models import RecruiterProfile, RecruiterStatus, School
+
+STATUS_CONFLICT_MESSAGES = {
+    RecruiterStatus.PENDING: "This application has already been reviewed.",
+    RecruiterStatus.VERIFIED: "This recruiter isn't verified.",
+}
+
+
+def lock_recruiter(recruiter_id: UUID, expected_status: RecruiterStatus) -> RecruiterProfile:
+    recruiters = RecruiterProfile.objects.exclude(user__status=UserStatus.DELETED)
+    recruiter = get_object_or_404(recruiters.select_for_update(of=["self"]), pk=recruiter_id)
+    if recruiter.status != expected_status:
+        raise ConflictError(STATUS_CONFLICT_MESSAGES[expected_status], code="already_reviewed")
+    return recruiter
+
+
+def lock_requested_school(school_id: UUID) -> School:
+    school = get_object_or_404(School.objects.select_for_update(), id=school_id, ipeds_id=None)
+    if school.verified or school.rejected:
+        raise ConflictError("This school has already been reviewed.", code="already_reviewed")
+    return school
+
+
+def notify_recruiter(recruiter: RecruiterProfile, title: str, body: str) -> None:
+    draft = NotificationDraft(recruiter.pk, NotificationKind.ACCOUNT, title, body, path="/home")
+    send_notifications([draft])
+    announce_account_change(recruiter.pk)
+
+
+def mark_recruiter_rejected(recruiter: RecruiterProfile, title: str, reason: str) -> None:
+    recruiter.status = RecruiterStatus.REJECTED
+    recruiter.rejection_reason = reason
+    recruiter.save(update_fields=["status", "rejection_reason"])
+    notify_recruiter(recruiter, title, reason)
+
+
+def record_recruiter_decision(
+    organizer: User, recruiter: RecruiterProfile, verb: str, summary: str
+) -> None:
+    record_organizer_action(
+        organizer,
+        f"recruiter.{verb}",
+        recruiter.pk,
+        f"{summary} at {recruiter.school.name}",
+        note=recruiter.rejection_reason,
+        subject_user_id=recruiter.pk,
+    )
+
+
+@transaction.atomic
+def approve_recruiter(
+    organizer: User, recruiter_id: UUID, *, school_id: UUID | None = None
+) -> RecruiterProfile:
+    """Verify the recruiter and their school. school_id is the school that the Organizer saw."""
+    recruiter = lock_recruiter(recruiter_id, RecruiterStatus.PENDING)
+    if school_id not in (None, recruiter.school_id):
+        raise ConflictError("This recruiter has changed their school. Review them again.")
+    School.objects.filter(id=recruiter.school_id).update(verified=True)
+    recruiter.status = RecruiterStatus.VERIFIED
+    recruiter.save(update_fields=["status"])
+    record_recruiter_decision(organizer, recruiter, "approve", "Approved a recruiter")
+    notify_recruiter(
+        recruiter, "You're verified", f"You can now message players for {recruiter.school.name}."
+    )
+    return recruiter
+
+
+@transaction.atomic
+def reject_recruiter(organizer: User, recruiter_id: UUID, *, reason: str) -> RecruiterProfile:
+    recruiter = lock_recruiter(recruiter_id, RecruiterStatus.PENDING)
+    mark_recruiter_rejected(recruiter, "We couldn't verify you", reason)
+    record_recruiter_decision(organizer, recruiter, "reject", "Rejected a recruiter")
+    return recruiter
+
+
+@transaction.atomic
+def revoke_recruiter(organizer: User, recruiter_id: UUID, *, reason: str) -> RecruiterProfile:
+    recruiter = lock_recruiter(recruiter_id, RecruiterStatus.VERIFIED)
+    mark_recruiter_rejected(recruiter, "Your verification was removed", reason)
+    record_recruiter_decision(organizer, recruiter, "revoke", "Revoked a recruiter's verification")
+    return recruiter
+
+
+@transaction.atomic
+def approve_school(organizer: User, school_id: UUID) -> School:
+    """Verify a requested school. Its recruiters still need their own approval."""
+    school = lock_requested_school(school_id)
+    school.verified = True
+    school.save(update_fields=["verified"])
+    record_organizer_action(organizer, "school.approve", school.id, f"Approved {school.name}")
+    for recruiter in school.recruiters.filter(status=RecruiterStatus.PENDING):
+        notify_recruiter(
+            recruiter, f"{school.name} was added", "We're still reviewing your own application."
+        )
+    return school
+
+
+@transaction.atomic
+def reject_school(organizer: User, school_id: UUID, *, reason: str) -> School:
+    """Remove a requested school from the directory and reject its pending recruiters."""
+    school = lock_requested_school(school_id)
+    school.rejected = True
+    school.save(update_fields=["rejected"])
+    record_organizer_action(
+        organizer, "school.reject", school.id, f"Rejected {school.name}", note=reason
+    )
+    for recruiter in school.recruiters.filter(status=RecruiterStatus.PENDING):
+        mark_recruiter_rejected(recruiter, f"We couldn't add {school.name}", reason)
+    return school
