@@ -9,6 +9,18 @@ from games.models import TIER_COUNT, Game
 from schools.models import School
 
 STARTING_SCORE = 1000
+MAX_SEARCH_TERM_LENGTH = 40
+
+# Each search index ends with the filtered columns, so a rejected row costs no table lookup.
+SEARCH_INDEX_FIELDS = [
+    "-varsity_score",
+    "user",
+    "grad_year",
+    "gpa",
+    "visibility",
+    "is_active",
+    "committed_school",
+]
 
 
 class Visibility(models.TextChoices):
@@ -31,7 +43,7 @@ class PlayerProfile(models.Model):
     bio = models.CharField(max_length=500, blank=True)
     visibility = models.CharField(max_length=16, choices=Visibility, default=Visibility.RECRUITERS)
     committed_school = models.ForeignKey(
-        School, models.SET_NULL, null=True, related_name="committed_players"
+        School, models.SET_NULL, null=True, related_name="committed_players", db_index=False
     )
     age_checked_at = models.DateTimeField(default=timezone.now)
 
@@ -48,11 +60,38 @@ class PlayerProfile(models.Model):
         constraints = [
             models.CheckConstraint(condition=Q(gpa__range=(0, 4)), name="player_gpa_range"),
         ]
+        indexes = [
+            models.Index(fields=SEARCH_INDEX_FIELDS, name="player_by_score"),
+            models.Index(fields=["state", *SEARCH_INDEX_FIELDS], name="player_by_state_and_score"),
+            # Partial, or SQLite would choose it for search's `committed_school IS NULL`.
+            models.Index(
+                fields=["committed_school"],
+                condition=Q(committed_school__isnull=False),
+                name="player_by_committed_school",
+            ),
+        ]
+
+
+class SearchTerm(models.Model):
+    """One word of a player's name or gamer tag. players.search_terms writes these."""
+
+    player = models.ForeignKey(
+        PlayerProfile, models.CASCADE, related_name="search_terms", db_index=False
+    )
+    term = models.CharField(max_length=MAX_SEARCH_TERM_LENGTH)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(fields=["player", "term"], name="unique_term_per_player"),
+        ]
+        indexes = [models.Index(fields=["term", "player"], name="search_term_by_prefix")]
 
 
 class GameEntry(UuidModel):
-    player = models.ForeignKey(PlayerProfile, models.CASCADE, related_name="game_entries")
-    game = models.ForeignKey(Game, models.PROTECT, related_name="entries")
+    player = models.ForeignKey(
+        PlayerProfile, models.CASCADE, related_name="game_entries", db_index=False
+    )
+    game = models.ForeignKey(Game, models.PROTECT, related_name="entries", db_index=False)
     rank_tier = models.PositiveSmallIntegerField()
     rank_label = models.CharField(max_length=40, blank=True)
     role = models.CharField(max_length=40, blank=True)
@@ -65,6 +104,9 @@ class GameEntry(UuidModel):
             models.CheckConstraint(
                 condition=Q(rank_tier__range=(1, TIER_COUNT)), name="entry_rank_tier_range"
             ),
+        ]
+        indexes = [
+            models.Index(fields=["game", "rank_tier", "role", "player"], name="entry_by_game_tier"),
         ]
 
 
@@ -92,7 +134,9 @@ class ScoreReason(models.TextChoices):
 class ScoreEvent(UuidModel):
     """One change of a player's score. Rows are append-only."""
 
-    player = models.ForeignKey(PlayerProfile, models.CASCADE, related_name="score_events")
+    player = models.ForeignKey(
+        PlayerProfile, models.CASCADE, related_name="score_events", db_index=False
+    )
     # The amount applied after the floor of 0.
     delta = models.IntegerField()
     reason = models.CharField(max_length=32, choices=ScoreReason)
@@ -111,5 +155,41 @@ class ScoreEvent(UuidModel):
                 fields=["player"],
                 condition=Q(reason=ScoreReason.PROFILE_COMPLETE),
                 name="one_profile_bonus_per_player",
+            ),
+        ]
+        indexes = [
+            models.Index(fields=["player", "-created_at", "id"], name="score_event_newest_first"),
+        ]
+
+
+class RankSnapshot(models.Model):
+    """One computation of the national ranks, by scores.ranking. The newest published is current."""
+
+    computed_at = models.DateTimeField(default=timezone.now)
+    is_published = models.BooleanField(default=False)
+
+
+class RankEntry(models.Model):
+    """A ranked player as of one snapshot."""
+
+    snapshot = models.ForeignKey(
+        RankSnapshot, models.CASCADE, related_name="entries", db_index=False
+    )
+    player = models.ForeignKey(
+        PlayerProfile, models.CASCADE, related_name="rank_entries", db_index=False
+    )
+    national_rank = models.PositiveIntegerField()
+    varsity_score = models.PositiveIntegerField()
+    grad_year = models.PositiveSmallIntegerField()
+    state = models.CharField(max_length=2)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(fields=["snapshot", "player"], name="one_rank_per_player"),
+        ]
+        indexes = [
+            models.Index(fields=["snapshot", "national_rank", "grad_year"], name="rank_in_order"),
+            models.Index(
+                fields=["snapshot", "state", "national_rank", "grad_year"], name="rank_by_state"
             ),
         ]

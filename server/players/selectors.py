@@ -19,9 +19,13 @@ def get_visible_players(viewer: User) -> QuerySet[PlayerProfile]:
     return players.filter(Q(visibility=Visibility.PUBLIC) | Q(user_id=viewer.id))
 
 
-def get_visible_player(viewer: User, player_id: UUID) -> PlayerProfile:
-    """Return the player. A hidden player raises the same NotFoundError as a missing one."""
-    player = get_visible_players(viewer).filter(user_id=player_id).first()
+def get_player_or_refuse(players: QuerySet[PlayerProfile], player_id: UUID) -> PlayerProfile:
+    player = players.filter(user_id=player_id).first()
     if player is None:
         raise NotFoundError("This profile isn't available.")
     return player
+
+
+def get_visible_player(viewer: User, player_id: UUID) -> PlayerProfile:
+    """Return the player. A hidden player raises the same NotFoundError as a missing one."""
+    return get_player_or_refuse(get_visible_players(viewer), player_id)

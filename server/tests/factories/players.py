@@ -1,8 +1,10 @@
 import factory
+from django.utils import timezone
 
 from accounts.models import Role
 from players.gamer_tags import build_gamer_tag_key
 from players.models import GameEntry, PlayerProfile, Visibility
+from players.search_terms import index_player_names
 from tests.factories.accounts import UserFactory
 from tests.factories.games import GameFactory
 
@@ -10,6 +12,7 @@ from tests.factories.games import GameFactory
 class PlayerFactory(factory.django.DjangoModelFactory):
     class Meta:
         model = PlayerProfile
+        skip_postgeneration_save = True
 
     user = factory.SubFactory(UserFactory, role=Role.PLAYER)
     display_name = factory.Sequence(lambda index: f"Player {index}")
@@ -19,6 +22,11 @@ class PlayerFactory(factory.django.DjangoModelFactory):
     state = "OH"
     visibility = Visibility.PUBLIC
 
+    @factory.post_generation
+    def search_terms(self, create, extracted):
+        if create:
+            index_player_names([self])
+
 
 class GameEntryFactory(factory.django.DjangoModelFactory):
     class Meta:
@@ -27,3 +35,18 @@ class GameEntryFactory(factory.django.DjangoModelFactory):
     player = factory.SubFactory(PlayerFactory)
     game = factory.SubFactory(GameFactory)
     rank_tier = 5
+
+
+def build_new_player_body(**overrides):
+    """Return a valid body for POST /players."""
+    current_year = timezone.now().year
+    return {
+        "display_name": "Maya O.",
+        "gamer_tag": "mayflick",
+        "grad_year": current_year + 1,
+        "state": "OH",
+        "birth_year": current_year - 16,
+        "birth_month": 6,
+        "accepts_terms": True,
+        **overrides,
+    }

@@ -1,0 +1,99 @@
+"""Serializer fields that accept profile values the way people type them."""
+
+import unicodedata
+from decimal import ROUND_HALF_UP, Decimal
+from typing import Any
+
+from django.utils import timezone
+from rest_framework import serializers
+
+from core.contact_info import validate_no_contact_info
+from core.states import STATE_NAMES
+from games.models import TIER_COUNT
+
+MAX_GPA = Decimal(4)
+MAX_YEARS_SINCE_GRADUATION = 2
+MAX_YEARS_UNTIL_GRADUATION = 7
+# Persian and Indic spelling and emoji sequences need these two invisible characters.
+JOINERS = "\N{ZERO WIDTH NON-JOINER}\N{ZERO WIDTH JOINER}"
+
+
+def remove_invisible_characters(text: str) -> str:
+    return "".join(
+        character
+        for character in text
+        if character.isspace()
+        or character in JOINERS
+        or unicodedata.category(character) not in ("Cc", "Cf")
+    )
+
+
+class ProfileTextField(serializers.CharField):
+    """Text that other users read, without invisible characters or contact information."""
+
+    default_error_messages = {
+        "max_length": "Use at most {max_length} characters.",
+        "min_length": "Use at least {min_length} characters.",
+    }
+
+    def __init__(self, *, is_multiline: bool = False, **kwargs: Any) -> None:
+        super().__init__(**kwargs)
+        self.is_multiline = is_multiline
+
+    def to_internal_value(self, data: Any) -> str:
+        text = remove_invisible_characters(super().to_internal_value(data))
+        text = unicodedata.normalize("NFC", text)
+        if self.is_multiline:
+            return "\n".join(text.strip().splitlines())
+        return " ".join(text.split())
+
+    def run_validators(self, value: Any) -> None:
+        # The length check comes first, so that the patterns never scan an oversized value.
+        super().run_validators(value)
+        validate_no_contact_info(value)
+
+
+class GpaField(serializers.DecimalField):
+    """Reads "3,6", " 3.60 " and 3.6 alike, and rounds to two decimal places."""
+
+    default_error_messages = {
+        "invalid": "Enter your GPA as a number, like 3.60.",
+        "min_value": "A GPA can't be below 0.00.",
+        "max_value": "Enter the unweighted GPA, from 0.00 to 4.00.",
+    }
+
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(max_digits=3, decimal_places=2, rounding=ROUND_HALF_UP, **kwargs)
+
+    def to_internal_value(self, data: Any) -> Decimal:
+        return super().to_internal_value(str(data).replace(",", "."))
+
+    def validate_precision(self, value: Decimal) -> Decimal:
+        if value < 0:
+            self.fail("min_value")
+        if value > MAX_GPA:
+            self.fail("max_value")
+        return value
+
+
+class StateField(serializers.ChoiceField):
+    default_error_messages = {"invalid_choice": "Choose a US state or territory."}
+
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(choices=list(STATE_NAMES), **kwargs)
+
+    def to_internal_value(self, data: Any) -> Any:
+        return super().to_internal_value(str(data).strip().upper())
+
+
+class RankTierField(serializers.IntegerField):
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(min_value=1, max_value=TIER_COUNT, **kwargs)
+
+
+def validate_grad_year(grad_year: int) -> None:
+    current_year = timezone.now().year
+    first_year = current_year - MAX_YEARS_SINCE_GRADUATION
+    last_year = current_year + MAX_YEARS_UNTIL_GRADUATION
+    if not first_year <= grad_year <= last_year:
+        raise serializers.ValidationError(f"Choose a year from {first_year} to {last_year}.")

@@ -1,0 +1,120 @@
+"""The one implementation of player filters. Search, saved searches and openings all use it."""
+
+from collections.abc import Mapping
+from typing import Any
+
+from django.db.models import Exists, OuterRef, Q, QuerySet
+from rest_framework import serializers
+
+from accounts.models import User
+from core.errors import ForbiddenError
+from players.fields import GpaField, RankTierField, StateField
+from players.models import GameEntry, PlayerProfile, SchoolFollow
+from players.search_terms import find_terms_starting_with, split_words
+from players.selectors import get_visible_players
+from schools.permissions import is_verified_recruiter
+
+SEARCH_ORDERING = ["-varsity_score", "user_id"]
+MAX_QUERY_WORD_COUNT = 4
+MAX_SCORE_FILTER = 1_000_000
+# Up to this many related rows, sorting their players is faster than scanning the score index
+# until a page is full. The two costs are equal near sqrt(page size * player count).
+MAX_SORTED_ROW_COUNT = 2500
+
+LOOKUP_BY_PROFILE_CRITERION = {
+    "min_gpa": "gpa__gte",
+    "grad_year": "grad_year__in",
+    "state": "state",
+    "min_score": "varsity_score__gte",
+    "max_score": "varsity_score__lte",
+}
+LOOKUP_BY_ENTRY_CRITERION = {
+    "game_id": "game_id",
+    "min_rank_tier": "rank_tier__gte",
+    "role": "role",
+}
+
+
+class GradYearListField(serializers.ListField):
+    """Reads [2027, 2028], "2027,2028" or a single year."""
+
+    child = serializers.IntegerField(min_value=1900, max_value=2999)
+
+    def to_internal_value(self, data: Any) -> list[int]:
+        years = data if isinstance(data, list) else str(data).split(",")
+        return sorted(set(super().to_internal_value(years)))
+
+
+class SearchCriteriaSerializer(serializers.Serializer[Any]):
+    """Every criterion is optional, and a player must meet all that are given."""
+
+    q = serializers.CharField(required=False, allow_blank=True, max_length=80)
+    game_id = serializers.UUIDField(required=False)
+    min_rank_tier = RankTierField(required=False)
+    role = serializers.CharField(required=False, allow_blank=True, max_length=40)
+    min_gpa = GpaField(required=False)
+    grad_year = GradYearListField(required=False, max_length=12)
+    state = StateField(required=False)
+    min_score = serializers.IntegerField(required=False, min_value=0, max_value=MAX_SCORE_FILTER)
+    max_score = serializers.IntegerField(required=False, min_value=0, max_value=MAX_SCORE_FILTER)
+    interested = serializers.BooleanField(required=False)
+    include_committed = serializers.BooleanField(required=False)
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        if attrs.get("min_score", 0) > attrs.get("max_score", MAX_SCORE_FILTER):
+            raise serializers.ValidationError(
+                {"max_score": "The highest score can't be below the lowest."}
+            )
+        return attrs
+
+
+def build_lookups(criteria: Mapping[str, Any], lookup_by_name: dict[str, str]) -> dict[str, Any]:
+    return {
+        lookup: criteria[name]
+        for name, lookup in lookup_by_name.items()
+        if criteria.get(name) not in (None, "", [])
+    }
+
+
+def list_required_rows(viewer: User, criteria: Mapping[str, Any]) -> list[QuerySet[Any]]:
+    """Return querysets of related rows. A matching player has at least one row in each."""
+    required_rows: list[QuerySet[Any]] = []
+    # One queryset, so that the tier and the role come from the same game.
+    if entry_lookups := build_lookups(criteria, LOOKUP_BY_ENTRY_CRITERION):
+        required_rows.append(GameEntry.objects.filter(**entry_lookups))
+    if name_query := criteria.get("q"):
+        # A query without letters or digits stays as it is, and matches no term.
+        words = split_words(name_query)[:MAX_QUERY_WORD_COUNT] or [name_query]
+        required_rows += map(find_terms_starting_with, words)
+    if criteria.get("interested"):
+        if not is_verified_recruiter(viewer):
+            raise ForbiddenError("Only verified recruiters can see who follows their school.")
+        school_id = viewer.recruiter_profile.school_id
+        required_rows.append(SchoolFollow.objects.filter(school_id=school_id))
+    return required_rows
+
+
+def build_row_condition(rows: QuerySet[Any], *, is_ordered_by_score: bool) -> Q:
+    """Return the condition "has one of rows", in the form that gives SQLite the faster plan."""
+    if is_ordered_by_score and not rows[MAX_SORTED_ROW_COUNT:].exists():
+        return Q(user_id__in=rows.values("player_id"))
+    return Q(Exists(rows.filter(player_id=OuterRef("pk"))))
+
+
+def filter_players(
+    viewer: User, criteria: Mapping[str, Any], *, is_ordered_by_score: bool = False
+) -> QuerySet[PlayerProfile]:
+    """Return the players whom viewer may see and who meet criteria.
+
+    criteria is the validated data of a SearchCriteriaSerializer, or its JSON form. Set
+    is_ordered_by_score when reading the top of the result by SEARCH_ORDERING: one more query for
+    each related table then chooses the plan. The players are the same either way.
+    """
+    lookups = build_lookups(criteria, LOOKUP_BY_PROFILE_CRITERION)
+    if not criteria.get("include_committed"):
+        lookups["committed_school"] = None
+    conditions = [
+        build_row_condition(rows, is_ordered_by_score=is_ordered_by_score)
+        for rows in list_required_rows(viewer, criteria)
+    ]
+    return get_visible_players(viewer).filter(*conditions, **lookups)

@@ -1,0 +1,41 @@
+"""The word index behind search by name or gamer tag. A query matches the start of any word."""
+
+import re
+from collections.abc import Sequence
+
+from anyascii import anyascii
+from django.db.models import QuerySet
+
+from players.models import MAX_SEARCH_TERM_LENGTH, PlayerProfile, SearchTerm
+
+# Splits "xX_NovaStrike99" into x, X, Nova, Strike and 99.
+WORD_PART_PATTERN = re.compile(r"[A-Z]?[a-z]+|[A-Z]+(?![a-z])|[0-9]+")
+
+
+def split_words(text: str) -> list[str]:
+    """Return the space-separated words of text, reduced to lower-case ASCII letters and digits."""
+    words = (re.sub(r"[^a-z0-9]", "", anyascii(word).lower()) for word in text.split())
+    return [word[:MAX_SEARCH_TERM_LENGTH] for word in words if word]
+
+
+def build_search_terms(player: PlayerProfile) -> set[str]:
+    text = f"{player.display_name} {player.gamer_tag}"
+    word_parts = [part for part in WORD_PART_PATTERN.findall(anyascii(text)) if len(part) > 1]
+    return set(split_words(" ".join([text, *word_parts])))
+
+
+def index_player_names(players: Sequence[PlayerProfile]) -> None:
+    """Replace the search terms of players. Call after writing display_name or gamer_tag."""
+    SearchTerm.objects.filter(player__in=players).delete()
+    SearchTerm.objects.bulk_create(
+        SearchTerm(player=player, term=term)
+        for player in players
+        for term in build_search_terms(player)
+    )
+
+
+def find_terms_starting_with(prefix: str) -> QuerySet[SearchTerm]:
+    # A range uses the index on SQLite and PostgreSQL alike. LIKE would not.
+    return SearchTerm.objects.filter(
+        term__range=(prefix, prefix.ljust(MAX_SEARCH_TERM_LENGTH, "z"))
+    )

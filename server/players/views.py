@@ -1,0 +1,122 @@
+from uuid import UUID
+
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from accounts.base_views import SignedInView
+from accounts.models import User
+from accounts.permissions import IsNotOnboarded, IsOrganizer, IsPlayer
+from core.errors import ForbiddenError
+from core.pagination import build_page_serializer, paginate
+from core.validation import validate_data, validate_query
+from players import services
+from players.cards import PlayerCardSerializer, complete_cards, select_card_columns
+from players.profiles import get_profile
+from players.search import SEARCH_ORDERING, SearchCriteriaSerializer, filter_players
+from players.selectors import get_visible_player
+from players.serializers import (
+    BirthDateSerializer,
+    GameEntryInputSerializer,
+    GpaVerificationSerializer,
+    NewPlayerSerializer,
+    PlayerProfileSerializer,
+    ProfileInputSerializer,
+    SearchCountSerializer,
+    SearchQuerySerializer,
+)
+
+MAX_SEARCH_COUNT = 1000
+
+
+def render_profile(viewer: User, player_id: UUID, *, status: int = 200) -> Response:
+    return Response(PlayerProfileSerializer(get_profile(viewer, player_id)).data, status=status)
+
+
+def require_owner(viewer: User, player_id: UUID) -> None:
+    if get_visible_player(viewer, player_id).pk != viewer.id:
+        raise ForbiddenError("You can only edit your own profile.")
+
+
+class PlayerListView(SignedInView):
+    method_permissions = {"POST": IsNotOnboarded}
+
+    @extend_schema(
+        operation_id="players_list",
+        parameters=[SearchQuerySerializer],
+        responses=build_page_serializer(PlayerCardSerializer),
+    )
+    def get(self, request: Request) -> Response:
+        query = validate_query(SearchQuerySerializer, request)
+        players = filter_players(self.viewer, query, is_ordered_by_score=True)
+        page = paginate(select_card_columns(players), SEARCH_ORDERING, query)
+        cards = complete_cards(self.viewer, page.rows)
+        return Response({"results": cards, "next": page.next_cursor})
+
+    @extend_schema(request=NewPlayerSerializer, responses={201: PlayerProfileSerializer})
+    def post(self, request: Request) -> Response:
+        # The age check comes first, so that an error in another field never delays the erasure.
+        birth_date = validate_data(BirthDateSerializer, request.data)
+        services.enforce_minimum_age(self.viewer, **birth_date)
+        data = validate_data(NewPlayerSerializer, request.data)
+        profile_fields = {name: data[name] for name in ProfileInputSerializer().fields.keys() & data}
+        services.create_player(self.viewer, profile_fields, data["game_entries"])
+        return render_profile(self.viewer, self.viewer.id, status=201)
+
+
+class PlayerCountView(SignedInView):
+    @extend_schema(parameters=[SearchCriteriaSerializer], responses=SearchCountSerializer)
+    def get(self, request: Request) -> Response:
+        criteria = validate_query(SearchCriteriaSerializer, request)
+        players = filter_players(self.viewer, criteria, is_ordered_by_score=True)
+        count = players.values("pk")[: MAX_SEARCH_COUNT + 1].count()
+        return Response(
+            {"count": min(count, MAX_SEARCH_COUNT), "is_capped": count > MAX_SEARCH_COUNT}
+        )
+
+
+class PlayerDetailView(SignedInView):
+    method_permissions = {"PATCH": IsPlayer}
+
+    @extend_schema(responses=PlayerProfileSerializer)
+    def get(self, request: Request, player_id: UUID) -> Response:
+        return render_profile(self.viewer, player_id)
+
+    @extend_schema(request=ProfileInputSerializer, responses=PlayerProfileSerializer)
+    def patch(self, request: Request, player_id: UUID) -> Response:
+        require_owner(self.viewer, player_id)
+        changes = validate_data(ProfileInputSerializer, request.data, partial=True)
+        services.update_profile(player_id, changes)
+        return render_profile(self.viewer, player_id)
+
+
+class GameEntryListView(SignedInView):
+    permission = IsPlayer
+
+    @extend_schema(request=GameEntryInputSerializer, responses=PlayerProfileSerializer)
+    def post(self, request: Request, player_id: UUID) -> Response:
+        """Create or replace the entry for game_id."""
+        require_owner(self.viewer, player_id)
+        services.save_game_entry(player_id, **validate_data(GameEntryInputSerializer, request.data))
+        return render_profile(self.viewer, player_id)
+
+
+class GameEntryDetailView(SignedInView):
+    permission = IsPlayer
+
+    @extend_schema(responses={200: PlayerProfileSerializer})
+    def delete(self, request: Request, player_id: UUID, game_id: UUID) -> Response:
+        require_owner(self.viewer, player_id)
+        services.delete_game_entry(player_id, game_id)
+        return render_profile(self.viewer, player_id)
+
+
+class GpaVerificationView(SignedInView):
+    permission = IsOrganizer
+
+    @extend_schema(request=GpaVerificationSerializer, responses=PlayerProfileSerializer)
+    def post(self, request: Request, player_id: UUID) -> Response:
+        player = get_visible_player(self.viewer, player_id)
+        data = validate_data(GpaVerificationSerializer, request.data)
+        services.set_gpa_verification(self.viewer, player.pk, **data)
+        return render_profile(self.viewer, player_id)
