@@ -382,6 +382,516 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Refusal'
+  /players:
+    get:
+      operationId: players_list
+      description: The base of every route that needs a session.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: game_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: grad_year
+        schema:
+          type: array
+          items:
+            type: integer
+            maximum: 2999
+            minimum: 1900
+          maxItems: 12
+      - in: query
+        name: include_committed
+        schema:
+          type: boolean
+      - in: query
+        name: interested
+        schema:
+          type: boolean
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 25
+      - in: query
+        name: max_score
+        schema:
+          type: integer
+          maximum: 1000000
+          minimum: 0
+      - in: query
+        name: min_gpa
+        schema:
+          type: number
+          format: double
+          maximum: 10
+          minimum: -10
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+      - in: query
+        name: min_rank_tier
+        schema:
+          type: integer
+          maximum: 10
+          minimum: 1
+      - in: query
+        name: min_score
+        schema:
+          type: integer
+          maximum: 1000000
+          minimum: 0
+      - in: query
+        name: q
+        schema:
+          type: string
+          maxLength: 80
+      - in: query
+        name: role
+        schema:
+          type: string
+          maxLength: 40
+      - in: query
+        name: state
+        schema:
+          enum:
+          - AL
+          - AK
+          - AZ
+          - AR
+          - CA
+          - CO
+          - CT
+          - DE
+          - DC
+          - FL
+          - GA
+          - HI
+          - ID
+          - IL
+          - IN
+          - IA
+          - KS
+          - KY
+          - LA
+          - ME
+          - MD
+          - MA
+          - MI
+          - MN
+          - MS
+          - MO
+          - MT
+          - NE
+          - NV
+          - NH
+          - NJ
+          - NM
+          - NY
+          - NC
+          - ND
+          - OH
+          - OK
+          - OR
+          - PA
+          - RI
+          - SC
+          - SD
+          - TN
+          - TX
+          - UT
+          - VT
+          - VA
+          - WA
+          - WV
+          - WI
+          - WY
+          - AS
+          - GU
+          - MP
+          - PR
+          - VI
+          type: string
+          minLength: 1
+      tags:
+      - players
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PlayerCardPage'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+    post:
+      operationId: players_create
+      description: The base of every route that needs a session.
+      tags:
+      - players
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewPlayerRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CurrentUser'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /players/{player_id}:
+    get:
+      operationId: players_retrieve
+      description: The base of every route that needs a session.
+      parameters:
+      - in: path
+        name: player_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - players
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PlayerProfile'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+    patch:
+      operationId: players_partial_update
+      description: The base of every route that needs a session.
+      parameters:
+      - in: path
+        name: player_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - players
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedProfileInputRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PlayerProfile'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /players/{player_id}/game-entries:
+    post:
+      operationId: players_game_entries_create
+      description: Create or replace the entry for game_id.
+      parameters:
+      - in: path
+        name: player_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - players
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GameEntryInputRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PlayerProfile'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /players/{player_id}/game-entries/{game_id}:
+    delete:
+      operationId: players_game_entries_destroy
+      description: The base of every route that needs a session.
+      parameters:
+      - in: path
+        name: game_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: player_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - players
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PlayerProfile'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /players/{player_id}/gpa-verification:
+    post:
+      operationId: players_gpa_verification_create
+      description: The base of every route that needs a session.
+      parameters:
+      - in: path
+        name: player_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - players
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GpaVerificationRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PlayerProfile'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /players/check:
+    post:
+      operationId: players_check_create
+      description: Check the profile step of onboarding as POST /players would, and
+        store nothing.
+      tags:
+      - players
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ProfileInputRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /players/count:
+    get:
+      operationId: players_count_retrieve
+      description: The base of every route that needs a session.
+      parameters:
+      - in: query
+        name: game_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: grad_year
+        schema:
+          type: array
+          items:
+            type: integer
+            maximum: 2999
+            minimum: 1900
+          maxItems: 12
+      - in: query
+        name: include_committed
+        schema:
+          type: boolean
+      - in: query
+        name: interested
+        schema:
+          type: boolean
+      - in: query
+        name: max_score
+        schema:
+          type: integer
+          maximum: 1000000
+          minimum: 0
+      - in: query
+        name: min_gpa
+        schema:
+          type: number
+          format: double
+          maximum: 10
+          minimum: -10
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+      - in: query
+        name: min_rank_tier
+        schema:
+          type: integer
+          maximum: 10
+          minimum: 1
+      - in: query
+        name: min_score
+        schema:
+          type: integer
+          maximum: 1000000
+          minimum: 0
+      - in: query
+        name: q
+        schema:
+          type: string
+          maxLength: 80
+      - in: query
+        name: role
+        schema:
+          type: string
+          maxLength: 40
+      - in: query
+        name: state
+        schema:
+          enum:
+          - AL
+          - AK
+          - AZ
+          - AR
+          - CA
+          - CO
+          - CT
+          - DE
+          - DC
+          - FL
+          - GA
+          - HI
+          - ID
+          - IL
+          - IN
+          - IA
+          - KS
+          - KY
+          - LA
+          - ME
+          - MD
+          - MA
+          - MI
+          - MN
+          - MS
+          - MO
+          - MT
+          - NE
+          - NV
+          - NH
+          - NJ
+          - NM
+          - NY
+          - NC
+          - ND
+          - OH
+          - OK
+          - OR
+          - PA
+          - RI
+          - SC
+          - SD
+          - TN
+          - TX
+          - UT
+          - VT
+          - VA
+          - WA
+          - WV
+          - WI
+          - WY
+          - AS
+          - GU
+          - MP
+          - PR
+          - VI
+          type: string
+          minLength: 1
+      tags:
+      - players
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SearchCount'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
   /recruiters:
     post:
       operationId: recruiters_create
@@ -644,6 +1154,37 @@ components:
           type: string
           format: uuid
           description: When given, the recruiter must still be at this school.
+    CardGame:
+      type: object
+      properties:
+        game_id:
+          type: string
+          format: uuid
+        game_name:
+          type: string
+        rank_tier:
+          type: integer
+        tier_name:
+          type: string
+        role:
+          type: string
+      required:
+      - game_id
+      - game_name
+      - rank_tier
+      - role
+      - tier_name
+    CommittedSchool:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+      required:
+      - id
+      - name
     CreateRecruiterRequest:
       type: object
       properties:
@@ -920,6 +1461,76 @@ components:
       - suggested_stats
       - team_size
       - tier_names
+    GameEntry:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        game_id:
+          type: string
+          format: uuid
+        game_name:
+          type: string
+        rank_tier:
+          type: integer
+          readOnly: true
+        tier_name:
+          type: string
+          readOnly: true
+        rank_label:
+          type: string
+          readOnly: true
+        role:
+          type: string
+          readOnly: true
+        stats:
+          type: object
+          additionalProperties:
+            type: number
+            format: double
+        updated_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - game_id
+      - game_name
+      - id
+      - rank_label
+      - rank_tier
+      - role
+      - stats
+      - tier_name
+      - updated_at
+    GameEntryInputRequest:
+      type: object
+      properties:
+        game_id:
+          type: string
+          format: uuid
+        rank_tier:
+          type: integer
+          maximum: 10
+          minimum: 1
+        rank_label:
+          type: string
+          default: ''
+          maxLength: 40
+        role:
+          type: string
+          nullable: true
+          default: ''
+          maxLength: 40
+        stats:
+          type: object
+          additionalProperties:
+            type: number
+            format: double
+      required:
+      - game_id
+      - rank_tier
     GamePage:
       type: object
       properties:
@@ -933,6 +1544,22 @@ components:
       required:
       - next
       - results
+    GpaVerificationRequest:
+      type: object
+      properties:
+        gpa:
+          type: number
+          format: double
+          maximum: 10
+          minimum: -10
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+          description: The GPA that the Organizer saw.
+        gpa_verified:
+          type: boolean
+      required:
+      - gpa
+      - gpa_verified
     Health:
       type: object
       properties:
@@ -953,6 +1580,116 @@ components:
             seen.
       required:
       - created_until
+    NewPlayerRequest:
+      type: object
+      properties:
+        display_name:
+          type: string
+          minLength: 2
+          maxLength: 40
+        gamer_tag:
+          type: string
+          minLength: 3
+          maxLength: 24
+        grad_year:
+          type: integer
+        state:
+          enum:
+          - AL
+          - AK
+          - AZ
+          - AR
+          - CA
+          - CO
+          - CT
+          - DE
+          - DC
+          - FL
+          - GA
+          - HI
+          - ID
+          - IL
+          - IN
+          - IA
+          - KS
+          - KY
+          - LA
+          - ME
+          - MD
+          - MA
+          - MI
+          - MN
+          - MS
+          - MO
+          - MT
+          - NE
+          - NV
+          - NH
+          - NJ
+          - NM
+          - NY
+          - NC
+          - ND
+          - OH
+          - OK
+          - OR
+          - PA
+          - RI
+          - SC
+          - SD
+          - TN
+          - TX
+          - UT
+          - VT
+          - VA
+          - WA
+          - WV
+          - WI
+          - WY
+          - AS
+          - GU
+          - MP
+          - PR
+          - VI
+          type: string
+        gpa:
+          type: number
+          format: double
+          maximum: 10
+          minimum: -10
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+          nullable: true
+        bio:
+          type: string
+          maxLength: 500
+        visibility:
+          enum:
+          - public
+          - recruiters
+          type: string
+        birth_year:
+          type: integer
+          minimum: 1900
+        birth_month:
+          type: integer
+          maximum: 12
+          minimum: 1
+        accepts_terms:
+          type: boolean
+        game_entries:
+          type: array
+          items:
+            $ref: '#/components/schemas/GameEntryInputRequest'
+          maxItems: 50
+      required:
+      - accepts_terms
+      - birth_month
+      - birth_year
+      - display_name
+      - gamer_tag
+      - grad_year
+      - state
     Notification:
       type: object
       properties:
@@ -1043,6 +1780,94 @@ components:
           type: boolean
         message_email:
           type: boolean
+    PatchedProfileInputRequest:
+      type: object
+      properties:
+        display_name:
+          type: string
+          minLength: 2
+          maxLength: 40
+        gamer_tag:
+          type: string
+          minLength: 3
+          maxLength: 24
+        grad_year:
+          type: integer
+        state:
+          enum:
+          - AL
+          - AK
+          - AZ
+          - AR
+          - CA
+          - CO
+          - CT
+          - DE
+          - DC
+          - FL
+          - GA
+          - HI
+          - ID
+          - IL
+          - IN
+          - IA
+          - KS
+          - KY
+          - LA
+          - ME
+          - MD
+          - MA
+          - MI
+          - MN
+          - MS
+          - MO
+          - MT
+          - NE
+          - NV
+          - NH
+          - NJ
+          - NM
+          - NY
+          - NC
+          - ND
+          - OH
+          - OK
+          - OR
+          - PA
+          - RI
+          - SC
+          - SD
+          - TN
+          - TX
+          - UT
+          - VT
+          - VA
+          - WA
+          - WV
+          - WI
+          - WY
+          - AS
+          - GU
+          - MP
+          - PR
+          - VI
+          type: string
+        gpa:
+          type: number
+          format: double
+          maximum: 10
+          minimum: -10
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+          nullable: true
+        bio:
+          type: string
+          maxLength: 500
+        visibility:
+          enum:
+          - public
+          - recruiters
+          type: string
     PatchedUpdateRecruiterRequest:
       type: object
       properties:
@@ -1059,6 +1884,294 @@ components:
           format: uuid
         school_request:
           $ref: '#/components/schemas/SchoolRequestRequest'
+    PlayerCard:
+      type: object
+      description: The schema of a card. Cards are built as dictionaries and need
+        no serialization.
+      properties:
+        id:
+          type: string
+          format: uuid
+        display_name:
+          type: string
+        gamer_tag:
+          type: string
+        grad_year:
+          type: integer
+        state:
+          type: string
+        gpa:
+          type: number
+          format: double
+          nullable: true
+        gpa_verified:
+          type: boolean
+        varsity_score:
+          type: integer
+        ready_clip_count:
+          type: integer
+        committed_school_name:
+          type: string
+          nullable: true
+        is_interested:
+          type: boolean
+          description: The player follows the viewer's school.
+        game_entries:
+          type: array
+          items:
+            $ref: '#/components/schemas/CardGame'
+          description: Highest tier first.
+      required:
+      - committed_school_name
+      - display_name
+      - game_entries
+      - gamer_tag
+      - gpa
+      - gpa_verified
+      - grad_year
+      - id
+      - is_interested
+      - ready_clip_count
+      - state
+      - varsity_score
+    PlayerCardPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PlayerCard'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    PlayerProfile:
+      type: object
+      description: Serializes the result of players.profiles.get_profile.
+      properties:
+        id:
+          type: string
+          format: uuid
+        display_name:
+          type: string
+          readOnly: true
+        gamer_tag:
+          type: string
+          readOnly: true
+        grad_year:
+          type: integer
+          readOnly: true
+        state:
+          enum:
+          - AL
+          - AK
+          - AZ
+          - AR
+          - CA
+          - CO
+          - CT
+          - DE
+          - DC
+          - FL
+          - GA
+          - HI
+          - ID
+          - IL
+          - IN
+          - IA
+          - KS
+          - KY
+          - LA
+          - ME
+          - MD
+          - MA
+          - MI
+          - MN
+          - MS
+          - MO
+          - MT
+          - NE
+          - NV
+          - NH
+          - NJ
+          - NM
+          - NY
+          - NC
+          - ND
+          - OH
+          - OK
+          - OR
+          - PA
+          - RI
+          - SC
+          - SD
+          - TN
+          - TX
+          - UT
+          - VT
+          - VA
+          - WA
+          - WV
+          - WI
+          - WY
+          - AS
+          - GU
+          - MP
+          - PR
+          - VI
+          type: string
+          readOnly: true
+        gpa:
+          type: number
+          format: double
+          nullable: true
+        gpa_verified:
+          type: boolean
+          readOnly: true
+        bio:
+          type: string
+          readOnly: true
+        visibility:
+          enum:
+          - public
+          - recruiters
+          type: string
+          readOnly: true
+        varsity_score:
+          type: integer
+          readOnly: true
+        national_rank:
+          type: integer
+          nullable: true
+        ready_clip_count:
+          type: integer
+          readOnly: true
+        completed_match_count:
+          type: integer
+          readOnly: true
+        is_interested:
+          type: boolean
+          description: The player follows the viewer's school.
+        committed_school:
+          allOf:
+          - $ref: '#/components/schemas/CommittedSchool'
+          nullable: true
+        game_entries:
+          type: array
+          items:
+            $ref: '#/components/schemas/GameEntry'
+      required:
+      - bio
+      - committed_school
+      - completed_match_count
+      - display_name
+      - game_entries
+      - gamer_tag
+      - gpa
+      - gpa_verified
+      - grad_year
+      - id
+      - is_interested
+      - national_rank
+      - ready_clip_count
+      - state
+      - varsity_score
+      - visibility
+    ProfileInputRequest:
+      type: object
+      properties:
+        display_name:
+          type: string
+          minLength: 2
+          maxLength: 40
+        gamer_tag:
+          type: string
+          minLength: 3
+          maxLength: 24
+        grad_year:
+          type: integer
+        state:
+          enum:
+          - AL
+          - AK
+          - AZ
+          - AR
+          - CA
+          - CO
+          - CT
+          - DE
+          - DC
+          - FL
+          - GA
+          - HI
+          - ID
+          - IL
+          - IN
+          - IA
+          - KS
+          - KY
+          - LA
+          - ME
+          - MD
+          - MA
+          - MI
+          - MN
+          - MS
+          - MO
+          - MT
+          - NE
+          - NV
+          - NH
+          - NJ
+          - NM
+          - NY
+          - NC
+          - ND
+          - OH
+          - OK
+          - OR
+          - PA
+          - RI
+          - SC
+          - SD
+          - TN
+          - TX
+          - UT
+          - VT
+          - VA
+          - WA
+          - WV
+          - WI
+          - WY
+          - AS
+          - GU
+          - MP
+          - PR
+          - VI
+          type: string
+        gpa:
+          type: number
+          format: double
+          maximum: 10
+          minimum: -10
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+          nullable: true
+        bio:
+          type: string
+          maxLength: 500
+        visibility:
+          enum:
+          - public
+          - recruiters
+          type: string
+      required:
+      - display_name
+      - gamer_tag
+      - grad_year
+      - state
     RecruiterApplication:
       type: object
       description: For the recruiter and Organizers only, because it holds the email
@@ -1308,6 +2421,17 @@ components:
       required:
       - name
       - state
+    SearchCount:
+      type: object
+      properties:
+        count:
+          type: integer
+        is_capped:
+          type: boolean
+          description: More players match than count says.
+      required:
+      - count
+      - is_capped
     SendCodeRequest:
       type: object
       properties:

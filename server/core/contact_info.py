@@ -37,7 +37,7 @@ ANY_CHAT_APP = rf"(?:{CHAT_APP}|{CHAT_APP_NICKNAME})"
 # A word with an underscore or trailing digits, such as "may_flick" or "maya09".
 HANDLE = r"(?:[a-z0-9]+_\w*|[a-z][a-z.]{2,}\d+)\b"
 INVITATION_PATTERNS = [
-    rf"\b(?:discord|dsc) ?(?:\.|{SPELLED_DOT}) ?gg\b|(?<!\w)\.?gg/\w",
+    rf"\b(?:discord|dsc) ?(?:\.|{SPELLED_DOT}) ?gg\b|(?<![\w.])\.?gg/\w",
     rf"\b(?:{CHAT_APP}|discordapp|x)\.com/",
     r"\b(?:t\.me|wa\.me|m\.me|ig\.me|signal\.me|linktr\.ee|guilded\.gg)/",
     rf"\b(?:{CHAT_APP}|snap|insta|disc|ig) ?(?:name|user|username|tag|id)? ?(?:[:=@]|->) ?\S",

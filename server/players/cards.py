@@ -36,7 +36,7 @@ class PlayerCardSerializer(serializers.Serializer[Any]):
     gpa_verified = serializers.BooleanField()
     varsity_score = serializers.IntegerField()
     ready_clip_count = serializers.IntegerField()
-    is_committed = serializers.BooleanField()
+    committed_school_name = serializers.CharField(allow_null=True)
     is_interested = serializers.BooleanField(help_text="The player follows the viewer's school.")
     game_entries = CardGameSerializer(many=True, help_text="Highest tier first.")
 
@@ -52,7 +52,7 @@ def select_card_columns(players: QuerySet[PlayerProfile]) -> QuerySet[PlayerProf
         "gpa_verified",
         "varsity_score",
         "ready_clip_count",
-        "committed_school_id",
+        committed_school_name=F("committed_school__name"),
     )
 
 
@@ -91,7 +91,6 @@ def complete_cards(viewer: User, rows: list[Card]) -> list[Card]:
     interested_player_ids = get_interested_player_ids(viewer, player_ids)
     for row in rows:
         row["id"] = row.pop("user_id")
-        row["is_committed"] = row.pop("committed_school_id") is not None
         row["is_interested"] = row["id"] in interested_player_ids
         row["game_entries"] = games_by_player_id[row["id"]]
     return rows

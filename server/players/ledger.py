@@ -4,6 +4,7 @@ from uuid import UUID
 
 from django.db import transaction
 from django.db.models import QuerySet
+from django.utils import timezone
 
 from players.models import PlayerProfile, ScoreEvent, ScoreReason
 
@@ -30,7 +31,8 @@ def append_event(event: ScoreEvent) -> None:
     if event.delta != 0:
         player.varsity_score += event.delta
         player.score_reached_at = event.created_at
-        player.save(update_fields=["varsity_score", "score_reached_at"])
+        player.changed_at = timezone.now()
+        player.save(update_fields=["varsity_score", "score_reached_at", "changed_at"])
 
 
 def award_points(

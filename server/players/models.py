@@ -46,6 +46,8 @@ class PlayerProfile(models.Model):
         School, models.SET_NULL, null=True, related_name="committed_players", db_index=False
     )
     age_checked_at = models.DateTimeField(default=timezone.now)
+    # Set by every write that can make the player match a search. Saved searches read it.
+    changed_at = models.DateTimeField(default=timezone.now, db_index=True)
 
     # Copies of facts from other tables, so that lists need no join.
     is_active = models.BooleanField(default=True)

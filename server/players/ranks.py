@@ -11,7 +11,9 @@ def get_published_snapshots() -> QuerySet[RankSnapshot]:
 
 
 def get_current_rank_entries() -> QuerySet[RankEntry]:
-    return RankEntry.objects.filter(snapshot_id=Subquery(get_published_snapshots().values("id")[:1]))
+    return RankEntry.objects.filter(
+        snapshot_id=Subquery(get_published_snapshots().values("id")[:1])
+    )
 
 
 def select_national_rank() -> Subquery:

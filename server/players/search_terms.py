@@ -6,6 +6,7 @@ from collections.abc import Sequence
 from anyascii import anyascii
 from django.db.models import QuerySet
 
+from core.text import normalize_search_text
 from players.models import MAX_SEARCH_TERM_LENGTH, PlayerProfile, SearchTerm
 
 # Splits "xX_NovaStrike99" into x, X, Nova, Strike and 99.
@@ -13,15 +14,14 @@ WORD_PART_PATTERN = re.compile(r"[A-Z]?[a-z]+|[A-Z]+(?![a-z])|[0-9]+")
 
 
 def split_words(text: str) -> list[str]:
-    """Return the space-separated words of text, reduced to lower-case ASCII letters and digits."""
-    words = (re.sub(r"[^a-z0-9]", "", anyascii(word).lower()) for word in text.split())
-    return [word[:MAX_SEARCH_TERM_LENGTH] for word in words if word]
+    return [word[:MAX_SEARCH_TERM_LENGTH] for word in normalize_search_text(text).split()]
 
 
 def build_search_terms(player: PlayerProfile) -> set[str]:
     text = f"{player.display_name} {player.gamer_tag}"
     word_parts = [part for part in WORD_PART_PATTERN.findall(anyascii(text)) if len(part) > 1]
-    return set(split_words(" ".join([text, *word_parts])))
+    unbroken_tag = "".join(split_words(player.gamer_tag))
+    return set(split_words(" ".join([text, unbroken_tag, *word_parts])))
 
 
 def index_player_names(players: Sequence[PlayerProfile]) -> None:

@@ -4,6 +4,7 @@ from typing import Any
 from django.utils import timezone
 from rest_framework import serializers
 
+from accounts.serializers import AcceptsTermsField
 from core.pagination import PageQuerySerializer
 from games.models import Game
 from players.fields import (
@@ -98,15 +99,10 @@ class BirthDateSerializer(serializers.Serializer[Any]):
 
 
 class NewPlayerSerializer(ProfileInputSerializer, BirthDateSerializer):
-    accepts_terms = serializers.BooleanField()
+    accepts_terms = AcceptsTermsField()
     game_entries = serializers.ListField(
         child=GameEntryInputSerializer(), max_length=MAX_GAME_ENTRY_COUNT, default=list
     )
-
-    def validate_accepts_terms(self, accepts_terms: bool) -> bool:
-        if not accepts_terms:
-            raise serializers.ValidationError("Accept the terms and community rules to continue.")
-        return accepts_terms
 
     def validate_game_entries(self, entries: list[dict[str, Any]]) -> list[dict[str, Any]]:
         if len({entry["game"] for entry in entries}) < len(entries):

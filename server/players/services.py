@@ -21,6 +21,18 @@ from players.search_terms import index_player_names
 MINIMUM_AGE_YEARS = 13
 
 
+class GamerTagTakenError(InvalidFieldError):
+    def __init__(self) -> None:
+        super().__init__(
+            "gamer_tag", "That gamer tag is taken. Try another.", code="gamer_tag_taken"
+        )
+
+
+def require_free_gamer_tag(gamer_tag: str) -> None:
+    if PlayerProfile.objects.filter(gamer_tag_key=build_gamer_tag_key(gamer_tag)).exists():
+        raise GamerTagTakenError
+
+
 def enforce_minimum_age(user: User, *, birth_year: int, birth_month: int) -> None:
     """Erase user and refuse, unless the month of the 13th birthday has ended.
 
@@ -35,20 +47,19 @@ def enforce_minimum_age(user: User, *, birth_year: int, birth_month: int) -> Non
     raise ForbiddenError(
         "Sorry, you can't join FirstPick yet. We've erased your account and kept none of "
         "your details.",
-        code="underage",
+        code="under_age",
     )
 
 
 def save_profile(player: PlayerProfile) -> None:
     """Save a new or locked player with the values derived from its name and gamer tag."""
     player.gamer_tag_key = build_gamer_tag_key(player.gamer_tag)
+    player.changed_at = timezone.now()
     try:
         with transaction.atomic():
             player.save()
     except IntegrityError:
-        raise InvalidFieldError(
-            "gamer_tag", "That gamer tag is taken. Try another.", code="gamer_tag_taken"
-        ) from None
+        raise GamerTagTakenError from None
     index_player_names([player])
 
 
@@ -77,10 +88,11 @@ def update_profile(player_id: UUID, changes: dict[str, Any]) -> None:
 @transaction.atomic
 def save_game_entry(player_id: UUID, game: Game, **entry_fields: Any) -> None:
     """Create or replace the player's entry for game."""
+    player = lock_player(player_id)
+    player.changed_at = timezone.now()
+    player.save(update_fields=["changed_at"])
     GameEntry.objects.update_or_create(
-        player=lock_player(player_id),
-        game=game,
-        defaults={**entry_fields, "updated_at": timezone.now()},
+        player=player, game=game, defaults={**entry_fields, "updated_at": player.changed_at}
     )
     grant_profile_bonus_if_earned(player_id)
 
@@ -113,5 +125,9 @@ def set_gpa_verification(
         title = "Your GPA now shows as self-reported"
     record_organizer_action(organizer, action, player_id, summary, subject_user_id=player_id)
     send_notifications(
-        [NotificationDraft(player_id, NotificationKind.ACCOUNT, title, path=f"/players/{player_id}")]
+        [
+            NotificationDraft(
+                player_id, NotificationKind.ACCOUNT, title, path=f"/players/{player_id}"
+            )
+        ]
     )

@@ -7,6 +7,7 @@ from rest_framework.response import Response
 from accounts.base_views import SignedInView
 from accounts.models import User
 from accounts.permissions import IsNotOnboarded, IsOrganizer, IsPlayer
+from accounts.serializers import CurrentUserSerializer
 from core.errors import ForbiddenError
 from core.pagination import build_page_serializer, paginate
 from core.validation import validate_data, validate_query
@@ -29,8 +30,8 @@ from players.serializers import (
 MAX_SEARCH_COUNT = 1000
 
 
-def render_profile(viewer: User, player_id: UUID, *, status: int = 200) -> Response:
-    return Response(PlayerProfileSerializer(get_profile(viewer, player_id)).data, status=status)
+def render_profile(viewer: User, player_id: UUID) -> Response:
+    return Response(PlayerProfileSerializer(get_profile(viewer, player_id)).data)
 
 
 def require_owner(viewer: User, player_id: UUID) -> None:
@@ -53,15 +54,28 @@ class PlayerListView(SignedInView):
         cards = complete_cards(self.viewer, page.rows)
         return Response({"results": cards, "next": page.next_cursor})
 
-    @extend_schema(request=NewPlayerSerializer, responses={201: PlayerProfileSerializer})
+    @extend_schema(request=NewPlayerSerializer, responses={201: CurrentUserSerializer})
     def post(self, request: Request) -> Response:
         # The age check comes first, so that an error in another field never delays the erasure.
         birth_date = validate_data(BirthDateSerializer, request.data)
         services.enforce_minimum_age(self.viewer, **birth_date)
         data = validate_data(NewPlayerSerializer, request.data)
-        profile_fields = {name: data[name] for name in ProfileInputSerializer().fields.keys() & data}
+        profile_fields = {
+            name: data[name] for name in ProfileInputSerializer().fields.keys() & data
+        }
         services.create_player(self.viewer, profile_fields, data["game_entries"])
-        return render_profile(self.viewer, self.viewer.id, status=201)
+        return Response(CurrentUserSerializer(self.viewer).data, status=201)
+
+
+class ProfileCheckView(SignedInView):
+    permission = IsNotOnboarded
+
+    @extend_schema(request=ProfileInputSerializer, responses={204: None})
+    def post(self, request: Request) -> Response:
+        """Check the profile step of onboarding as POST /players would, and store nothing."""
+        profile_fields = validate_data(ProfileInputSerializer, request.data)
+        services.require_free_gamer_tag(profile_fields["gamer_tag"])
+        return Response(status=204)
 
 
 class PlayerCountView(SignedInView):

@@ -11,11 +11,24 @@ class Migration(migrations.Migration):
 
     dependencies = [
         ("accounts", "0001_initial"),
-        ("games", "0001_initial"),
+        ("games", "0002_initial_games"),
         ("schools", "0001_initial"),
     ]
 
     operations = [
+        migrations.CreateModel(
+            name="RankSnapshot",
+            fields=[
+                (
+                    "id",
+                    models.BigAutoField(
+                        auto_created=True, primary_key=True, serialize=False, verbose_name="ID"
+                    ),
+                ),
+                ("computed_at", models.DateTimeField(default=django.utils.timezone.now)),
+                ("is_published", models.BooleanField(default=False)),
+            ],
+        ),
         migrations.CreateModel(
             name="PlayerProfile",
             fields=[
@@ -109,6 +122,10 @@ class Migration(migrations.Migration):
                     ),
                 ),
                 ("age_checked_at", models.DateTimeField(default=django.utils.timezone.now)),
+                (
+                    "changed_at",
+                    models.DateTimeField(db_index=True, default=django.utils.timezone.now),
+                ),
                 ("is_active", models.BooleanField(default=True)),
                 ("ready_clip_count", models.PositiveSmallIntegerField(default=0)),
                 ("completed_match_count", models.PositiveIntegerField(default=0)),
@@ -117,6 +134,7 @@ class Migration(migrations.Migration):
                 (
                     "committed_school",
                     models.ForeignKey(
+                        db_index=False,
                         null=True,
                         on_delete=django.db.models.deletion.SET_NULL,
                         related_name="committed_players",
@@ -142,6 +160,7 @@ class Migration(migrations.Migration):
                 (
                     "game",
                     models.ForeignKey(
+                        db_index=False,
                         on_delete=django.db.models.deletion.PROTECT,
                         related_name="entries",
                         to="games.game",
@@ -150,9 +169,43 @@ class Migration(migrations.Migration):
                 (
                     "player",
                     models.ForeignKey(
+                        db_index=False,
                         on_delete=django.db.models.deletion.CASCADE,
                         related_name="game_entries",
                         to="players.playerprofile",
+                    ),
+                ),
+            ],
+        ),
+        migrations.CreateModel(
+            name="RankEntry",
+            fields=[
+                (
+                    "id",
+                    models.BigAutoField(
+                        auto_created=True, primary_key=True, serialize=False, verbose_name="ID"
+                    ),
+                ),
+                ("national_rank", models.PositiveIntegerField()),
+                ("varsity_score", models.PositiveIntegerField()),
+                ("grad_year", models.PositiveSmallIntegerField()),
+                ("state", models.CharField(max_length=2)),
+                (
+                    "player",
+                    models.ForeignKey(
+                        db_index=False,
+                        on_delete=django.db.models.deletion.CASCADE,
+                        related_name="rank_entries",
+                        to="players.playerprofile",
+                    ),
+                ),
+                (
+                    "snapshot",
+                    models.ForeignKey(
+                        db_index=False,
+                        on_delete=django.db.models.deletion.CASCADE,
+                        related_name="entries",
+                        to="players.ranksnapshot",
                     ),
                 ),
             ],
@@ -217,6 +270,7 @@ class Migration(migrations.Migration):
                 (
                     "player",
                     models.ForeignKey(
+                        db_index=False,
                         on_delete=django.db.models.deletion.CASCADE,
                         related_name="score_events",
                         to="players.playerprofile",
@@ -233,10 +287,76 @@ class Migration(migrations.Migration):
                 ),
             ],
         ),
+        migrations.CreateModel(
+            name="SearchTerm",
+            fields=[
+                (
+                    "id",
+                    models.BigAutoField(
+                        auto_created=True, primary_key=True, serialize=False, verbose_name="ID"
+                    ),
+                ),
+                ("term", models.CharField(max_length=40)),
+                (
+                    "player",
+                    models.ForeignKey(
+                        db_index=False,
+                        on_delete=django.db.models.deletion.CASCADE,
+                        related_name="search_terms",
+                        to="players.playerprofile",
+                    ),
+                ),
+            ],
+        ),
+        migrations.AddIndex(
+            model_name="playerprofile",
+            index=models.Index(
+                fields=[
+                    "-varsity_score",
+                    "user",
+                    "grad_year",
+                    "gpa",
+                    "visibility",
+                    "is_active",
+                    "committed_school",
+                ],
+                name="player_by_score",
+            ),
+        ),
+        migrations.AddIndex(
+            model_name="playerprofile",
+            index=models.Index(
+                fields=[
+                    "state",
+                    "-varsity_score",
+                    "user",
+                    "grad_year",
+                    "gpa",
+                    "visibility",
+                    "is_active",
+                    "committed_school",
+                ],
+                name="player_by_state_and_score",
+            ),
+        ),
+        migrations.AddIndex(
+            model_name="playerprofile",
+            index=models.Index(
+                condition=models.Q(("committed_school__isnull", False)),
+                fields=["committed_school"],
+                name="player_by_committed_school",
+            ),
+        ),
         migrations.AddConstraint(
             model_name="playerprofile",
             constraint=models.CheckConstraint(
                 condition=models.Q(("gpa__range", (0, 4))), name="player_gpa_range"
+            ),
+        ),
+        migrations.AddIndex(
+            model_name="gameentry",
+            index=models.Index(
+                fields=["game", "rank_tier", "role", "player"], name="entry_by_game_tier"
             ),
         ),
         migrations.AddConstraint(
@@ -251,10 +371,34 @@ class Migration(migrations.Migration):
                 condition=models.Q(("rank_tier__range", (1, 10))), name="entry_rank_tier_range"
             ),
         ),
+        migrations.AddIndex(
+            model_name="rankentry",
+            index=models.Index(
+                fields=["snapshot", "national_rank", "grad_year"], name="rank_in_order"
+            ),
+        ),
+        migrations.AddIndex(
+            model_name="rankentry",
+            index=models.Index(
+                fields=["snapshot", "state", "national_rank", "grad_year"], name="rank_by_state"
+            ),
+        ),
+        migrations.AddConstraint(
+            model_name="rankentry",
+            constraint=models.UniqueConstraint(
+                fields=("snapshot", "player"), name="one_rank_per_player"
+            ),
+        ),
         migrations.AddConstraint(
             model_name="schoolfollow",
             constraint=models.UniqueConstraint(
                 fields=("school", "player"), name="one_follow_per_school"
+            ),
+        ),
+        migrations.AddIndex(
+            model_name="scoreevent",
+            index=models.Index(
+                fields=["player", "-created_at", "id"], name="score_event_newest_first"
             ),
         ),
         migrations.AddConstraint(
@@ -263,6 +407,16 @@ class Migration(migrations.Migration):
                 condition=models.Q(("reason", "profile_complete")),
                 fields=("player",),
                 name="one_profile_bonus_per_player",
+            ),
+        ),
+        migrations.AddIndex(
+            model_name="searchterm",
+            index=models.Index(fields=["term", "player"], name="search_term_by_prefix"),
+        ),
+        migrations.AddConstraint(
+            model_name="searchterm",
+            constraint=models.UniqueConstraint(
+                fields=("player", "term"), name="unique_term_per_player"
             ),
         ),
     ]

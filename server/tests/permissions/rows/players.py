@@ -13,12 +13,13 @@ def build_hidden_profile_call(world):
 
 add_row("GET", "/players", allow=ONBOARDED)
 add_row("GET", "/players/count", allow=ONBOARDED)
-add_row(
-    "POST",
-    "/players",
-    allow=["not_onboarded"],
-    build_call=lambda world: Call(data=build_new_player_body()),
-)
+for route in ["/players", "/players/check"]:
+    add_row(
+        "POST",
+        route,
+        allow=["not_onboarded"],
+        build_call=lambda world: Call(data=build_new_player_body()),
+    )
 add_row(
     "GET",
     PLAYER_ROUTE,
