@@ -1,0 +1,57 @@
+import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { BAR_MAX_FONT_SCALE, sizes, spacing } from '../../styles';
+import { AppText, IconButton } from '../ui';
+
+/**
+ * The bar of a stack screen. `children` replace the centred `title`, `right` holds icon buttons, and
+ * `onBack` replaces going back.
+ */
+export function ScreenHeader({ title, right, onBack, backgroundColor, children }) {
+  const navigation = useNavigation();
+  const route = useRoute();
+  const isFirstScreen = useNavigationState((state) => state.routes[0].key === route.key);
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View style={[styles.header, { paddingTop: insets.top + spacing.xs, backgroundColor }]}>
+      <View style={styles.side}>
+        {(onBack || !isFirstScreen) && (
+          <IconButton
+            icon="arrow-left"
+            label="Back"
+            onPress={() => (onBack ? onBack() : navigation.goBack())}
+          />
+        )}
+      </View>
+      <View style={styles.center}>
+        {children}
+        {!children && Boolean(title) && (
+          <AppText
+            role="heading"
+            variant="subheading"
+            align="center"
+            numberOfLines={1}
+            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          >
+            {title}
+          </AppText>
+        )}
+      </View>
+      <View style={styles.side}>{right}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', padding: spacing.xs },
+  side: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+  },
+  center: { flex: 1 },
+});

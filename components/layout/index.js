@@ -1,0 +1,6 @@
+export * from './ActionBar';
+export * from './OfflineBanner';
+export * from './ProfileHeader';
+export * from './Screen';
+export * from './ScreenHeader';
+export * from './ScreenTitle';

@@ -1,0 +1,84 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useUnreadMessageCount } from '../../hooks/messages/useUnreadMessageCount';
+import { BAR_MAX_FONT_SCALE, colors, radii, spacing } from '../../styles';
+import { playSelectionHaptic } from '../../utils/haptics';
+import { AppText, CountBadge, Icon, Touchable } from '../ui';
+
+function TabButton({ name, icon, isSelected, unreadCount = 0, onPress }) {
+  const color = isSelected ? 'text' : 'dim';
+
+  return (
+    <Touchable
+      role="tab"
+      aria-label={unreadCount > 0 ? `${name}, ${unreadCount} unread` : name}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={styles.tab}
+    >
+      <View>
+        <Icon name={icon} size={25} color={color} />
+        <CountBadge count={unreadCount} style={styles.badge} />
+      </View>
+      <AppText
+        variant="tab"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+      >
+        {name}
+      </AppText>
+      <View style={[styles.underline, isSelected && styles.selectedUnderline]} />
+    </Touchable>
+  );
+}
+
+function InboxTabButton(props) {
+  return <TabButton unreadCount={useUnreadMessageCount()} {...props} />;
+}
+
+/** Takes the `tabBar` props of the tab navigator, and its `tabs` in the same order. */
+export function TabBar({ tabs, state, navigation, insets }) {
+  function selectTab(route, isSelected) {
+    const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    if (isSelected || event.defaultPrevented) return;
+    playSelectionHaptic();
+    navigation.navigate(route.name);
+  }
+
+  return (
+    <View
+      role="tablist"
+      style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}
+    >
+      {state.routes.map((route, index) => {
+        const Button = route.name === 'Inbox' ? InboxTabButton : TabButton;
+        const isSelected = index === state.index;
+        return (
+          <Button
+            key={route.key}
+            name={route.name}
+            icon={tabs[index].icon}
+            isSelected={isSelected}
+            onPress={() => selectTab(route, isSelected)}
+          />
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    paddingHorizontal: spacing.xs,
+    backgroundColor: colors.bar,
+    borderTopColor: colors.border,
+    borderTopWidth: 1,
+  },
+  // Growing from the label's width keeps "Tournaments" whole on a narrow phone.
+  tab: { flexGrow: 1, minWidth: 52, alignItems: 'center', gap: 1, paddingTop: spacing.sm },
+  badge: { position: 'absolute', top: -4, left: 16 },
+  underline: { width: 36, height: 3, marginTop: 5, borderRadius: radii.round },
+  selectedUnderline: { backgroundColor: colors.text },
+});

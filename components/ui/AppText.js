@@ -1,0 +1,13 @@
+import { Text } from 'react-native';
+
+import { resolveColor, typography } from '../../styles';
+
+/** `variant` is a key of `typography`, and `color` a key of `colors`. */
+export function AppText({ variant = 'body', color = 'text', align, style, ...props }) {
+  return (
+    <Text
+      style={[typography[variant], { color: resolveColor(color), textAlign: align }, style]}
+      {...props}
+    />
+  );
+}

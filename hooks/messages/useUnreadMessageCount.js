@@ -1,0 +1,4 @@
+/** Feeds the badge of the Inbox tab. */
+export function useUnreadMessageCount() {
+  return 0;
+}

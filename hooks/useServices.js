@@ -1,0 +1,17 @@
+import { createContext, use } from 'react';
+
+/**
+ * What the entry point hands to App: the addresses, and one object per device capability.
+ *
+ * @typedef {object} Services
+ * @property {{ apiUrl: string, socketUrl: string }} config
+ * @property {typeof import('../services/device/tokenStorage').tokenStorage} tokenStorage
+ * @property {{ reportError(error: Error): void, setUserId(id: string | null): void }} crashReporter
+ */
+
+export const ServicesContext = createContext(null);
+
+/** @returns {Services} */
+export function useServices() {
+  return use(ServicesContext);
+}

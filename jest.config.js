@@ -1,0 +1,29 @@
+function createProject(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    testMatch: ['<rootDir>/test/**/*.test.js'],
+    testPathIgnorePatterns: ['<rootDir>/test/e2e/', '<rootDir>/test/stack/'],
+    modulePathIgnorePatterns: ['<rootDir>/server/.venv', '<rootDir>/dev/.data'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    transform: {
+      'openapi\\.yaml$': '<rootDir>/test/setup/openapiTransform.js',
+      ...preset.transform,
+    },
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup/nativeMocks.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup/lifecycle.js'],
+    clearMocks: true,
+  };
+}
+
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  // The first test of a file also compiles the screens that it opens.
+  testTimeout: 60_000,
+  collectCoverageFrom: [
+    'App.js',
+    '{components,constants,hooks,navigation,screens,services,stores,styles,utils}/**/*.js',
+  ],
+};

@@ -1,0 +1,9 @@
+import { Screen, ScreenTitle } from '../../components/layout';
+
+export default function WelcomeScreen() {
+  return (
+    <Screen>
+      <ScreenTitle title="Welcome" />
+    </Screen>
+  );
+}

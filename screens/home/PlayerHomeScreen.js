@@ -1,0 +1,9 @@
+import { Screen, ScreenTitle } from '../../components/layout';
+
+export default function PlayerHomeScreen() {
+  return (
+    <Screen>
+      <ScreenTitle title="Home" />
+    </Screen>
+  );
+}

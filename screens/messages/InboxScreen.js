@@ -1,0 +1,9 @@
+import { Screen, ScreenTitle } from '../../components/layout';
+
+export default function InboxScreen() {
+  return (
+    <Screen>
+      <ScreenTitle title="Inbox" />
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import { Screen, ScreenTitle } from '../../components/layout';
+
+export default function RoleChoiceScreen() {
+  return (
+    <Screen>
+      <ScreenTitle title="Join" />
+    </Screen>
+  );
+}

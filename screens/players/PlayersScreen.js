@@ -1,0 +1,9 @@
+import { Screen, ScreenTitle } from '../../components/layout';
+
+export default function PlayersScreen() {
+  return (
+    <Screen>
+      <ScreenTitle title="Players" />
+    </Screen>
+  );
+}

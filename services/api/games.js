@@ -1,0 +1,15 @@
+import { apiClient } from './client';
+
+const MAX_PAGE_SIZE = 100;
+
+/** Follows every page, because each game picker needs the whole list. */
+export async function fetchGames() {
+  const games = [];
+  let cursor;
+  do {
+    const { data } = await apiClient.get('/games', { params: { cursor, limit: MAX_PAGE_SIZE } });
+    games.push(...data.results);
+    cursor = data.next;
+  } while (cursor);
+  return games;
+}

@@ -1,0 +1,10 @@
+import { createFakeTokenStorage } from './tokenStorage';
+
+/** A fake of every service that App takes. */
+export function createFakeServices() {
+  return {
+    config: { apiUrl: 'https://api.firstpick.test', socketUrl: 'wss://api.firstpick.test/ws' },
+    crashReporter: { reportError: jest.fn(), setUserId: jest.fn() },
+    tokenStorage: createFakeTokenStorage(),
+  };
+}

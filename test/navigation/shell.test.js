@@ -1,0 +1,91 @@
+import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import {
+  buildNewUser,
+  buildOrganizerUser,
+  buildPlayerUser,
+  buildRecruiterUser,
+  getCurrentRoute,
+  press,
+  renderApp,
+} from '../support';
+
+function getTabNames() {
+  return screen
+    .getAllByRole('tab')
+    .map((tab) => tab.props.accessibilityLabel)
+    .filter(Boolean);
+}
+
+describe('initial screen', () => {
+  it('is Welcome without a session', async () => {
+    await renderApp();
+
+    expect(getCurrentRoute().name).toBe('Welcome');
+  });
+
+  it('is the role choice for a user without a role', async () => {
+    await renderApp({ user: buildNewUser() });
+
+    expect(getCurrentRoute().name).toBe('RoleChoice');
+  });
+});
+
+describe('tabs', () => {
+  it.each([
+    ['player', buildPlayerUser, ['Home', 'Rankings', 'Tournaments', 'Schools', 'Inbox']],
+    ['recruiter', buildRecruiterUser, ['Home', 'Players', 'Tournaments', 'Saved', 'Inbox']],
+    ['organizer', buildOrganizerUser, ['Console', 'Tournaments', 'Rankings', 'Schools']],
+  ])('lists those of a %s', async (_role, buildUser, expectedNames) => {
+    await renderApp({ user: buildUser() });
+
+    expect(getTabNames()).toEqual(expectedNames);
+  });
+
+  it('selects the pressed tab', async () => {
+    await renderApp({ user: buildPlayerUser() });
+
+    await press('Rankings', 'tab');
+
+    expect(getCurrentRoute().name).toBe('Rankings');
+    expect(screen.getByRole('tab', { name: 'Rankings' })).toBeSelected();
+  });
+});
+
+describe('header', () => {
+  it("shows a player's score", async () => {
+    await renderApp({ user: buildPlayerUser({ player: { varsity_score: 1385 } }) });
+
+    expect(screen.getByRole('img', { name: 'Varsity Score 1,385' })).toBeOnTheScreen();
+  });
+
+  it("opens Schools from a recruiter's account menu, with a way back", async () => {
+    await renderApp({ user: buildRecruiterUser() });
+
+    await press('Account menu');
+    await press('Schools');
+    expect(getCurrentRoute().name).toBe('Schools');
+
+    await press('Back');
+    expect(getCurrentRoute().name).toBe('Home');
+  });
+});
+
+describe('deep links', () => {
+  it('opens the linked screen', async () => {
+    Linking.getInitialURL.mockResolvedValueOnce('firstpick://rankings');
+
+    await renderApp({ user: buildPlayerUser() });
+
+    expect(getCurrentRoute().name).toBe('Rankings');
+  });
+
+  it("ignores a link to another role's screen", async () => {
+    Linking.getInitialURL.mockResolvedValueOnce('firstpick://saved');
+
+    await renderApp({ user: buildPlayerUser() });
+
+    expect(getCurrentRoute().name).toBe('Home');
+  });
+});

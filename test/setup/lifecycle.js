@@ -1,0 +1,38 @@
+import { notifyManager, onlineManager } from '@tanstack/react-query';
+import { act, cleanup, configure } from '@testing-library/react-native';
+
+import { apiClient } from '../../services/api/client';
+import { queryClient } from '../../services/queryClient';
+import { useSessionStore } from '../../stores/session';
+import { resetUserStores } from '../../stores/userStore';
+import { fakeApi } from '../fake-api';
+
+configure({ asyncUtilTimeout: 10_000 });
+
+apiClient.defaults.adapter = fakeApi.adapter;
+
+const defaultOptions = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({
+  ...defaultOptions,
+  queries: { ...defaultOptions.queries, retryDelay: 0 },
+});
+
+// A background refetch may finish between two awaits of a test.
+notifyManager.setNotifyFunction((notify) => {
+  if (globalThis.IS_REACT_ACT_ENVIRONMENT) act(() => void notify());
+  else notify();
+});
+
+beforeEach(() => {
+  fakeApi.reset();
+  onlineManager.setOnline(true);
+});
+
+afterEach(async () => {
+  cleanup();
+  jest.useRealTimers();
+  queryClient.clear();
+  useSessionStore.setState(useSessionStore.getInitialState());
+  await resetUserStores();
+  fakeApi.assertContractKept();
+});
