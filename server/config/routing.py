@@ -9,6 +9,7 @@ from starlette.types import Receive, Scope, Send
 
 from config.body_limit import BodyLimitMiddleware
 from core.media import MEDIA_PATH_PREFIX, media_application
+from realtime.routing import build_socket_application
 
 
 def build_application(django_application: Any) -> ProtocolTypeRouter:
@@ -22,4 +23,4 @@ def build_application(django_application: Any) -> ProtocolTypeRouter:
         allow_methods=["*"],
         allow_headers=["*"],
     )
-    return ProtocolTypeRouter({"http": http_application})
+    return ProtocolTypeRouter({"http": http_application, "websocket": build_socket_application()})

@@ -25,7 +25,8 @@ async def send_to_group(group: str, message: dict[str, Any]) -> None:
     channel_layer = get_channel_layer()
     assert channel_layer is not None, "CHANNEL_LAYERS has no default layer"
     async with asyncio.timeout(PUBLISH_TIMEOUT_SECONDS):
-        await channel_layer.group_send(group, message)
+        # A socket process receives all of its groups on one channel, and routes by this key.
+        await channel_layer.group_send(group, {**message, "group": group})
 
 
 def send_after_commit(group: str, message: dict[str, Any]) -> None:

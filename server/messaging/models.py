@@ -56,8 +56,8 @@ class Message(UuidModel):
     body = models.CharField(max_length=MAX_BODY_LENGTH, blank=True)
     sent_at = models.DateTimeField(default=timezone.now)
     read_at = models.DateTimeField(null=True)
-    # True for the first of a run of unread messages, until it is read or its email is sent.
-    is_email_pending = models.BooleanField(default=False)
+    # True until the message is read or messaging.tasks has considered it for an email.
+    is_email_pending = models.BooleanField(default=True)
 
     class Meta:
         constraints = [

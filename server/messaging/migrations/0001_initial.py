@@ -60,7 +60,7 @@ class Migration(migrations.Migration):
                 ("body", models.CharField(blank=True, max_length=2000)),
                 ("sent_at", models.DateTimeField(default=django.utils.timezone.now)),
                 ("read_at", models.DateTimeField(null=True)),
-                ("is_email_pending", models.BooleanField(default=False)),
+                ("is_email_pending", models.BooleanField(default=True)),
                 (
                     "conversation",
                     models.ForeignKey(
