@@ -155,6 +155,275 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Refusal'
+  /blocks:
+    get:
+      operationId: blocks_list
+      description: The base of every route that needs a session.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 25
+      tags:
+      - blocks
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BlockPage'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+    post:
+      operationId: blocks_create
+      description: The base of every route that needs a session.
+      tags:
+      - blocks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BlockUserRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Block'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /blocks/{user_id}:
+    delete:
+      operationId: blocks_destroy
+      description: The base of every route that needs a session.
+      parameters:
+      - in: path
+        name: user_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - blocks
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /conversations:
+    get:
+      operationId: conversations_list
+      description: List the inbox, newest message first.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 25
+      tags:
+      - conversations
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ConversationPage'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+    post:
+      operationId: conversations_create
+      description: Start a conversation with member_id, or return the one that exists.
+      tags:
+      - conversations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StartConversationRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ConversationDetail'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ConversationDetail'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /conversations/{conversation_id}:
+    get:
+      operationId: conversations_retrieve
+      description: The base of every route that needs a session.
+      parameters:
+      - in: path
+        name: conversation_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - conversations
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ConversationDetail'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /conversations/{conversation_id}/messages:
+    get:
+      operationId: conversations_messages_list
+      description: List messages, newest first.
+      parameters:
+      - in: path
+        name: conversation_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 25
+      tags:
+      - conversations
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MessagePage'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /conversations/{conversation_id}/read:
+    post:
+      operationId: conversations_read_create
+      description: The base of every route that needs a session.
+      parameters:
+      - in: path
+        name: conversation_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - conversations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MarkMessagesReadRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /conversations/unread:
+    get:
+      operationId: conversations_unread_retrieve
+      description: The base of every route that needs a session.
+      tags:
+      - conversations
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnreadMessages'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
   /devices:
     post:
       operationId: devices_create
@@ -1154,6 +1423,38 @@ components:
           type: string
           format: uuid
           description: When given, the recruiter must still be at this school.
+    Block:
+      type: object
+      properties:
+        user:
+          $ref: '#/components/schemas/Member'
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - created_at
+      - user
+    BlockPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Block'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    BlockUserRequest:
+      type: object
+      properties:
+        user_id:
+          type: string
+          format: uuid
+      required:
+      - user_id
     CardGame:
       type: object
       properties:
@@ -1185,6 +1486,63 @@ components:
       required:
       - id
       - name
+    Conversation:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        member:
+          $ref: '#/components/schemas/Member'
+        last_message:
+          allOf:
+          - $ref: '#/components/schemas/Message'
+          nullable: true
+        unread_count:
+          type: integer
+      required:
+      - id
+      - last_message
+      - member
+      - unread_count
+    ConversationDetail:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        member:
+          $ref: '#/components/schemas/Member'
+        last_message:
+          allOf:
+          - $ref: '#/components/schemas/Message'
+          nullable: true
+        unread_count:
+          type: integer
+        send_refusal:
+          type: string
+          nullable: true
+          readOnly: true
+          description: Why the viewer cannot send a message at present, or null.
+      required:
+      - id
+      - last_message
+      - member
+      - send_refusal
+      - unread_count
+    ConversationPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Conversation'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     CreateRecruiterRequest:
       type: object
       properties:
@@ -1570,6 +1928,15 @@ components:
       required:
       - database
       - redis
+    MarkMessagesReadRequest:
+      type: object
+      properties:
+        sequence:
+          type: integer
+          minimum: 1
+          description: The sequence of the newest message that the user has seen.
+      required:
+      - sequence
     MarkNotificationsReadRequest:
       type: object
       properties:
@@ -1580,6 +1947,107 @@ components:
             seen.
       required:
       - created_until
+    Member:
+      type: object
+      description: The other person in a conversation. Of a player it shows only the
+        name.
+      properties:
+        id:
+          type: string
+          format: uuid
+        role:
+          enum:
+          - player
+          - recruiter
+          type: string
+        display_name:
+          type: string
+          readOnly: true
+        is_deleted:
+          type: boolean
+          readOnly: true
+        recruiter:
+          allOf:
+          - $ref: '#/components/schemas/MemberRecruiter'
+          nullable: true
+          readOnly: true
+          description: Null unless verified.
+      required:
+      - display_name
+      - id
+      - is_deleted
+      - recruiter
+      - role
+    MemberRecruiter:
+      type: object
+      properties:
+        title:
+          type: string
+        school_id:
+          type: string
+          format: uuid
+        school_name:
+          type: string
+      required:
+      - school_id
+      - school_name
+      - title
+    Message:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        conversation_id:
+          type: string
+          format: uuid
+          readOnly: true
+        sender_id:
+          type: string
+          format: uuid
+          readOnly: true
+        client_id:
+          type: string
+          format: uuid
+          readOnly: true
+        sequence:
+          type: integer
+          readOnly: true
+        body:
+          type: string
+          readOnly: true
+        sent_at:
+          type: string
+          format: date-time
+          readOnly: true
+        read_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+      required:
+      - body
+      - client_id
+      - conversation_id
+      - id
+      - read_at
+      - sender_id
+      - sent_at
+      - sequence
+    MessagePage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Message'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     NewPlayerRequest:
       type: object
       properties:
@@ -2452,6 +2920,21 @@ components:
       required:
       - token
       - user
+    StartConversationRequest:
+      type: object
+      properties:
+        member_id:
+          type: string
+          format: uuid
+      required:
+      - member_id
+    UnreadMessages:
+      type: object
+      properties:
+        unread_count:
+          type: integer
+      required:
+      - unread_count
     UnreadNotifications:
       type: object
       properties:

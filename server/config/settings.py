@@ -109,6 +109,10 @@ CELERY_BROKER_URL = REDIS_URL
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
+    "send-unread-message-emails": {
+        "task": "messaging.tasks.send_unread_message_emails",
+        "schedule": crontab(),
+    },
     "delete-old-notifications": {
         "task": "notifications.tasks.delete_old_notifications",
         "schedule": crontab(hour=8, minute=20),

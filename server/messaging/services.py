@@ -20,6 +20,7 @@ from messaging.selectors import (
 )
 from messaging.serializers import MessageSerializer
 from notifications.selectors import get_notification_settings
+from recruiting.pipeline import mark_player_contacted
 
 NOTICE_BODY_LENGTH = 140
 
@@ -101,6 +102,8 @@ def send_message(sender: User, *, conversation_id: UUID, client_id: UUID, body: 
         conversation.last_sequence = message.sequence
         conversation.last_message_at = message.sent_at
         conversation.save(update_fields=["last_sequence", "last_message_at"])
+        if sender.role == Role.RECRUITER:
+            mark_player_contacted(sender.id, recipient.id)
         publish_new_message(message)
     return message
 

@@ -6,16 +6,17 @@ from uuid import UUID
 
 from channels.db import database_sync_to_async
 
-from accounts.models import Session, User, UserStatus
+from accounts.models import Role, Session, User, UserStatus
 from accounts.permissions import IsOnboarded
 from accounts.sessions import get_active_session
-from accounts.throttling import REQUEST_LIMIT
-from core.errors import ForbiddenError
+from accounts.throttling import USER_REQUEST_LIMIT
+from core.errors import ForbiddenError, NotFoundError
 from core.validation import validate_data
 from messaging.policy import HasInbox
 from messaging.serializers import MessageSerializer, SendMessageSerializer
 from messaging.services import send_message
-from tournaments.selectors import get_visible_tournament
+from tournaments.choices import TournamentState
+from tournaments.models import Tournament
 
 Parameters = ParamSpec("Parameters")
 Result = TypeVar("Result")
@@ -31,7 +32,7 @@ def run_in_thread(
 def get_requesting_user(token: str) -> User:
     """Check token again and count the frame as one of the user's requests."""
     user = get_active_session(token).user
-    REQUEST_LIMIT.enforce(user.id)
+    USER_REQUEST_LIMIT.enforce(user.id)
     return user
 
 
@@ -60,4 +61,8 @@ def require_tournament_access(token: str, tournament_id: UUID) -> None:
     viewer = get_requesting_user(token)
     if not IsOnboarded().is_allowed(viewer):
         raise ForbiddenError(IsOnboarded.message)
-    get_visible_tournament(viewer, tournament_id)
+    tournaments = Tournament.objects.filter(id=tournament_id)
+    if viewer.role != Role.ORGANIZER:
+        tournaments = tournaments.exclude(state=TournamentState.DRAFT)
+    if not tournaments.exists():
+        raise NotFoundError()
