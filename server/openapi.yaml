@@ -71,6 +71,31 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Refusal'
+  /auth/apple:
+    post:
+      operationId: auth_apple_create
+      description: The base of every route that needs no session.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AppleSignInRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
   /auth/code/request:
     post:
       operationId: auth_code_request_create
@@ -1416,6 +1441,21 @@ paths:
                 $ref: '#/components/schemas/Refusal'
 components:
   schemas:
+    AppleSignInRequest:
+      type: object
+      properties:
+        identity_token:
+          type: string
+          minLength: 1
+          maxLength: 4096
+        nonce:
+          type: string
+          minLength: 1
+          description: The value whose SHA-256 hex digest was given to Apple.
+          maxLength: 256
+      required:
+      - identity_token
+      - nonce
     ApproveRecruiterRequest:
       type: object
       properties:

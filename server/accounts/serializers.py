@@ -1,6 +1,7 @@
 import re
 from typing import Any
 
+from django.utils.encoding import punycode
 from rest_framework import serializers
 
 from accounts.models import User
@@ -16,7 +17,12 @@ class NormalizedEmailField(serializers.EmailField):
         super().__init__(max_length=254, **kwargs)
 
     def to_internal_value(self, data: Any) -> str:
-        return super().to_internal_value(data).lower()
+        local_part, separator, domain = super().to_internal_value(data).lower().rpartition("@")
+        try:
+            # SMTP needs the ASCII form of a domain, and one mailbox must map to one account.
+            return f"{local_part}{separator}{punycode(domain)}"
+        except UnicodeError:
+            self.fail("invalid")
 
 
 class AcceptsTermsField(serializers.BooleanField):
@@ -41,6 +47,13 @@ class VerifyCodeSerializer(serializers.Serializer[Any]):
         if not re.fullmatch(r"[0-9]{6}", code):
             raise serializers.ValidationError("Enter the 6-digit code from the email.")
         return code
+
+
+class AppleSignInSerializer(serializers.Serializer[Any]):
+    identity_token = serializers.CharField(max_length=4096)
+    nonce = serializers.CharField(
+        max_length=256, help_text="The value whose SHA-256 hex digest was given to Apple."
+    )
 
 
 class CurrentPlayerSerializer(serializers.Serializer[Any]):

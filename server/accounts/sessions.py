@@ -51,7 +51,8 @@ def renew_session(session: Session) -> str:
 def get_active_session(raw_token: Any) -> Session:
     """Return the session of raw_token, with its user, or raise UnauthenticatedError."""
     try:
-        token = SessionToken(raw_token)
+        # Given None, the constructor would issue a new token instead of checking one.
+        token = SessionToken(raw_token or "")
     except TokenError:
         raise UnauthenticatedError(SESSION_ENDED_MESSAGE) from None
 

@@ -4,7 +4,7 @@ import logging
 import secrets
 from datetime import timedelta
 
-from django.core.mail import send_mail
+from django.core.mail import EmailMessage, get_connection
 from django.db.models import F
 from django.utils import timezone
 from django.utils.crypto import salted_hmac
@@ -34,21 +34,27 @@ def hash_code(email: str, code: str) -> str:
     return salted_hmac("sign-in-code", f"{email}:{code}", algorithm="sha256").hexdigest()
 
 
+def build_code_email(email: str, code: str) -> EmailMessage:
+    return EmailMessage(
+        subject=f"{code} is your FirstPick code",
+        body=(
+            f"Your FirstPick sign-in code is {code}.\n\n"
+            f"It works for {CODE_LIFETIME_MINUTES} minutes. Never share it with anyone.\n"
+            "If you didn't ask for it, you can ignore this email.\n"
+        ),
+        to=[email],
+    )
+
+
 def send_sign_in_code(email: str, ip_address: str) -> None:
+    """Email a new code. It replaces the previous one only once the mail server accepts it."""
     IP_ADDRESS_LIMIT.enforce(ip_address)
-    EMAIL_LIMIT.enforce(email)
     code = f"{secrets.randbelow(1_000_000):06d}"
     try:
-        send_mail(
-            subject=f"{code} is your FirstPick code",
-            message=(
-                f"Your FirstPick sign-in code is {code}.\n\n"
-                f"It works for {CODE_LIFETIME_MINUTES} minutes. Never share it with anyone.\n"
-                "If you didn't ask for it, you can ignore this email.\n"
-            ),
-            from_email=None,
-            recipient_list=[email],
-        )
+        with get_connection() as connection:
+            # Counted once connected, so that retries during an SMTP outage lock nobody out.
+            EMAIL_LIMIT.enforce(email)
+            connection.send_messages([build_code_email(email, code)])
     except OSError as error:
         # The text of an SMTP error can hold the recipient's address.
         logger.error("Sending a sign-in code failed with %s", type(error).__name__)

@@ -2,9 +2,15 @@ from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
 
+from accounts.apple_sign_in import get_or_create_apple_user, verify_identity_token
 from accounts.base_views import PublicView, SignedInView
 from accounts.permissions import IsSignedIn
-from accounts.serializers import SendCodeSerializer, SessionSerializer, VerifyCodeSerializer
+from accounts.serializers import (
+    AppleSignInSerializer,
+    SendCodeSerializer,
+    SessionSerializer,
+    VerifyCodeSerializer,
+)
 from accounts.sessions import end_session, renew_session, start_session
 from accounts.sign_in_codes import send_sign_in_code, verify_sign_in_code
 from core.validation import validate_data
@@ -22,6 +28,14 @@ class VerifyCodeView(PublicView):
     @extend_schema(request=VerifyCodeSerializer, responses=SessionSerializer)
     def post(self, request: Request) -> Response:
         user = verify_sign_in_code(**validate_data(VerifyCodeSerializer, request.data))
+        return Response(SessionSerializer({"token": start_session(user), "user": user}).data)
+
+
+class AppleSignInView(PublicView):
+    @extend_schema(request=AppleSignInSerializer, responses=SessionSerializer)
+    def post(self, request: Request) -> Response:
+        identity = verify_identity_token(**validate_data(AppleSignInSerializer, request.data))
+        user = get_or_create_apple_user(identity)
         return Response(SessionSerializer({"token": start_session(user), "user": user}).data)
 
 

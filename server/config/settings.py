@@ -90,6 +90,11 @@ if "MEDIA_BUCKET" in env:
         }
     }
 
+# Sign in with Apple
+
+APPLE_BUNDLE_IDS = env.list("APPLE_BUNDLE_IDS", default=["com.firstpick.app"])
+APPLE_KEYS_URL = env.str("APPLE_KEYS_URL", default="https://appleid.apple.com/auth/keys")
+
 # Mail
 
 globals().update(env.email_url("EMAIL_URL"))
@@ -112,6 +117,10 @@ CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
     "send-unread-message-emails": {
         "task": "messaging.tasks.send_unread_message_emails",
         "schedule": crontab(),
+    },
+    "delete-expired-sign-ins": {
+        "task": "accounts.tasks.delete_expired_sign_ins",
+        "schedule": crontab(hour=8, minute=10),
     },
     "delete-old-notifications": {
         "task": "notifications.tasks.delete_old_notifications",

@@ -1,6 +1,7 @@
 from django.core import mail
 
 from accounts.sign_in_codes import send_sign_in_code
+from tests.accounts.apple_issuer import build_apple_credential
 from tests.permissions.table import EVERYONE, SIGNED_IN, Call, add_row
 
 EMAIL = "new@example.com"
@@ -19,5 +20,11 @@ add_row(
     build_call=lambda world: Call(data={"email": EMAIL}),
 )
 add_row("POST", "/auth/code/verify", allow=EVERYONE, build_call=build_verify_call)
+add_row(
+    "POST",
+    "/auth/apple",
+    allow=EVERYONE,
+    build_call=lambda world: Call(data=build_apple_credential()),
+)
 add_row("POST", "/auth/renew", allow=SIGNED_IN)
 add_row("POST", "/auth/sign-out", allow=SIGNED_IN)
