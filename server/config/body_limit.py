@@ -8,11 +8,13 @@ from dataclasses import dataclass
 
 from channels.db import database_sync_to_async
 from starlette.datastructures import Headers
-from starlette.responses import JSONResponse
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from accounts.sessions import get_active_session
+from clips.models import MAX_CLIP_SIZE_BYTES
+from clips.serializers import CLIP_TOO_LARGE_MESSAGE
 from core.errors import BodyTooLargeError, RefusalError
+from core.media import build_refusal_response
 
 KILOBYTE = 1024
 MEGABYTE = 1024 * KILOBYTE
@@ -28,7 +30,7 @@ class BodyLimit:
 JSON_LIMIT = BodyLimit(256 * KILOBYTE, "That's too much to send at once. The limit is 256 KB.")
 UPLOAD_LIMITS = {
     re.compile(r"/clips"): BodyLimit(
-        200 * MEGABYTE + MULTIPART_OVERHEAD_BYTES, "That clip is too big. Pick one under 200 MB."
+        MAX_CLIP_SIZE_BYTES + MULTIPART_OVERHEAD_BYTES, CLIP_TOO_LARGE_MESSAGE
     ),
     re.compile(r"/schools/[^/]+/logo"): BodyLimit(
         5 * MEGABYTE + MULTIPART_OVERHEAD_BYTES, "That image is too big. Pick one under 5 MB."
@@ -74,4 +76,4 @@ class BodyLimitMiddleware:
                 raise BodyTooLargeError(limit.message)
             await self.application(scope, limit_received_bytes(receive, limit), send)
         except RefusalError as error:
-            await JSONResponse(error.get_body(), error.status_code)(scope, receive, send)
+            await build_refusal_response(error)(scope, receive, send)

@@ -86,7 +86,12 @@ if "MEDIA_BUCKET" in env:
     STORAGES = {
         "default": {
             "BACKEND": "storages.backends.s3.S3Storage",
-            "OPTIONS": {"bucket_name": env.str("MEDIA_BUCKET"), "signature_version": "s3v4"},
+            "OPTIONS": {
+                "bucket_name": env.str("MEDIA_BUCKET"),
+                "signature_version": "s3v4",
+                # By default an opened file is downloaded into memory, whatever its size.
+                "max_memory_size": 8 * 1024 * 1024,
+            },
         }
     }
 
@@ -121,6 +126,11 @@ CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
     "delete-expired-sign-ins": {
         "task": "accounts.tasks.delete_expired_sign_ins",
         "schedule": crontab(hour=8, minute=10),
+    },
+    "resume-stalled-clips": {"task": "clips.tasks.resume_stalled_clips", "schedule": crontab()},
+    "delete-orphan-clip-files": {
+        "task": "clips.tasks.delete_orphan_files",
+        "schedule": crontab(hour=8, minute=40),
     },
     "delete-old-notifications": {
         "task": "notifications.tasks.delete_old_notifications",

@@ -1,0 +1,95 @@
+import uuid
+from typing import Any
+
+from django.core.files.uploadedfile import UploadedFile
+from rest_framework import serializers
+
+from clips.links import get_site_name, parse_video_url
+from clips.models import MAX_CLIP_SIZE_BYTES, Clip
+from core.errors import BodyTooLargeError
+from core.media import build_media_url
+from games.models import Game
+
+CLIP_TOO_LARGE_MESSAGE = "That clip is too big. Pick one under 200 MB."
+MISSING_TITLE_MESSAGE = "Give your clip a title."
+MISSING_GAME_MESSAGE = "Choose the game in this clip."
+
+
+class ClipSerializer(serializers.ModelSerializer[Clip]):
+    player_id = serializers.UUIDField()
+    game_id = serializers.UUIDField()
+    game_name = serializers.CharField(source="game.name")
+    url = serializers.SerializerMethodField()
+    thumbnail_url = serializers.SerializerMethodField()
+    site_name = serializers.SerializerMethodField()
+
+    class Meta:
+        model = Clip
+        fields = [
+            "id",
+            "client_id",
+            "player_id",
+            "game_id",
+            "game_name",
+            "title",
+            "source",
+            "url",
+            "thumbnail_url",
+            "site_name",
+            "duration_s",
+            "status",
+            "failure_reason",
+            "created_at",
+        ]
+        read_only_fields = fields
+
+    def get_url(self, clip: Clip) -> str | None:
+        return clip.url or build_media_url(clip.video_name)
+
+    def get_thumbnail_url(self, clip: Clip) -> str | None:
+        return build_media_url(clip.thumbnail_name)
+
+    def get_site_name(self, clip: Clip) -> str | None:
+        return get_site_name(clip.url)
+
+
+class ClipDetailsSerializer(serializers.Serializer[Any]):
+    title = serializers.CharField(
+        max_length=80,
+        error_messages={
+            "required": MISSING_TITLE_MESSAGE,
+            "blank": MISSING_TITLE_MESSAGE,
+            "max_length": "Keep the title to 80 characters.",
+        },
+    )
+    game_id = serializers.PrimaryKeyRelatedField(
+        source="game",
+        queryset=Game.objects.all(),
+        pk_field=serializers.UUIDField(error_messages={"invalid": MISSING_GAME_MESSAGE}),
+        error_messages=dict.fromkeys(["required", "null", "does_not_exist"], MISSING_GAME_MESSAGE),
+    )
+
+
+class NewClipSerializer(ClipDetailsSerializer):
+    client_id = serializers.UUIDField(default=uuid.uuid4)
+    file = serializers.FileField(
+        required=False, error_messages={"empty": "That file is empty. Pick another clip."}
+    )
+    url = serializers.CharField(
+        required=False,
+        max_length=2000,
+        error_messages={"blank": "Paste a link to your clip.", "max_length": "That's too long."},
+    )
+
+    def validate_file(self, file: UploadedFile) -> UploadedFile:
+        if (file.size or 0) > MAX_CLIP_SIZE_BYTES:
+            raise BodyTooLargeError(CLIP_TOO_LARGE_MESSAGE)
+        return file
+
+    def validate_url(self, pasted_text: str) -> str:
+        return parse_video_url(pasted_text)
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        if ("file" in attrs) == ("url" in attrs):
+            raise serializers.ValidationError("Add either a video file or a link.")
+        return attrs
