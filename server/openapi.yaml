@@ -264,6 +264,119 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Refusal'
+  /clips:
+    post:
+      operationId: clips_create
+      description: The base of every route that needs a session.
+      tags:
+      - clips
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewClipRequest'
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/NewClipRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Clip'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /clips/{clip_id}:
+    get:
+      operationId: clips_retrieve
+      description: The base of every route that needs a session.
+      parameters:
+      - in: path
+        name: clip_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clips
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Clip'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+    patch:
+      operationId: clips_partial_update
+      description: The base of every route that needs a session.
+      parameters:
+      - in: path
+        name: clip_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clips
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedClipDetailsRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Clip'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+    delete:
+      operationId: clips_destroy
+      description: The base of every route that needs a session.
+      parameters:
+      - in: path
+        name: clip_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clips
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
   /conversations:
     get:
       operationId: conversations_list
@@ -917,6 +1030,46 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Refusal'
+  /players/{player_id}/clips:
+    get:
+      operationId: players_clips_list
+      description: The base of every route that needs a session.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 25
+      - in: path
+        name: player_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - players
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClipPage'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
   /players/{player_id}/game-entries:
     post:
       operationId: players_game_entries_create
@@ -1515,6 +1668,93 @@ components:
       - rank_tier
       - role
       - tier_name
+    Clip:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        client_id:
+          type: string
+          format: uuid
+          readOnly: true
+        player_id:
+          type: string
+          format: uuid
+        game_id:
+          type: string
+          format: uuid
+        game_name:
+          type: string
+        title:
+          type: string
+          readOnly: true
+        source:
+          enum:
+          - upload
+          - link
+          type: string
+          readOnly: true
+        url:
+          type: string
+          nullable: true
+          readOnly: true
+        thumbnail_url:
+          type: string
+          nullable: true
+          readOnly: true
+        site_name:
+          type: string
+          nullable: true
+          readOnly: true
+        duration_s:
+          type: integer
+          readOnly: true
+          nullable: true
+        status:
+          enum:
+          - uploading
+          - processing
+          - ready
+          - failed
+          type: string
+          readOnly: true
+        failure_reason:
+          type: string
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - client_id
+      - created_at
+      - duration_s
+      - failure_reason
+      - game_id
+      - game_name
+      - id
+      - player_id
+      - site_name
+      - source
+      - status
+      - thumbnail_url
+      - title
+      - url
+    ClipPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Clip'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     CommittedSchool:
       type: object
       properties:
@@ -2088,6 +2328,29 @@ components:
       required:
       - next
       - results
+    NewClipRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 80
+        game_id:
+          type: string
+          format: uuid
+        client_id:
+          type: string
+          format: uuid
+        file:
+          type: string
+          format: binary
+        url:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - game_id
+      - title
     NewPlayerRequest:
       type: object
       properties:
@@ -2271,6 +2534,16 @@ components:
           type: boolean
         message_email:
           type: boolean
+    PatchedClipDetailsRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 80
+        game_id:
+          type: string
+          format: uuid
     PatchedNotificationSettingsRequest:
       type: object
       properties:

@@ -6,6 +6,7 @@ from rest_framework import serializers
 
 from clips.links import get_site_name, parse_video_url
 from clips.models import MAX_CLIP_SIZE_BYTES, Clip
+from core.contact_info import validate_no_contact_info
 from core.errors import BodyTooLargeError
 from core.media import build_media_url
 from games.models import Game
@@ -56,6 +57,7 @@ class ClipSerializer(serializers.ModelSerializer[Clip]):
 class ClipDetailsSerializer(serializers.Serializer[Any]):
     title = serializers.CharField(
         max_length=80,
+        validators=[validate_no_contact_info],
         error_messages={
             "required": MISSING_TITLE_MESSAGE,
             "blank": MISSING_TITLE_MESSAGE,

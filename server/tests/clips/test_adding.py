@@ -144,6 +144,7 @@ def test_repeated_link_adds_no_duplicate(add_link):
     [
         {"title": " "},
         {"title": "a" * 81},
+        {"title": "Ace, email maya@example.com"},
         {"game_id": uuid.UUID(int=1)},
         {"game_id": "valorant"},
         {"url": "https://video.example/1"},
