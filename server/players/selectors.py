@@ -12,11 +12,17 @@ def can_view_hidden_profiles(viewer: User) -> bool:
     return viewer.role == Role.ORGANIZER or is_verified_recruiter(viewer)
 
 
-def get_visible_players(viewer: User) -> QuerySet[PlayerProfile]:
-    players = PlayerProfile.objects.filter(is_active=True)
+def build_visibility_condition(viewer: User, *, prefix: str = "") -> Q:
+    """Return the condition "viewer may see the player". prefix is the path to PlayerProfile."""
+    is_active = Q((f"{prefix}is_active", True))
     if can_view_hidden_profiles(viewer):
-        return players
-    return players.filter(Q(visibility=Visibility.PUBLIC) | Q(user_id=viewer.id))
+        return is_active
+    is_public = Q((f"{prefix}visibility", Visibility.PUBLIC))
+    return is_active & (is_public | Q((f"{prefix}user_id", viewer.id)))
+
+
+def get_visible_players(viewer: User) -> QuerySet[PlayerProfile]:
+    return PlayerProfile.objects.filter(build_visibility_condition(viewer))
 
 
 def get_player_or_refuse(players: QuerySet[PlayerProfile], player_id: UUID) -> PlayerProfile:

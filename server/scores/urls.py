@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from scores import views
+
+urlpatterns = [
+    path("rankings", views.RankingsView.as_view()),
+    path("me/score", views.ScoreSummaryView.as_view()),
+    path("me/score-events", views.ScoreEventListView.as_view()),
+]
