@@ -711,6 +711,61 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Refusal'
+  /me/score:
+    get:
+      operationId: me_score_retrieve
+      description: The base of every route that needs a session.
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ScoreSummary'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /me/score-events:
+    get:
+      operationId: me_score_events_retrieve
+      description: The base of every route that needs a session.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 25
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ScoreEventPage'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
   /notifications:
     get:
       operationId: notifications_list
@@ -1332,6 +1387,113 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/SearchCount'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /rankings:
+    get:
+      operationId: rankings_retrieve
+      description: The base of every route that needs a session.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: game_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: grad_year
+        schema:
+          type: integer
+          maximum: 2999
+          minimum: 1900
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 25
+      - in: query
+        name: state
+        schema:
+          enum:
+          - AL
+          - AK
+          - AZ
+          - AR
+          - CA
+          - CO
+          - CT
+          - DE
+          - DC
+          - FL
+          - GA
+          - HI
+          - ID
+          - IL
+          - IN
+          - IA
+          - KS
+          - KY
+          - LA
+          - ME
+          - MD
+          - MA
+          - MI
+          - MN
+          - MS
+          - MO
+          - MT
+          - NE
+          - NV
+          - NH
+          - NJ
+          - NM
+          - NY
+          - NC
+          - ND
+          - OH
+          - OK
+          - OR
+          - PA
+          - RI
+          - SC
+          - SD
+          - TN
+          - TX
+          - UT
+          - VT
+          - VA
+          - WA
+          - WV
+          - WI
+          - WY
+          - AS
+          - GU
+          - MP
+          - PR
+          - VI
+          type: string
+          minLength: 1
+      tags:
+      - rankings
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RankingsPage'
           description: ''
         default:
           description: Refusal
@@ -2534,6 +2696,21 @@ components:
           type: boolean
         message_email:
           type: boolean
+    OwnRanking:
+      type: object
+      properties:
+        national_rank:
+          type: integer
+        varsity_score:
+          type: integer
+          description: The score when the rank was computed.
+        rank_change:
+          type: integer
+          description: Over 30 days. Positive is an improvement.
+      required:
+      - national_rank
+      - rank_change
+      - varsity_score
     PatchedClipDetailsRequest:
       type: object
       properties:
@@ -2860,6 +3037,22 @@ components:
       - state
       - varsity_score
       - visibility
+    ProfileBonus:
+      type: object
+      properties:
+        is_granted:
+          type: boolean
+        has_gpa:
+          type: boolean
+        has_game_entry:
+          type: boolean
+        has_ready_clip:
+          type: boolean
+      required:
+      - has_game_entry
+      - has_gpa
+      - has_ready_clip
+      - is_granted
     ProfileInputRequest:
       type: object
       properties:
@@ -2953,6 +3146,54 @@ components:
       - gamer_tag
       - grad_year
       - state
+    RankingRow:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        national_rank:
+          type: integer
+        varsity_score:
+          type: integer
+        display_name:
+          type: string
+        gamer_tag:
+          type: string
+        grad_year:
+          type: integer
+        state:
+          type: string
+        game_name:
+          type: string
+          nullable: true
+      required:
+      - display_name
+      - game_name
+      - gamer_tag
+      - grad_year
+      - id
+      - national_rank
+      - state
+      - varsity_score
+    RankingsPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/RankingRow'
+        next:
+          type: string
+          nullable: true
+        computed_at:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - computed_at
+      - next
+      - results
     RecruiterApplication:
       type: object
       description: For the recruiter and Organizers only, because it holds the email
@@ -3202,6 +3443,107 @@ components:
       required:
       - name
       - state
+    ScoreEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        delta:
+          type: integer
+          readOnly: true
+        reason:
+          enum:
+          - profile_complete
+          - match_win
+          - match_loss
+          - tournament_win
+          - runner_up
+          - semifinal
+          - correction
+          type: string
+          readOnly: true
+        description:
+          type: string
+          readOnly: true
+        source_match:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        source_tournament:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - created_at
+      - delta
+      - description
+      - id
+      - reason
+      - source_match
+      - source_tournament
+    ScoreEventPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ScoreEvent'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    ScorePoint:
+      type: object
+      properties:
+        at:
+          type: string
+          format: date-time
+        score:
+          type: integer
+      required:
+      - at
+      - score
+    ScoreSummary:
+      type: object
+      properties:
+        varsity_score:
+          type: integer
+        completed_match_count:
+          type: integer
+        ranking:
+          allOf:
+          - $ref: '#/components/schemas/OwnRanking'
+          nullable: true
+        history:
+          type: array
+          items:
+            $ref: '#/components/schemas/ScorePoint'
+        bonus:
+          $ref: '#/components/schemas/ProfileBonus'
+        starting_score:
+          type: integer
+        points_by_reason:
+          type: object
+          additionalProperties:
+            type: integer
+      required:
+      - bonus
+      - completed_match_count
+      - history
+      - points_by_reason
+      - ranking
+      - starting_score
+      - varsity_score
     SearchCount:
       type: object
       properties:

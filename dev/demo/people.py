@@ -9,6 +9,7 @@ from demo.world import ACCOUNT_EMAILS, World
 from games.models import TIER_COUNT, Game
 from players.gamer_tags import build_gamer_tag_key
 from players.models import GameEntry, PlayerProfile, Visibility
+from players.search_terms import index_player_names
 
 GENERATED_PLAYER_COUNT = 300
 # The school year that ends in year N + 1 starts in this month of year N.
@@ -24,7 +25,7 @@ def create_player(
 ) -> PlayerProfile:
     created_at = world.pick_past_time(100, 400)
     email = email or f"{gamer_tag.lower()}@firstpick.example"
-    return PlayerProfile.objects.create(
+    player = PlayerProfile.objects.create(
         user=world.create_user(email, Role.PLAYER, created_at),
         gamer_tag=gamer_tag,
         gamer_tag_key=build_gamer_tag_key(gamer_tag),
@@ -32,6 +33,8 @@ def create_player(
         score_reached_at=created_at,
         **{"visibility": Visibility.PUBLIC, **fields},
     )
+    index_player_names([player])
+    return player
 
 
 def generate_stats(world: World, game: Game, rank_tier: int) -> dict[str, float]:

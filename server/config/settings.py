@@ -119,6 +119,10 @@ CELERY_BROKER_URL = REDIS_URL
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
+    "recompute-national-ranks": {
+        "task": "scores.tasks.recompute_national_ranks",
+        "schedule": crontab(minute=0),
+    },
     "send-unread-message-emails": {
         "task": "messaging.tasks.send_unread_message_emails",
         "schedule": crontab(),

@@ -27,10 +27,14 @@ def record_ranks(day: date, ranked_player_ids: Iterable[UUID]) -> None:
 
     rows_of_day = RankHistoryShard.objects.filter(day=day)
     for shards in iterate_batches(sorted(ranks_by_shard), SHARD_BATCH_SIZE):
-        stored = dict(rows_of_day.filter(shard__in=shards).values_list("shard", "rank_by_player_id"))
+        stored = dict(
+            rows_of_day.filter(shard__in=shards).values_list("shard", "rank_by_player_id")
+        )
         changed_rows = [
             RankHistoryShard(
-                shard=shard, day=day, rank_by_player_id=ranks_by_shard[shard] | stored.get(shard, {})
+                shard=shard,
+                day=day,
+                rank_by_player_id=ranks_by_shard[shard] | stored.get(shard, {}),
             )
             for shard in shards
             if ranks_by_shard[shard].keys() - stored.get(shard, {})
@@ -45,7 +49,9 @@ def record_ranks(day: date, ranked_player_ids: Iterable[UUID]) -> None:
 
 def delete_expired_ranks(today: date) -> None:
     expired_rows = RankHistoryShard.objects.filter(day__lt=today - HISTORY_WINDOW)
-    for row_ids in iterate_batches(list(expired_rows.values_list("id", flat=True)), SHARD_BATCH_SIZE):
+    for row_ids in iterate_batches(
+        list(expired_rows.values_list("id", flat=True)), SHARD_BATCH_SIZE
+    ):
         RankHistoryShard.objects.filter(id__in=row_ids).delete()
 
 

@@ -1,7 +1,7 @@
 import factory
 from django.utils import timezone
 
-from accounts.models import Role
+from accounts.models import Role, User
 from players.gamer_tags import build_gamer_tag_key
 from players.models import GameEntry, PlayerProfile, Visibility
 from players.search_terms import index_player_names
@@ -28,6 +28,10 @@ class PlayerFactory(factory.django.DjangoModelFactory):
             index_player_names([self])
 
 
+class RankablePlayerFactory(PlayerFactory):
+    completed_match_count = 1
+
+
 class GameEntryFactory(factory.django.DjangoModelFactory):
     class Meta:
         model = GameEntry
@@ -50,3 +54,10 @@ def build_new_player_body(**overrides):
         "accepts_terms": True,
         **overrides,
     }
+
+
+def create_players_in_bulk(player_count, **fields):
+    users = User.objects.bulk_create(UserFactory.build_batch(player_count, role=Role.PLAYER))
+    return PlayerProfile.objects.bulk_create(
+        PlayerFactory.build(user=user, **fields) for user in users
+    )
