@@ -1,5 +1,4 @@
 const path = require('node:path');
-
 const { getDefaultConfig } = require('expo/metro-config');
 
 const rootDirectory = path.resolve(__dirname, '..');

@@ -1,8 +1,5 @@
-import { tokenStorage } from '../services/device/tokenStorage';
+import { createDeviceServices } from '../services/device';
 import { crashReporter } from './standins/crashReporter';
 
-/** For Expo Go: the real device services, and a stand-in for each that must not run there. */
-export const phoneServices = {
-  crashReporter,
-  tokenStorage,
-};
+/** For Expo Go: the real device services, with crash reports kept on the device. */
+export const phoneServices = { ...createDeviceServices(), crashReporter };

@@ -30,6 +30,7 @@ def create_player(
         gamer_tag=gamer_tag,
         gamer_tag_key=build_gamer_tag_key(gamer_tag),
         age_checked_at=created_at,
+        changed_at=created_at,
         score_reached_at=created_at,
         **{"visibility": Visibility.PUBLIC, **fields},
     )

@@ -27,9 +27,9 @@ function startProcess(executable, args, { cwd, env, output = 'inherit' } = {}) {
 
   return {
     pid: child.pid,
+    outputStreams: [child.stdout, child.stderr],
     /** Resolves to the exit code, or to null after a signal. */
     exited,
-    isRunning,
     async stop(signal = 'SIGKILL') {
       child.kill(signal);
       await exited;

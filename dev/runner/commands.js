@@ -12,7 +12,7 @@ const pythonArguments = {
     'uvicorn',
     `--host=${host}`,
     `--port=${port}`,
-    '--no-access-log',
+    '--log-level=warning',
     '--timeout-graceful-shutdown=2',
     ASGI_APPLICATION,
   ],

@@ -1,5 +1,8 @@
 /** `npm run dev`: prepares the database, then runs the server's processes and Expo. */
+const { spawn } = require('node:child_process');
+const { once } = require('node:events');
 const fs = require('node:fs');
+const readline = require('node:readline');
 
 const { engines } = require('../../package.json');
 const { startProcess } = require('./childProcess');
@@ -7,10 +10,10 @@ const { pythonArguments } = require('./commands');
 const { SetupError, runScript } = require('./errors');
 const { buildEnvironment, getAppOrigins, prepareDataDirectory } = require('./localServer');
 const { checkPortsAreFree, parseFlags, resolveOptions } = require('./options');
-const { DEV_DIRECTORY, EXPO_CLI_PATH, ROOT_DIRECTORY, SERVER_DIRECTORY } = require('./paths');
+const { DEV_DIRECTORY, EXPO_CLI_PATH, SERVER_DIRECTORY } = require('./paths');
 const { checkPythonPackages, findPython } = require('./python');
 
-const STOP_TIMEOUT_MS = 5000;
+const STOP_SIGNALS = ['SIGHUP', 'SIGINT', 'SIGTERM'];
 
 function checkNode() {
   const minimumVersion = engines.node.replace('>=', '');
@@ -53,39 +56,45 @@ function quoteCommand(words) {
   return words.map((word) => `'${word.replaceAll("'", "'\\''")}'`).join(' ');
 }
 
-function buildServerCommands(python, env, { bindHost, dataDirectory, ports }) {
+/** Starts the server's processes. watchfiles restarts each one when a Python file changes. */
+function startServer(python, env, { bindHost, dataDirectory, ports }) {
   const argumentsByName = {
     api: pythonArguments.api(bindHost, ports.api),
     socket: pythonArguments.socket(bindHost, ports.socket),
     worker: pythonArguments.worker(),
     beat: pythonArguments.beat(dataDirectory),
   };
-  const restartOnEdit = [python, '-m', 'watchfiles', '--filter=python', '--verbosity=warning'];
-  return Object.entries(argumentsByName).map(([name, args]) => ({
-    name,
-    command: `exec ${quoteCommand([...restartOnEdit, quoteCommand([python, ...args])])}`,
-    cwd: SERVER_DIRECTORY,
-    env,
-  }));
+  const watchArguments = ['-m', 'watchfiles', '--filter=python', '--verbosity=warning'];
+  for (const [name, args] of Object.entries(argumentsByName)) {
+    const { outputStreams } = startProcess(
+      python,
+      [...watchArguments, quoteCommand([python, ...args])],
+      { cwd: SERVER_DIRECTORY, env, output: 'pipe' },
+    );
+    for (const input of outputStreams) {
+      readline.createInterface({ input }).on('line', (line) => console.log(`[${name}] ${line}`));
+    }
+  }
 }
 
-function buildExpoCommand({ isLoopbackOnly, ports, publicHost }) {
+/** Runs Expo on this terminal, for its QR code and shortcuts. Resolves to its exit code. */
+async function runExpo({ isLoopbackOnly, ports, publicHost }) {
   const args = ['start', DEV_DIRECTORY, '--go', '--port', String(ports.expo)];
   if (isLoopbackOnly) args.push('--localhost');
-  return {
-    name: 'expo',
-    command: `exec ${quoteCommand([process.execPath, EXPO_CLI_PATH, ...args])}`,
-    cwd: ROOT_DIRECTORY,
-    // Expo needs the terminal for its QR code and its keyboard shortcuts.
-    raw: true,
+  const expo = spawn(process.execPath, [EXPO_CLI_PATH, ...args], {
+    stdio: 'inherit',
     env: {
-      EXPO_OFFLINE: process.env.EXPO_OFFLINE ?? '1',
+      EXPO_OFFLINE: '1',
+      ...process.env,
       REACT_NATIVE_PACKAGER_HOSTNAME: publicHost,
       EXPO_PUBLIC_DEV_API_PORT: String(ports.api),
       EXPO_PUBLIC_DEV_SOCKET_PORT: String(ports.socket),
       EXPO_PUBLIC_DEV_MAIL_PORT: String(ports.mail),
     },
-  };
+  });
+  for (const signal of STOP_SIGNALS) process.on(signal, () => expo.kill(signal));
+  const [exitCode] = await once(expo, 'exit');
+  return exitCode ?? 0;
 }
 
 function printAddresses({ isLoopbackOnly, ports, publicHost }) {
@@ -112,21 +121,9 @@ async function runDevelopmentServers() {
   await prepareDatabase(startPython, options);
 
   printAddresses(options);
-  // Loaded after checkNode, which explains a missing node_modules directory.
-  const { concurrently } = require('concurrently');
-  const { result } = concurrently(
-    [...buildServerCommands(python, env, options), buildExpoCommand(options)],
-    {
-      prefixColors: ['auto'],
-      killOthersOn: ['success', 'failure'],
-      killTimeout: STOP_TIMEOUT_MS,
-      successCondition: 'first',
-    },
-  );
-  return result.then(
-    () => 0,
-    () => 1,
-  );
+  startServer(python, env, options);
+  // Every process of startProcess ends with this one, which ends with Expo.
+  return runExpo(options);
 }
 
 runScript(runDevelopmentServers);

@@ -1,6 +1,5 @@
 const crypto = require('node:crypto');
 const http = require('node:http');
-
 const axios = require('axios');
 
 /** Returns an address from the range that RFC 3849 reserves for documentation. */

@@ -1,5 +1,4 @@
 const { on, once } = require('node:events');
-
 const WebSocket = require('ws');
 
 /** Opens a socket as `user` and waits for `ready`. Frames are queued until they are read. */

@@ -35,6 +35,8 @@ export async function startDevServer({ args = [], env: extraEnv } = {}) {
     ...process.env,
     DATABASE_URL: '',
     REDIS_URL: '',
+    // Stops Expo from downloading its debugger and from announcing itself on the network.
+    EXPO_UNSTABLE_HEADLESS: '1',
     DEV_DATA_DIRECTORY: dataDirectory,
   };
   const ports = {};

@@ -19,6 +19,7 @@ function buildStorageState(stack, user) {
 }
 
 export const test = base.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
   stack: [({}, provide) => provide(JSON.parse(process.env.FIRSTPICK_STACK)), { scope: 'worker' }],
 
   organizer: [

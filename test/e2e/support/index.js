@@ -1,6 +1,2 @@
-export { expect } from '@playwright/test';
-
-export { connectSocket } from '../../stack/socketClient';
-export { findGame, generateEmail, generateName } from '../../stack/users';
 export { test } from './fixtures';
-export * from './network';
+export * from './helpers';

@@ -1,19 +1,24 @@
+const ABNORMAL_CLOSURE = { code: 1006 };
+
 const networks = new WeakMap();
 
 /** Relays the context's WebSockets, because Chromium's offline mode leaves open ones open. */
 export async function controlNetwork(context, stack) {
-  const network = { stack, isOffline: false, sockets: [] };
+  const network = { stack, isOffline: false, connections: [] };
   networks.set(context, network);
   await context.routeWebSocket(stack.socketUrl, (socket) => {
-    if (network.isOffline) return socket.close({ code: 1006 });
-    network.sockets.push(socket, socket.connectToServer());
+    if (network.isOffline) return socket.close(ABNORMAL_CLOSURE);
+    network.connections.push({ socket, server: socket.connectToServer() });
   });
 }
 
 /** Closes the page's WebSockets and leaves it online. */
 export async function dropSockets(page) {
-  const { sockets } = networks.get(page.context());
-  await Promise.all(sockets.splice(0).map((socket) => socket.close()));
+  for (const { socket, server } of networks.get(page.context()).connections.splice(0)) {
+    await socket.close(ABNORMAL_CLOSURE);
+    // The relay's side is a browser WebSocket, which may not send the code 1006.
+    await server.close({ code: 1000 });
+  }
 }
 
 /** Cuts off the API and WebSockets. `page.reload()` then is a cold start without a network. */

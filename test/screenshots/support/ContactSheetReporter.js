@@ -1,6 +1,5 @@
 import fs from 'node:fs';
 import path from 'node:path';
-
 import { chromium } from '@playwright/test';
 
 import { browserOptions } from '../../e2e/support/browserOptions';

@@ -1,6 +1,5 @@
 import path from 'node:path';
-
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
 
 import { ROOT_DIRECTORY } from '../../../dev/runner/paths';

@@ -7,7 +7,7 @@ import { createApiClient } from '../../stack/apiClient';
 import { signIn } from '../../stack/users';
 import { capture } from './capture';
 
-export * from '../../e2e/support';
+export * from '../../e2e/support/helpers';
 export { capture };
 
 /** An address gets 5 codes an hour, so sessions are kept in a file that outlives a worker. */
