@@ -619,6 +619,67 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Refusal'
+    post:
+      operationId: games_create
+      description: The base of every route that needs a session.
+      tags:
+      - games
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateGameRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Game'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /games/{game_id}:
+    put:
+      operationId: games_update
+      description: Entries, openings and saved filters follow a renamed role, and
+        lose a removed one.
+      parameters:
+      - in: path
+        name: game_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - games
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UpdateGameRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Game'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
   /health:
     get:
       operationId: health_retrieve
@@ -1985,6 +2046,45 @@ components:
       required:
       - next
       - results
+    CreateGameRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        team_size:
+          type: integer
+          maximum: 12
+          minimum: 1
+        tier_names:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 40
+          maxItems: 10
+          minItems: 10
+        roles:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 40
+          maxItems: 20
+        suggested_stats:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 40
+          maxItems: 20
+      required:
+      - name
+      - roles
+      - suggested_stats
+      - team_size
+      - tier_names
     CreateRecruiterRequest:
       type: object
       properties:
@@ -2201,6 +2301,10 @@ components:
           - PW
           type: string
           readOnly: true
+        ipeds_id:
+          type: integer
+          readOnly: true
+          nullable: true
         website:
           type: string
           readOnly: true
@@ -2210,6 +2314,7 @@ components:
       required:
       - city
       - id
+      - ipeds_id
       - name
       - state
       - verified
@@ -3597,6 +3702,51 @@ components:
           type: integer
       required:
       - unread_count
+    UpdateGameRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        team_size:
+          type: integer
+          maximum: 12
+          minimum: 1
+        tier_names:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 40
+          maxItems: 10
+          minItems: 10
+        roles:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 40
+          maxItems: 20
+        suggested_stats:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 40
+          maxItems: 20
+        renamed_roles:
+          type: object
+          additionalProperties:
+            type: string
+            minLength: 1
+          description: Maps old names to entries of roles.
+      required:
+      - name
+      - roles
+      - suggested_stats
+      - team_size
+      - tier_names
     VerifyCodeRequest:
       type: object
       properties:

@@ -50,9 +50,11 @@ def renew_session(session: Session) -> str:
 
 def get_active_session(raw_token: Any) -> Session:
     """Return the session of raw_token, with its user, or raise UnauthenticatedError."""
+    if raw_token is None:
+        # Given None, SessionToken would issue a new token instead of checking one.
+        raise UnauthenticatedError
     try:
-        # Given None, the constructor would issue a new token instead of checking one.
-        token = SessionToken(raw_token or "")
+        token = SessionToken(raw_token)
     except TokenError:
         raise UnauthenticatedError(SESSION_ENDED_MESSAGE) from None
 

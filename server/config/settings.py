@@ -97,7 +97,7 @@ if "MEDIA_BUCKET" in env:
 
 # Sign in with Apple
 
-APPLE_BUNDLE_IDS = env.list("APPLE_BUNDLE_IDS", default=["com.firstpick.app"])
+APPLE_BUNDLE_IDS = env.list("APPLE_BUNDLE_IDS", default=["app.firstpick.mobile"])
 APPLE_KEYS_URL = env.str("APPLE_KEYS_URL", default="https://appleid.apple.com/auth/keys")
 
 # Mail

@@ -15,6 +15,7 @@ urlpatterns = [
     path("", include("tournaments.urls")),
     path("", include("recruiting.urls")),
     path("", include("messaging.urls")),
+    path("", include("moderation.game_urls")),
     path("", include("moderation.urls")),
     path("", include("privacy.urls")),
 ]

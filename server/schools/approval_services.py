@@ -35,7 +35,7 @@ def lock_requested_school(school_id: UUID) -> School:
 
 
 def notify_recruiter(recruiter: RecruiterProfile, title: str, body: str) -> None:
-    draft = NotificationDraft(recruiter.pk, NotificationKind.ACCOUNT, title, body, path="/home")
+    draft = NotificationDraft(recruiter.pk, NotificationKind.ACCOUNT, title, body, path="/")
     send_notifications([draft])
     announce_account_change(recruiter.pk)
 

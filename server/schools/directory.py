@@ -4,11 +4,9 @@ from django.db.models import Case, Q, QuerySet, When
 from django.db.models.functions import Length
 
 from core.text import normalize_search_text
-from schools.models import School
+from schools.models import STOP_WORDS, School
 
 MAX_RESULT_COUNT = 25
-# People add or drop these words freely: "The Ohio State University", "University at Buffalo".
-STOP_WORDS = {"the", "of", "at", "and", "in"}
 # Spellings that a word's prefix match does not find.
 WORD_SYNONYMS = {"st": "saint", "saint": "st", "mt": "mount", "mount": "mt", "ft": "fort"}
 
@@ -34,14 +32,13 @@ def search_directory(query: str) -> list[School]:
     phrase = normalize_search_text(query).removeprefix("the ")
     if not phrase:
         return []
+    # "penn st" gives ^(the )?penn\w* st. The phrase holds only letters, digits and spaces.
+    abbreviation_pattern = "^(the )?" + r"\w* ".join(phrase.split())
     match_rank = Case(
         When(search_name__in=[phrase, f"the {phrase}"], then=0),
-        When(search_name__startswith=f"{phrase} ", then=1),
-        When(search_name__startswith=f"the {phrase} ", then=1),
-        When(search_name__contains=f" of {phrase} ", then=1),
-        When(search_name__endswith=f" of {phrase}", then=1),
+        When(search_name__regex=abbreviation_pattern, then=1),
+        When(search_name__regex=f" of {phrase}( |$)", then=1),
         When(search_aliases__contains=f" {phrase} ", then=1),
-        When(search_name__startswith=phrase, then=2),
         When(search_name__contains=f" {phrase}", then=2),
         default=3,
     )

@@ -73,7 +73,7 @@ class Row:
 
 
 def clean_cell(cell: str) -> str:
-    return " ".join(unicodedata.normalize("NFC", cell).split())
+    return re.sub(r"[\s\x00-\x1f]+", " ", unicodedata.normalize("NFC", cell)).strip()
 
 
 def read_lines(path: Path) -> list[str]:

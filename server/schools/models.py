@@ -17,6 +17,14 @@ SCHOOL_STATE_NAMES = {
     "PW": "Palau",
 }
 SEARCH_FIELDS = ["search_name", "search_aliases", "search_text"]
+# People add or drop these words freely: "The Ohio State University", "University at Buffalo".
+STOP_WORDS = {"the", "of", "at", "and", "in"}
+
+
+def build_acronym(name: str) -> str:
+    """Return the initials of name without its campus: "osu" for "Ohio State University-Lima"."""
+    words = normalize_search_text(name.partition("-")[0]).split()
+    return "".join(word[0] for word in words if word not in STOP_WORDS)
 
 
 class School(UuidModel):
@@ -47,7 +55,7 @@ class School(UuidModel):
     search_aliases = models.TextField(default="")
     search_text = models.TextField(default="")
 
-    def save(self, **kwargs: Any) -> None:  # type: ignore[override]
+    def save(self, **kwargs: Any) -> None:
         self.update_search_fields()
         if kwargs.get("update_fields"):
             kwargs["update_fields"] = {*kwargs["update_fields"], *SEARCH_FIELDS}
@@ -57,8 +65,10 @@ class School(UuidModel):
         """Derive SEARCH_FIELDS. save calls this; bulk_create and bulk_update do not."""
         location = f"{self.city} {self.state} {SCHOOL_STATE_NAMES[self.state]}"
         self.search_name = normalize_search_text(self.name)
-        self.search_aliases = f" {normalize_search_text(self.aliases)} "
-        self.search_text = f" {normalize_search_text(f'{self.name} {self.aliases} {location}')} "
+        self.search_aliases = f" {build_acronym(self.name)} {normalize_search_text(self.aliases)} "
+        self.search_text = (
+            f" {self.search_name}{self.search_aliases}{normalize_search_text(location)} "
+        )
 
 
 class RecruiterStatus(models.TextChoices):

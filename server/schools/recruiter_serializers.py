@@ -3,6 +3,7 @@ from typing import Any
 from rest_framework import serializers
 
 from accounts.serializers import AcceptsTermsField
+from core.contact_info import validate_no_contact_info
 from core.states import STATE_NAMES
 from schools.models import RecruiterProfile, School
 
@@ -28,20 +29,24 @@ class DirectoryQuerySerializer(serializers.Serializer[Any]):
 class DirectorySchoolSerializer(serializers.ModelSerializer[School]):
     class Meta:
         model = School
-        fields = ["id", "name", "city", "state", "website", "verified"]
+        fields = ["id", "name", "city", "state", "ipeds_id", "website", "verified"]
         read_only_fields = fields
 
 
 class SchoolRequestSerializer(serializers.Serializer[Any]):
-    name = build_text_field("Enter the school's full name.", 120)
+    name = build_text_field(
+        "Enter the school's full name.", 120, validators=[validate_no_contact_info]
+    )
     state = serializers.ChoiceField(
         list(STATE_NAMES), error_messages={"invalid_choice": "Pick the school's state."}
     )
 
 
 class UpdateRecruiterSerializer(serializers.Serializer[Any]):
-    display_name = build_text_field("Enter your name.", 40, required=False)
-    title = build_text_field("Enter your job title.", 60)
+    display_name = build_text_field(
+        "Enter your name.", 40, required=False, validators=[validate_no_contact_info]
+    )
+    title = build_text_field("Enter your job title.", 60, validators=[validate_no_contact_info])
     school_id = serializers.UUIDField(required=False)
     school_request = SchoolRequestSerializer(required=False)
 

@@ -17,6 +17,7 @@ def search_names(query):
     [
         ("ohio st", "Ohio State University-Main Campus"),
         ("  The OHIO State  university ", "Ohio State University-Main Campus"),
+        ("OSU", "Ohio State University-Main Campus"),
         ("Cinematografia", "Colegio de Cinematografía Artes y Television"),
         ("bayamón", "Universidad Central de Bayamon"),
         ("st marys", "Saint Mary's College"),

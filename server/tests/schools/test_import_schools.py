@@ -109,6 +109,7 @@ SAVED_VARIANTS = {
     "title rows": f"sep=,\nCollege directory\n\n{CLEAN_TEXT}",
     "empty rows": f"{CLEAN_TEXT}\n,,,,,,,,,,\n",
     "padded cells": CLEAN_TEXT.replace(",", " , "),
+    "NUL padding": CLEAN_TEXT.replace(",MI,", "\0,MI,"),
     "lower-case header": CLEAN_TEXT.replace(HEADER, HEADER.lower()),
     "decimal numbers": CLEAN_TEXT.replace("1,", "1.0,"),
     "decomposed accents": unicodedata.normalize("NFD", CLEAN_TEXT),

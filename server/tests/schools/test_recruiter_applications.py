@@ -65,6 +65,7 @@ def test_request_for_a_listed_school_uses_its_entry():
         ({"school_id": uuid.uuid4(), "school_request": SCHOOL_REQUEST}, "school_id"),
         ({"school_request": {"name": "Harlow", "state": "ZZ"}}, "school_request.state"),
         ({"school_request": SCHOOL_REQUEST, "title": " "}, "title"),
+        ({"school_request": SCHOOL_REQUEST, "title": "Coach, call 614-555-0142"}, "title"),
         ({"school_request": SCHOOL_REQUEST, "accepts_terms": False}, "accepts_terms"),
     ],
 )
