@@ -14,6 +14,14 @@ class TournamentState(TextChoices):
     CANCELLED = "cancelled"
 
 
+class Phase(TextChoices):
+    """A tab of the tournament list."""
+
+    UPCOMING = "upcoming"
+    LIVE = "live"
+    PAST = "past"
+
+
 class RegistrationStatus(TextChoices):
     REGISTERED = "registered"
     WITHDRAWN = "withdrawn"
@@ -56,6 +64,17 @@ class ReportStatus(TextChoices):
     CONFLICTING = "conflicting"
 
 
+class MatchQueue(TextChoices):
+    """A list in the Organizer's match queue."""
+
+    DISPUTED = "disputed"
+    CONFLICTING = "conflicting"
+    AGREED = "agreed"
+    READY = "ready"
+    LIVE = "live"
+    DONE = "done"
+
+
 class DisputeStatus(TextChoices):
     OPEN = "open"
     UPHELD = "upheld"
@@ -64,5 +83,8 @@ class DisputeStatus(TextChoices):
 
 UPCOMING_STATES = [TournamentState.DRAFT, TournamentState.OPEN, TournamentState.CLOSED]
 UNFINISHED_STATES = [*UPCOMING_STATES, TournamentState.LIVE]
+CHECK_IN_STATES = [TournamentState.OPEN, TournamentState.CLOSED]
+# The states in which the bracket can change.
+BRACKET_STATES = [TournamentState.LIVE, TournamentState.COMPLETE]
 PLAYABLE_MATCH_STATES = [MatchState.READY, MatchState.LIVE]
 UNFINISHED_MATCH_STATES = [MatchState.PENDING, *PLAYABLE_MATCH_STATES]

@@ -41,6 +41,8 @@ class Tournament(UuidModel):
     # 0 until the bracket is seeded.
     round_count = models.PositiveSmallIntegerField(default=0)
     cancellation_reason = models.CharField(max_length=500, blank=True)
+    # Cancelled before it opened, so it stays hidden like a draft.
+    is_discarded_draft = models.BooleanField(default=False)
     is_check_in_announced = models.BooleanField(default=False)
     created_at = models.DateTimeField(default=timezone.now)
 

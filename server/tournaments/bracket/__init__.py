@@ -1,0 +1,1 @@
+"""Bracket arithmetic and the match state machine: pure functions, without the ORM."""

@@ -1,0 +1,25 @@
+"""Socket events. They go to every spectator, so they hold only the public fields of a match."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from core.events import get_tournament_group, publish_frame
+from tournaments.models import Match
+from tournaments.selectors.match_rows import list_public_matches
+
+# Past this many, one bracket.changed replaces the match.updated events.
+MAX_MATCH_EVENT_COUNT = 16
+
+
+def publish_bracket_changed(tournament_id: UUID) -> None:
+    frame = {"type": "bracket.changed", "tournament_id": tournament_id}
+    publish_frame(get_tournament_group(tournament_id), frame)
+
+
+def publish_match_updates(tournament_id: UUID, match_ids: Sequence[UUID]) -> None:
+    if len(match_ids) > MAX_MATCH_EVENT_COUNT:
+        publish_bracket_changed(tournament_id)
+        return
+    for match in list_public_matches(Match.objects.filter(id__in=match_ids)):
+        frame = {"type": "match.updated", "tournament_id": tournament_id, "match": match}
+        publish_frame(get_tournament_group(tournament_id), frame)

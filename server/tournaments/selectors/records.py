@@ -1,0 +1,81 @@
+"""What a player has achieved. Only played matches count: not byes, walkovers or forfeits."""
+
+from collections import Counter
+from collections.abc import Collection
+from dataclasses import dataclass
+from typing import Any
+from uuid import UUID
+
+from django.db.models import F, Func, IntegerField, OuterRef, Q, QuerySet, Subquery
+from django.db.models.functions import Coalesce
+
+from accounts.models import User
+from core.pagination import Page, paginate
+from players.models import ScoreEvent
+from players.selectors import get_visible_player
+from tournaments.choices import MatchOutcome
+from tournaments.models import Match, Registration
+from tournaments.selectors.match_rows import Row
+from tournaments.selectors.matches import filter_by_player
+from tournaments.selectors.tournaments import select_count
+
+
+@dataclass(frozen=True)
+class MatchRecord:
+    win_count: int
+    loss_count: int
+
+
+def get_played_matches() -> QuerySet[Match]:
+    return Match.objects.filter(outcome=MatchOutcome.PLAYED)
+
+
+def list_winners_and_losers(condition: Q) -> list[tuple[UUID, UUID]]:
+    matches = get_played_matches().filter(condition)
+    return [
+        (winner_id, player_b_id if winner_id == player_a_id else player_a_id)
+        for winner_id, player_a_id, player_b_id in matches.values_list("winner", "player_a", "player_b")
+    ]
+
+
+def get_match_records(player_ids: Collection[UUID]) -> dict[UUID, MatchRecord]:
+    results = list_winners_and_losers(Q(player_a__in=player_ids) | Q(player_b__in=player_ids))
+    win_counts = Counter(winner_id for winner_id, _ in results)
+    loss_counts = Counter(loser_id for _, loser_id in results)
+    return {
+        player_id: MatchRecord(win_counts[player_id], loss_counts[player_id])
+        for player_id in player_ids
+    }
+
+
+def get_head_to_head_wins(player_ids: Collection[UUID]) -> Counter[tuple[UUID, UUID]]:
+    """Count the matches among player_ids by (winner id, loser id)."""
+    return Counter(list_winners_and_losers(Q(player_a__in=player_ids, player_b__in=player_ids)))
+
+
+def select_history_rows(player_id: UUID) -> QuerySet[Registration, Row]:
+    tournament = OuterRef("tournament")
+    matches = filter_by_player(get_played_matches(), player_id).filter(tournament=tournament)
+    events = ScoreEvent.objects.filter(player_id=player_id, source_tournament=tournament)
+    point_sum = Func("delta", function="SUM", output_field=IntegerField())
+    return Registration.objects.filter(player_id=player_id, seed__isnull=False).values(
+        "tournament_id",
+        "seed",
+        "final_place",
+        name=F("tournament__name"),
+        state=F("tournament__state"),
+        starts_at=F("tournament__starts_at"),
+        game_id=F("tournament__game_id"),
+        game_name=F("tournament__game__name"),
+        player_count=select_count(
+            Registration.objects.filter(tournament=tournament, seed__isnull=False)
+        ),
+        win_count=select_count(matches.filter(winner=player_id)),
+        loss_count=select_count(matches.exclude(winner=player_id)),
+        points=Coalesce(Subquery(events.values(point_sum=point_sum)), 0),
+    )
+
+
+def get_history_page(viewer: User, player_id: UUID, query: dict[str, Any]) -> Page:
+    player = get_visible_player(viewer, player_id)
+    return paginate(select_history_rows(player.user_id), ["-starts_at", "tournament_id"], query)

@@ -1,0 +1,81 @@
+from dataclasses import asdict
+from uuid import UUID
+
+from django.db import transaction
+from django.utils import timezone
+
+from accounts.models import User
+from audit.services import record_organizer_action
+from core.errors import ConflictError
+from tournaments.bracket.structure import (
+    MIN_PLAYER_COUNT,
+    BracketMatch,
+    build_bracket,
+    get_round_count,
+)
+from tournaments.bracket.transitions import settle_bracket
+from tournaments.choices import RegistrationStatus, TournamentState
+from tournaments.events import publish_bracket_changed
+from tournaments.lifecycle import change_state, lock_tournament, require_state
+from tournaments.models import Match, Registration, Tournament
+from tournaments.notices import build_change_drafts, notify_players, send_to_active_users
+from tournaments.selectors.entrants import get_entrants_in_seed_order
+from tournaments.services.progression import set_match_times
+
+
+def store_seeds(registrations: list[Registration]) -> None:
+    for seed, registration in enumerate(registrations, start=1):
+        registration.seed = seed
+    # An upsert, because bulk_update builds a CASE expression with one branch for each row.
+    Registration.objects.bulk_create(
+        registrations, update_conflicts=True, update_fields=["seed"], unique_fields=["id"]
+    )
+
+
+def withdraw_unseeded_entrants(tournament: Tournament) -> None:
+    unseeded = tournament.registrations.exclude_withdrawn().filter(seed=None)
+    notify_players(
+        tournament,
+        unseeded.values_list("player_id", flat=True),
+        f"{tournament.name} started without you",
+        "Only players who checked in were placed in the bracket.",
+    )
+    unseeded.update(status=RegistrationStatus.WITHDRAWN)
+
+
+def create_matches(tournament: Tournament, player_ids: list[UUID]) -> None:
+    now = timezone.now()
+    matches, drafts = [], []
+    for bracket_match in settle_bracket(build_bracket(player_ids)):
+        match = Match(tournament=tournament, **asdict(bracket_match))
+        empty_match = BracketMatch(match.round, match.slot)
+        set_match_times(match, empty_match, bracket_match, now)
+        matches.append(match)
+        drafts += build_change_drafts(match, empty_match, bracket_match)
+    Match.objects.bulk_create(matches)
+    send_to_active_users(drafts)
+
+
+@transaction.atomic
+def seed_bracket(organizer: User, tournament_id: UUID, *, checked_in_only: bool = False) -> None:
+    tournament = lock_tournament(tournament_id)
+    require_state(tournament, [TournamentState.CLOSED])
+    registrations = list(get_entrants_in_seed_order(tournament.id, checked_in_only=checked_in_only))
+    if len(registrations) < MIN_PLAYER_COUNT:
+        raise ConflictError(
+            f"A bracket needs at least {MIN_PLAYER_COUNT} players.", code="too_few_players"
+        )
+
+    tournament.round_count = get_round_count(len(registrations))
+    tournament.save(update_fields=["round_count"])
+    change_state(tournament, TournamentState.LIVE)
+    publish_bracket_changed(tournament.id)
+    store_seeds(registrations)
+    withdraw_unseeded_entrants(tournament)
+    create_matches(tournament, [registration.player_id for registration in registrations])
+    record_organizer_action(
+        organizer,
+        "tournament.seed",
+        tournament.id,
+        f"Seeded {len(registrations)} players in {tournament.name}",
+    )
