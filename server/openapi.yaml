@@ -705,6 +705,433 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Refusal'
+  /matches:
+    get:
+      operationId: matches_list
+      description: A change answers with the tournament, bracket or match as it then
+        is.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 25
+      - in: query
+        name: q
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 40
+        description: Part of a gamer tag.
+      - in: query
+        name: queue
+        schema:
+          enum:
+          - disputed
+          - conflicting
+          - agreed
+          - ready
+          - live
+          - done
+          type: string
+          minLength: 1
+      - in: query
+        name: tournament_id
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - matches
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MatchDetailPage'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /matches/{match_id}:
+    get:
+      operationId: matches_retrieve
+      description: A change answers with the tournament, bracket or match as it then
+        is.
+      parameters:
+      - in: path
+        name: match_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - matches
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MatchDetail'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+    patch:
+      operationId: matches_partial_update
+      description: A change answers with the tournament, bracket or match as it then
+        is.
+      parameters:
+      - in: path
+        name: match_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - matches
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedMatchUpdateRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MatchDetail'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /matches/{match_id}/dispute:
+    post:
+      operationId: matches_dispute_create
+      description: A change answers with the tournament, bracket or match as it then
+        is.
+      parameters:
+      - in: path
+        name: match_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - matches
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DisputeInputRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MatchDetail'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /matches/{match_id}/forfeit:
+    post:
+      operationId: matches_forfeit_create
+      description: A change answers with the tournament, bracket or match as it then
+        is.
+      parameters:
+      - in: path
+        name: match_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - matches
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ForfeitRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MatchDetail'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /matches/{match_id}/resolve:
+    post:
+      operationId: matches_resolve_create
+      description: A change answers with the tournament, bracket or match as it then
+        is.
+      parameters:
+      - in: path
+        name: match_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - matches
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ResolutionRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MatchDetail'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /matches/{match_id}/resolve/preview:
+    post:
+      operationId: matches_resolve_preview_create
+      description: A change answers with the tournament, bracket or match as it then
+        is.
+      parameters:
+      - in: path
+        name: match_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - matches
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RulingRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RulingPreview'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /matches/{match_id}/result:
+    post:
+      operationId: matches_result_create
+      description: A change answers with the tournament, bracket or match as it then
+        is.
+      parameters:
+      - in: path
+        name: match_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - matches
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MatchResultRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MatchDetail'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /matches/{match_id}/running-score:
+    post:
+      operationId: matches_running_score_create
+      description: A change answers with the tournament, bracket or match as it then
+        is.
+      parameters:
+      - in: path
+        name: match_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - matches
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MatchResultRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MatchDetail'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /matches/{match_id}/score-report:
+    post:
+      operationId: matches_score_report_create
+      description: A change answers with the tournament, bracket or match as it then
+        is.
+      parameters:
+      - in: path
+        name: match_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - matches
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MatchScoreRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MatchDetail'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /matches/{match_id}/start:
+    post:
+      operationId: matches_start_create
+      description: A change answers with the tournament, bracket or match as it then
+        is.
+      parameters:
+      - in: path
+        name: match_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - matches
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MatchVersionRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MatchDetail'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /matches/counts:
+    get:
+      operationId: matches_counts_retrieve
+      description: A change answers with the tournament, bracket or match as it then
+        is.
+      parameters:
+      - in: query
+        name: tournament_id
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - matches
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/QueueCounts'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
   /me:
     get:
       operationId: me_retrieve
@@ -719,6 +1146,41 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/CurrentUser'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /me/matches:
+    get:
+      operationId: me_matches_retrieve
+      description: A change answers with the tournament, bracket or match as it then
+        is.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 25
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MatchDetailPage'
           description: ''
         default:
           description: Refusal
@@ -1288,6 +1750,47 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Refusal'
+  /players/{player_id}/tournaments:
+    get:
+      operationId: players_tournaments_retrieve
+      description: A change answers with the tournament, bracket or match as it then
+        is.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 25
+      - in: path
+        name: player_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - players
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TournamentHistoryEntryPage'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
   /players/check:
     post:
       operationId: players_check_create
@@ -1815,6 +2318,714 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Refusal'
+  /tournaments:
+    get:
+      operationId: tournaments_list
+      description: A change answers with the tournament, bracket or match as it then
+        is.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: game_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 25
+      - in: query
+        name: phase
+        schema:
+          enum:
+          - upcoming
+          - live
+          - past
+          type: string
+          minLength: 1
+      - in: query
+        name: registered
+        schema:
+          type: boolean
+          default: false
+        description: Only tournaments that the viewer has entered.
+      tags:
+      - tournaments
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TournamentCardPage'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+    post:
+      operationId: tournaments_create
+      description: A change answers with the tournament, bracket or match as it then
+        is.
+      tags:
+      - tournaments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TournamentInputRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Tournament'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /tournaments/{tournament_id}:
+    get:
+      operationId: tournaments_retrieve
+      description: A change answers with the tournament, bracket or match as it then
+        is.
+      parameters:
+      - in: path
+        name: tournament_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tournaments
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Tournament'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+    patch:
+      operationId: tournaments_partial_update
+      description: A change answers with the tournament, bracket or match as it then
+        is.
+      parameters:
+      - in: path
+        name: tournament_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tournaments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedTournamentInputRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Tournament'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /tournaments/{tournament_id}/bracket:
+    get:
+      operationId: tournaments_bracket_retrieve
+      description: A change answers with the tournament, bracket or match as it then
+        is.
+      parameters:
+      - in: path
+        name: tournament_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tournaments
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Bracket'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /tournaments/{tournament_id}/cancel:
+    post:
+      operationId: tournaments_cancel_create
+      description: A change answers with the tournament, bracket or match as it then
+        is.
+      parameters:
+      - in: path
+        name: tournament_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tournaments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OptionalReasonRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Tournament'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /tournaments/{tournament_id}/check-in:
+    post:
+      operationId: tournaments_check_in_create
+      description: A change answers with the tournament, bracket or match as it then
+        is.
+      parameters:
+      - in: path
+        name: tournament_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tournaments
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Tournament'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /tournaments/{tournament_id}/close:
+    post:
+      operationId: tournaments_close_create
+      description: A change answers with the tournament, bracket or match as it then
+        is.
+      parameters:
+      - in: path
+        name: tournament_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tournaments
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Tournament'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /tournaments/{tournament_id}/entrants:
+    get:
+      operationId: tournaments_entrants_retrieve
+      description: A change answers with the tournament, bracket or match as it then
+        is.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 25
+      - in: query
+        name: q
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 40
+        description: Part of a gamer tag.
+      - in: path
+        name: tournament_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tournaments
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EntrantPage'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /tournaments/{tournament_id}/entrants/{player_id}:
+    delete:
+      operationId: tournaments_entrants_destroy
+      description: A change answers with the tournament, bracket or match as it then
+        is.
+      parameters:
+      - in: path
+        name: player_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: tournament_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tournaments
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /tournaments/{tournament_id}/entrants/{player_id}/disqualification:
+    post:
+      operationId: tournaments_entrants_disqualification_create
+      description: A change answers with the tournament, bracket or match as it then
+        is.
+      parameters:
+      - in: path
+        name: player_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: tournament_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tournaments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OptionalReasonRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+    delete:
+      operationId: tournaments_entrants_disqualification_destroy
+      description: A change answers with the tournament, bracket or match as it then
+        is.
+      parameters:
+      - in: path
+        name: player_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: tournament_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tournaments
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /tournaments/{tournament_id}/participants:
+    get:
+      operationId: tournaments_participants_retrieve
+      description: A change answers with the tournament, bracket or match as it then
+        is.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 25
+      - in: query
+        name: q
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 40
+        description: Part of a gamer tag.
+      - in: path
+        name: tournament_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tournaments
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ParticipantPage'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /tournaments/{tournament_id}/registration:
+    post:
+      operationId: tournaments_registration_create
+      description: A change answers with the tournament, bracket or match as it then
+        is.
+      parameters:
+      - in: path
+        name: tournament_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tournaments
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Tournament'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+    delete:
+      operationId: tournaments_registration_destroy
+      description: A change answers with the tournament, bracket or match as it then
+        is.
+      parameters:
+      - in: path
+        name: tournament_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tournaments
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Tournament'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /tournaments/{tournament_id}/scouting:
+    get:
+      operationId: tournaments_scouting_retrieve
+      description: A change answers with the tournament, bracket or match as it then
+        is.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 25
+      - in: path
+        name: tournament_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tournaments
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ScoutingSchoolPage'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+    post:
+      operationId: tournaments_scouting_create
+      description: A change answers with the tournament, bracket or match as it then
+        is.
+      parameters:
+      - in: path
+        name: tournament_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tournaments
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Tournament'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+    delete:
+      operationId: tournaments_scouting_destroy
+      description: A change answers with the tournament, bracket or match as it then
+        is.
+      parameters:
+      - in: path
+        name: tournament_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tournaments
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Tournament'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /tournaments/{tournament_id}/seed:
+    get:
+      operationId: tournaments_seed_retrieve
+      description: A change answers with the tournament, bracket or match as it then
+        is.
+      parameters:
+      - in: query
+        name: checked_in_only
+        schema:
+          type: boolean
+          default: false
+      - in: path
+        name: tournament_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tournaments
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SeedingPreview'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+    post:
+      operationId: tournaments_seed_create
+      description: A change answers with the tournament, bracket or match as it then
+        is.
+      parameters:
+      - in: path
+        name: tournament_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tournaments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SeedingRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Bracket'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /tournaments/{tournament_id}/start-matches:
+    post:
+      operationId: tournaments_start_matches_create
+      description: A change answers with the tournament, bracket or match as it then
+        is.
+      parameters:
+      - in: path
+        name: tournament_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tournaments
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Bracket'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
 components:
   schemas:
     AppleSignInRequest:
@@ -1871,6 +3082,15 @@ components:
           format: uuid
       required:
       - user_id
+    Bracket:
+      type: object
+      properties:
+        matches:
+          type: array
+          items:
+            $ref: '#/components/schemas/Match'
+      required:
+      - matches
     CardGame:
       type: object
       properties:
@@ -2332,6 +3552,101 @@ components:
       required:
       - next
       - results
+    Dispute:
+      type: object
+      properties:
+        player_id:
+          type: string
+          format: uuid
+        reason:
+          type: string
+          nullable: true
+          description: Null for the opponent.
+        status:
+          enum:
+          - open
+          - upheld
+          - corrected
+          type: string
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - created_at
+      - player_id
+      - reason
+      - status
+    DisputeInputRequest:
+      type: object
+      properties:
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 500
+      required:
+      - reason
+    Entrant:
+      type: object
+      description: An entrant as Organizers see them.
+      properties:
+        player_id:
+          type: string
+          format: uuid
+        gamer_tag:
+          type: string
+        seed:
+          type: integer
+          nullable: true
+        final_place:
+          type: integer
+          nullable: true
+        status:
+          enum:
+          - registered
+          - withdrawn
+          - checked_in
+          type: string
+        is_disqualified:
+          type: boolean
+        varsity_score:
+          type: integer
+          nullable: true
+      required:
+      - final_place
+      - gamer_tag
+      - is_disqualified
+      - player_id
+      - seed
+      - status
+      - varsity_score
+    EntrantPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Entrant'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    ForfeitRequest:
+      type: object
+      properties:
+        version:
+          type: integer
+          description: The version that the Organizer saw. Any other is refused.
+        forfeit:
+          enum:
+          - a
+          - b
+          - both
+          type: string
+          description: Who forfeits.
+      required:
+      - forfeit
     Game:
       type: object
       properties:
@@ -2494,6 +3809,319 @@ components:
             seen.
       required:
       - created_until
+    Match:
+      type: object
+      description: The public fields of a match, as in the bracket and in match.updated.
+      properties:
+        id:
+          type: string
+          format: uuid
+        round:
+          type: integer
+          description: From 1.
+        slot:
+          type: integer
+          description: From 0. The winner moves to slot // 2.
+        number:
+          type: integer
+        round_name:
+          type: string
+        player_a:
+          type: string
+          format: uuid
+          nullable: true
+        player_b:
+          type: string
+          format: uuid
+          nullable: true
+        gamer_tag_a:
+          type: string
+          nullable: true
+        gamer_tag_b:
+          type: string
+          nullable: true
+        seed_a:
+          type: integer
+          nullable: true
+        seed_b:
+          type: integer
+          nullable: true
+        score_a:
+          type: integer
+          nullable: true
+        score_b:
+          type: integer
+          nullable: true
+        winner:
+          type: string
+          format: uuid
+          nullable: true
+        state:
+          enum:
+          - pending
+          - ready
+          - live
+          - done
+          - disputed
+          type: string
+        outcome:
+          enum:
+          - played
+          - forfeit
+          - double_forfeit
+          - bye
+          - walkover
+          - no_contest
+          - null
+          type: string
+          nullable: true
+        is_on_hold:
+          type: boolean
+        scheduled_at:
+          type: string
+          format: date-time
+          nullable: true
+        version:
+          type: integer
+        updated_at:
+          type: string
+          format: date-time
+      required:
+      - gamer_tag_a
+      - gamer_tag_b
+      - id
+      - is_on_hold
+      - number
+      - outcome
+      - player_a
+      - player_b
+      - round
+      - round_name
+      - scheduled_at
+      - score_a
+      - score_b
+      - seed_a
+      - seed_b
+      - slot
+      - state
+      - updated_at
+      - version
+      - winner
+    MatchDetail:
+      type: object
+      description: From lobby_details on, fields are null or empty except for the
+        players and Organizers.
+      properties:
+        id:
+          type: string
+          format: uuid
+        round:
+          type: integer
+          description: From 1.
+        slot:
+          type: integer
+          description: From 0. The winner moves to slot // 2.
+        number:
+          type: integer
+        round_name:
+          type: string
+        player_a:
+          type: string
+          format: uuid
+          nullable: true
+        player_b:
+          type: string
+          format: uuid
+          nullable: true
+        gamer_tag_a:
+          type: string
+          nullable: true
+        gamer_tag_b:
+          type: string
+          nullable: true
+        seed_a:
+          type: integer
+          nullable: true
+        seed_b:
+          type: integer
+          nullable: true
+        score_a:
+          type: integer
+          nullable: true
+        score_b:
+          type: integer
+          nullable: true
+        winner:
+          type: string
+          format: uuid
+          nullable: true
+        state:
+          enum:
+          - pending
+          - ready
+          - live
+          - done
+          - disputed
+          type: string
+        outcome:
+          enum:
+          - played
+          - forfeit
+          - double_forfeit
+          - bye
+          - walkover
+          - no_contest
+          - null
+          type: string
+          nullable: true
+        is_on_hold:
+          type: boolean
+        scheduled_at:
+          type: string
+          format: date-time
+          nullable: true
+        version:
+          type: integer
+        updated_at:
+          type: string
+          format: date-time
+        tournament_id:
+          type: string
+          format: uuid
+        tournament_name:
+          type: string
+        tournament_state:
+          enum:
+          - draft
+          - open
+          - closed
+          - live
+          - complete
+          - cancelled
+          type: string
+        game_id:
+          type: string
+          format: uuid
+        game_name:
+          type: string
+        completed_at:
+          type: string
+          format: date-time
+          nullable: true
+        can_report_score:
+          type: boolean
+        dispute_deadline:
+          type: string
+          format: date-time
+          nullable: true
+          description: Null unless the viewer may dispute now.
+        lobby_details:
+          type: string
+          nullable: true
+        ruling_note:
+          type: string
+          nullable: true
+        report_status:
+          enum:
+          - none
+          - partial
+          - agreed
+          - conflicting
+          - null
+          type: string
+          nullable: true
+        score_reports:
+          type: array
+          items:
+            $ref: '#/components/schemas/ScoreReport'
+        disputes:
+          type: array
+          items:
+            $ref: '#/components/schemas/Dispute'
+      required:
+      - can_report_score
+      - completed_at
+      - dispute_deadline
+      - disputes
+      - game_id
+      - game_name
+      - gamer_tag_a
+      - gamer_tag_b
+      - id
+      - is_on_hold
+      - lobby_details
+      - number
+      - outcome
+      - player_a
+      - player_b
+      - report_status
+      - round
+      - round_name
+      - ruling_note
+      - scheduled_at
+      - score_a
+      - score_b
+      - score_reports
+      - seed_a
+      - seed_b
+      - slot
+      - state
+      - tournament_id
+      - tournament_name
+      - tournament_state
+      - updated_at
+      - version
+      - winner
+    MatchDetailPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/MatchDetail'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    MatchResultRequest:
+      type: object
+      properties:
+        score_a:
+          type: integer
+          maximum: 9999
+          minimum: 0
+        score_b:
+          type: integer
+          maximum: 9999
+          minimum: 0
+        version:
+          type: integer
+          description: The version that the Organizer saw. Any other is refused.
+      required:
+      - score_a
+      - score_b
+    MatchScoreRequest:
+      type: object
+      properties:
+        score_a:
+          type: integer
+          maximum: 9999
+          minimum: 0
+        score_b:
+          type: integer
+          maximum: 9999
+          minimum: 0
+      required:
+      - score_a
+      - score_b
+    MatchVersionRequest:
+      type: object
+      properties:
+        version:
+          type: integer
+          description: The version that the Organizer saw. Any other is refused.
     Member:
       type: object
       description: The other person in a conversation. Of a player it shows only the
@@ -2801,6 +4429,12 @@ components:
           type: boolean
         message_email:
           type: boolean
+    OptionalReasonRequest:
+      type: object
+      properties:
+        reason:
+          type: string
+          maxLength: 500
     OwnRanking:
       type: object
       properties:
@@ -2816,6 +4450,74 @@ components:
       - national_rank
       - rank_change
       - varsity_score
+    OwnRegistration:
+      type: object
+      properties:
+        status:
+          enum:
+          - registered
+          - withdrawn
+          - checked_in
+          type: string
+        seed:
+          type: integer
+          nullable: true
+        final_place:
+          type: integer
+          nullable: true
+        is_disqualified:
+          type: boolean
+      required:
+      - final_place
+      - is_disqualified
+      - seed
+      - status
+    Pairing:
+      type: object
+      properties:
+        entrant_a:
+          $ref: '#/components/schemas/Entrant'
+        entrant_b:
+          allOf:
+          - $ref: '#/components/schemas/Entrant'
+          nullable: true
+          description: Null for a bye.
+      required:
+      - entrant_a
+      - entrant_b
+    Participant:
+      type: object
+      description: An entrant as every viewer sees them.
+      properties:
+        player_id:
+          type: string
+          format: uuid
+        gamer_tag:
+          type: string
+        seed:
+          type: integer
+          nullable: true
+        final_place:
+          type: integer
+          nullable: true
+      required:
+      - final_place
+      - gamer_tag
+      - player_id
+      - seed
+    ParticipantPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Participant'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     PatchedClipDetailsRequest:
       type: object
       properties:
@@ -2826,6 +4528,15 @@ components:
         game_id:
           type: string
           format: uuid
+    PatchedMatchUpdateRequest:
+      type: object
+      properties:
+        scheduled_at:
+          type: string
+          format: date-time
+        lobby_details:
+          type: string
+          maxLength: 500
     PatchedNotificationSettingsRequest:
       type: object
       properties:
@@ -2931,6 +4642,42 @@ components:
           - public
           - recruiters
           type: string
+    PatchedTournamentInputRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        game_id:
+          type: string
+          format: uuid
+        format:
+          enum:
+          - single_elim
+          type: string
+        capacity:
+          enum:
+          - 4
+          - 8
+          - 16
+          - 32
+          - 64
+          - 128
+          - 256
+          type: integer
+        reg_opens:
+          type: string
+          format: date-time
+        reg_closes:
+          type: string
+          format: date-time
+        starts_at:
+          type: string
+          format: date-time
+        rules:
+          type: string
+          maxLength: 5000
     PatchedUpdateRecruiterRequest:
       type: object
       properties:
@@ -3251,6 +4998,28 @@ components:
       - gamer_tag
       - grad_year
       - state
+    QueueCounts:
+      type: object
+      properties:
+        disputed:
+          type: integer
+        conflicting:
+          type: integer
+        agreed:
+          type: integer
+        ready:
+          type: integer
+        live:
+          type: integer
+        done:
+          type: integer
+      required:
+      - agreed
+      - conflicting
+      - disputed
+      - done
+      - live
+      - ready
     RankingRow:
       type: object
       properties:
@@ -3479,6 +5248,68 @@ components:
       required:
       - next
       - results
+    ResolutionRequest:
+      type: object
+      description: Both scores, a forfeit or a replay. With none of them, the result
+        is upheld.
+      properties:
+        score_a:
+          type: integer
+          maximum: 9999
+          minimum: 0
+        score_b:
+          type: integer
+          maximum: 9999
+          minimum: 0
+        forfeit:
+          enum:
+          - a
+          - b
+          - both
+          type: string
+        replay:
+          type: boolean
+        version:
+          type: integer
+          description: The version that the Organizer saw. Any other is refused.
+        note:
+          type: string
+          minLength: 1
+          maxLength: 500
+        void_later_results:
+          type: boolean
+      required:
+      - note
+    RulingPreview:
+      type: object
+      properties:
+        voided_matches:
+          type: array
+          items:
+            $ref: '#/components/schemas/Match'
+      required:
+      - voided_matches
+    RulingRequest:
+      type: object
+      description: Both scores, a forfeit or a replay. With none of them, the result
+        is upheld.
+      properties:
+        score_a:
+          type: integer
+          maximum: 9999
+          minimum: 0
+        score_b:
+          type: integer
+          maximum: 9999
+          minimum: 0
+        forfeit:
+          enum:
+          - a
+          - b
+          - both
+          type: string
+        replay:
+          type: boolean
     SchoolRequestRequest:
       type: object
       properties:
@@ -3618,6 +5449,20 @@ components:
       required:
       - at
       - score
+    ScoreReport:
+      type: object
+      properties:
+        player_id:
+          type: string
+          format: uuid
+        score_a:
+          type: integer
+        score_b:
+          type: integer
+      required:
+      - player_id
+      - score_a
+      - score_b
     ScoreSummary:
       type: object
       properties:
@@ -3649,6 +5494,105 @@ components:
       - ranking
       - starting_score
       - varsity_score
+    ScoutingSchool:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        state:
+          enum:
+          - AL
+          - AK
+          - AZ
+          - AR
+          - CA
+          - CO
+          - CT
+          - DE
+          - DC
+          - FL
+          - GA
+          - HI
+          - ID
+          - IL
+          - IN
+          - IA
+          - KS
+          - KY
+          - LA
+          - ME
+          - MD
+          - MA
+          - MI
+          - MN
+          - MS
+          - MO
+          - MT
+          - NE
+          - NV
+          - NH
+          - NJ
+          - NM
+          - NY
+          - NC
+          - ND
+          - OH
+          - OK
+          - OR
+          - PA
+          - RI
+          - SC
+          - SD
+          - TN
+          - TX
+          - UT
+          - VT
+          - VA
+          - WA
+          - WV
+          - WI
+          - WY
+          - AS
+          - GU
+          - MP
+          - PR
+          - VI
+          - FM
+          - MH
+          - PW
+          type: string
+          readOnly: true
+        logo_url:
+          type: string
+          nullable: true
+          readOnly: true
+        offers_scholarship:
+          type: boolean
+          readOnly: true
+      required:
+      - id
+      - logo_url
+      - name
+      - offers_scholarship
+      - state
+    ScoutingSchoolPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ScoutingSchool'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     SearchCount:
       type: object
       properties:
@@ -3660,6 +5604,30 @@ components:
       required:
       - count
       - is_capped
+    SeedingPreview:
+      type: object
+      properties:
+        player_count:
+          type: integer
+        left_out_count:
+          type: integer
+        bye_count:
+          type: integer
+        pairings:
+          type: array
+          items:
+            $ref: '#/components/schemas/Pairing'
+      required:
+      - bye_count
+      - left_out_count
+      - pairings
+      - player_count
+    SeedingRequest:
+      type: object
+      properties:
+        checked_in_only:
+          type: boolean
+          default: false
     SendCodeRequest:
       type: object
       properties:
@@ -3688,6 +5656,310 @@ components:
           format: uuid
       required:
       - member_id
+    Tournament:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        game_id:
+          type: string
+          format: uuid
+        game_name:
+          type: string
+        format:
+          enum:
+          - single_elim
+          type: string
+        state:
+          enum:
+          - draft
+          - open
+          - closed
+          - live
+          - complete
+          - cancelled
+          type: string
+        capacity:
+          type: integer
+        registered_count:
+          type: integer
+        scouting_count:
+          type: integer
+        round_count:
+          type: integer
+          description: 0 until the bracket is seeded.
+        reg_opens:
+          type: string
+          format: date-time
+        reg_closes:
+          type: string
+          format: date-time
+        check_in_opens:
+          type: string
+          format: date-time
+        starts_at:
+          type: string
+          format: date-time
+        champion_gamer_tag:
+          type: string
+          nullable: true
+        registration:
+          allOf:
+          - $ref: '#/components/schemas/OwnRegistration'
+          nullable: true
+          description: The viewer's. Null after withdrawing.
+        can_register:
+          type: boolean
+        can_withdraw:
+          type: boolean
+        can_check_in:
+          type: boolean
+        is_scouting:
+          type: boolean
+          description: Whether the viewer's school is scouting.
+        rules:
+          type: string
+        cancellation_reason:
+          type: string
+        checked_in_count:
+          type: integer
+        has_game_entry:
+          type: boolean
+          description: Whether the viewer plays the game.
+      required:
+      - can_check_in
+      - can_register
+      - can_withdraw
+      - cancellation_reason
+      - capacity
+      - champion_gamer_tag
+      - check_in_opens
+      - checked_in_count
+      - format
+      - game_id
+      - game_name
+      - has_game_entry
+      - id
+      - is_scouting
+      - name
+      - reg_closes
+      - reg_opens
+      - registered_count
+      - registration
+      - round_count
+      - rules
+      - scouting_count
+      - starts_at
+      - state
+    TournamentCard:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        game_id:
+          type: string
+          format: uuid
+        game_name:
+          type: string
+        format:
+          enum:
+          - single_elim
+          type: string
+        state:
+          enum:
+          - draft
+          - open
+          - closed
+          - live
+          - complete
+          - cancelled
+          type: string
+        capacity:
+          type: integer
+        registered_count:
+          type: integer
+        scouting_count:
+          type: integer
+        round_count:
+          type: integer
+          description: 0 until the bracket is seeded.
+        reg_opens:
+          type: string
+          format: date-time
+        reg_closes:
+          type: string
+          format: date-time
+        check_in_opens:
+          type: string
+          format: date-time
+        starts_at:
+          type: string
+          format: date-time
+        champion_gamer_tag:
+          type: string
+          nullable: true
+        registration:
+          allOf:
+          - $ref: '#/components/schemas/OwnRegistration'
+          nullable: true
+          description: The viewer's. Null after withdrawing.
+        can_register:
+          type: boolean
+        can_withdraw:
+          type: boolean
+        can_check_in:
+          type: boolean
+        is_scouting:
+          type: boolean
+          description: Whether the viewer's school is scouting.
+      required:
+      - can_check_in
+      - can_register
+      - can_withdraw
+      - capacity
+      - champion_gamer_tag
+      - check_in_opens
+      - format
+      - game_id
+      - game_name
+      - id
+      - is_scouting
+      - name
+      - reg_closes
+      - reg_opens
+      - registered_count
+      - registration
+      - round_count
+      - scouting_count
+      - starts_at
+      - state
+    TournamentCardPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/TournamentCard'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    TournamentHistoryEntry:
+      type: object
+      properties:
+        tournament_id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        game_id:
+          type: string
+          format: uuid
+        game_name:
+          type: string
+        state:
+          enum:
+          - draft
+          - open
+          - closed
+          - live
+          - complete
+          - cancelled
+          type: string
+        starts_at:
+          type: string
+          format: date-time
+        seed:
+          type: integer
+        final_place:
+          type: integer
+          nullable: true
+        player_count:
+          type: integer
+        win_count:
+          type: integer
+        loss_count:
+          type: integer
+        points:
+          type: integer
+          description: The net change of the Varsity Score.
+      required:
+      - final_place
+      - game_id
+      - game_name
+      - loss_count
+      - name
+      - player_count
+      - points
+      - seed
+      - starts_at
+      - state
+      - tournament_id
+      - win_count
+    TournamentHistoryEntryPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/TournamentHistoryEntry'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    TournamentInputRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        game_id:
+          type: string
+          format: uuid
+        format:
+          enum:
+          - single_elim
+          type: string
+        capacity:
+          enum:
+          - 4
+          - 8
+          - 16
+          - 32
+          - 64
+          - 128
+          - 256
+          type: integer
+        reg_opens:
+          type: string
+          format: date-time
+        reg_closes:
+          type: string
+          format: date-time
+        starts_at:
+          type: string
+          format: date-time
+        rules:
+          type: string
+          maxLength: 5000
+      required:
+      - capacity
+      - game_id
+      - name
+      - reg_closes
+      - reg_opens
+      - starts_at
     UnreadMessages:
       type: object
       properties:

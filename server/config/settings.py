@@ -131,6 +131,7 @@ CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
         "task": "accounts.tasks.delete_expired_sign_ins",
         "schedule": crontab(hour=8, minute=10),
     },
+    "advance-tournaments": {"task": "tournaments.tasks.advance_tournaments", "schedule": crontab()},
     "resume-stalled-clips": {"task": "clips.tasks.resume_stalled_clips", "schedule": crontab()},
     "delete-orphan-clip-files": {
         "task": "clips.tasks.delete_orphan_files",

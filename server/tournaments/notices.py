@@ -3,7 +3,7 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from accounts.models import Role, User, UserStatus
+from accounts.models import Role, User
 from notifications.models import NotificationKind
 from notifications.services import NotificationDraft, send_notifications
 from tournaments.bracket.structure import BracketMatch, get_round_name
@@ -15,19 +15,11 @@ def describe_round(tournament: Tournament, round_number: int) -> str:
     return f"{tournament.name} · {get_round_name(round_number, tournament.round_count)}"
 
 
-def send_to_active_users(drafts: list[NotificationDraft]) -> None:
-    if not drafts:
-        return
-    recipients = User.objects.filter(id__in={draft.recipient_id for draft in drafts})
-    inactive_ids = set(recipients.exclude(status=UserStatus.ACTIVE).values_list("id", flat=True))
-    send_notifications([draft for draft in drafts if draft.recipient_id not in inactive_ids])
-
-
 def notify_players(
     tournament: Tournament, player_ids: Iterable[UUID], title: str, body: str
 ) -> None:
     path = f"/tournaments/{tournament.id}"
-    send_to_active_users(
+    send_notifications(
         [
             NotificationDraft(player_id, NotificationKind.TOURNAMENT, title, body, path)
             for player_id in player_ids
@@ -49,12 +41,12 @@ def build_match_draft(match: Match, recipient_id: UUID, title: str) -> Notificat
 
 def notify_match_players(match: Match, title: str) -> None:
     player_ids = filter(None, [match.player_a_id, match.player_b_id])
-    send_to_active_users([build_match_draft(match, player_id, title) for player_id in player_ids])
+    send_notifications([build_match_draft(match, player_id, title) for player_id in player_ids])
 
 
 def notify_organizers(match: Match, title: str) -> None:
     organizer_ids = User.objects.filter(role=Role.ORGANIZER).values_list("id", flat=True)
-    send_to_active_users([build_match_draft(match, user_id, title) for user_id in organizer_ids])
+    send_notifications([build_match_draft(match, user_id, title) for user_id in organizer_ids])
 
 
 def describe_result(match: BracketMatch, player_id: UUID) -> str:

@@ -139,7 +139,9 @@ def settle_match(
     if is_on_hold or not are_feeders_finished:
         return replace(match, state=MatchState.PENDING, is_on_hold=is_on_hold)
 
-    eligible_ids = [player_id for player_id in match.player_ids if player_id not in disqualified_ids]
+    eligible_ids = [
+        player_id for player_id in match.player_ids if player_id not in disqualified_ids
+    ]
     if len(eligible_ids) < 2:
         return decide_without_play(match, eligible_ids)
     if match.state == MatchState.PENDING:

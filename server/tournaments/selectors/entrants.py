@@ -21,7 +21,9 @@ def get_entrants(tournament_id: UUID) -> QuerySet[Registration]:
 
 
 def match_gamer_tag(user_field: str, text: str) -> Q:
-    return Q(**{f"{user_field}__player_profile__gamer_tag_key__contains": build_gamer_tag_key(text)})
+    return Q(
+        **{f"{user_field}__player_profile__gamer_tag_key__contains": build_gamer_tag_key(text)}
+    )
 
 
 def select_entrant_rows(registrations: QuerySet[Registration]) -> QuerySet[Registration, Row]:

@@ -64,7 +64,7 @@ def get_dispute_deadline(viewer: User, row: Row) -> datetime | None:
 
 
 def add_viewer_fields(viewer: User, rows: list[Row]) -> None:
-    """Complete rows of select_detail_rows, keeping private fields only where viewer may read them."""
+    """Complete rows of select_detail_rows, and blank the fields that viewer may not read."""
     is_organizer = viewer.role == Role.ORGANIZER
     private_rows = {}
     for row in rows:
@@ -79,7 +79,9 @@ def add_viewer_fields(viewer: User, rows: list[Row]) -> None:
 
     for report in ScoreReport.objects.filter(match__in=list(private_rows)).order_by("reported_at"):
         private_rows[report.match_id]["score_reports"].append(report)
-    for dispute in Dispute.objects.filter(match__in=list(private_rows)).order_by("created_at").values():
+    for dispute in (
+        Dispute.objects.filter(match__in=list(private_rows)).order_by("created_at").values()
+    ):
         # Players cannot message each other, so one never reads the other's reason.
         can_read_reason = is_organizer or dispute["player_id"] == viewer.id
         reason = dispute["reason"] if can_read_reason else None
@@ -109,7 +111,9 @@ def get_upcoming_match_page(viewer: User, query: dict[str, Any]) -> Page:
     matches = filter_by_player(Match.objects.all(), viewer.id).filter(
         state__in=UNFINISHED_MATCH_STATES, tournament__state=TournamentState.LIVE
     )
-    urgency = Case(When(state=MatchState.LIVE, then=0), When(state=MatchState.READY, then=1), default=2)
+    urgency = Case(
+        When(state=MatchState.LIVE, then=0), When(state=MatchState.READY, then=1), default=2
+    )
     start = Coalesce("scheduled_at", "tournament__starts_at")
     rows = select_detail_rows(matches).annotate(urgency=urgency, start=start)
     return get_match_page(viewer, rows, ["urgency", "start", "id"], query)

@@ -50,7 +50,9 @@ def get_queue_page(organizer: User, query: dict[str, Any]) -> Page:
         matches = matches.filter(CONDITION_BY_QUEUE[query["queue"]])
     if "q" in query:
         text = query["q"]
-        matches = matches.filter(match_gamer_tag("player_a", text) | match_gamer_tag("player_b", text))
+        matches = matches.filter(
+            match_gamer_tag("player_a", text) | match_gamer_tag("player_b", text)
+        )
     is_done_queue = query.get("queue") == MatchQueue.DONE
     ordering = ["-completed_at", "id"] if is_done_queue else ["tournament_id", "round", "slot"]
     return get_match_page(organizer, select_detail_rows(matches), ordering, query)
@@ -59,7 +61,10 @@ def get_queue_page(organizer: User, query: dict[str, Any]) -> Page:
 def count_queued_matches(tournament_id: UUID | None = None) -> dict[str, int]:
     """Return the length of each MatchQueue."""
     return get_queued_matches(tournament_id).aggregate(
-        **{str(queue): Count("id", filter=condition) for queue, condition in CONDITION_BY_QUEUE.items()}
+        **{
+            str(queue): Count("id", filter=condition)
+            for queue, condition in CONDITION_BY_QUEUE.items()
+        }
     )
 
 

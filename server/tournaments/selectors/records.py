@@ -34,7 +34,9 @@ def list_winners_and_losers(condition: Q) -> list[tuple[UUID, UUID]]:
     matches = get_played_matches().filter(condition)
     return [
         (winner_id, player_b_id if winner_id == player_a_id else player_a_id)
-        for winner_id, player_a_id, player_b_id in matches.values_list("winner", "player_a", "player_b")
+        for winner_id, player_a_id, player_b_id in matches.values_list(
+            "winner", "player_a", "player_b"
+        )
     ]
 
 

@@ -84,6 +84,15 @@ def require_no_voided_results(plan: BracketPlan) -> None:
         )
 
 
+def require_replayable(plan: BracketPlan, reopened_match: BracketMatch) -> None:
+    for match in plan.settled_matches:
+        if match.position == reopened_match.position and match.is_finished:
+            raise ConflictError(
+                "A disqualified player can't replay. Lift the disqualification first.",
+                code="player_disqualified",
+            )
+
+
 @transaction.atomic
 def preview_ruling(match_id: UUID, ruling: Ruling) -> list[UUID]:
     """Return the ids of the later matches whose results the ruling would void."""
@@ -109,6 +118,8 @@ def resolve_match(
         return
     require_version(match, version)
     plan = plan_bracket(match.tournament, [ruled_match])
+    if ruling.replay:
+        require_replayable(plan, ruled_match)
     if not void_later_results:
         require_no_voided_results(plan)
 

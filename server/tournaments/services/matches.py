@@ -23,7 +23,9 @@ from tournaments.services.progression import advance_bracket, convert_to_bracket
 
 def lock_match(match_id: UUID) -> Match:
     """Lock the match's tournament, and return the match as it is under that lock."""
-    tournament_id = Match.objects.filter(id=match_id).values_list("tournament_id", flat=True).first()
+    tournament_id = (
+        Match.objects.filter(id=match_id).values_list("tournament_id", flat=True).first()
+    )
     if tournament_id is None:
         raise NotFoundError(MATCH_NOT_FOUND_MESSAGE)
     tournament = lock_tournament(tournament_id)
@@ -146,7 +148,11 @@ def report_score(player: User, match_id: UUID, score: Score) -> None:
     transitions.require_playable(convert_to_bracket_match(match))
     match.score_reports.update_or_create(
         player=player,
-        defaults={"score_a": score.score_a, "score_b": score.score_b, "reported_at": timezone.now()},
+        defaults={
+            "score_a": score.score_a,
+            "score_b": score.score_b,
+            "reported_at": timezone.now(),
+        },
     )
     match.report_status = compare_reports(match)
     match.save(update_fields=["report_status"])

@@ -8,13 +8,14 @@ from django.db.models import Q
 from django.utils import timezone
 
 from accounts.models import UserStatus
+from notifications.services import send_notifications
 from tournaments.bracket.structure import BracketMatch, get_final_places
 from tournaments.bracket.transitions import settle_bracket
 from tournaments.choices import MatchState, ReportStatus, TournamentState
 from tournaments.events import publish_bracket_changed, publish_match_updates
 from tournaments.lifecycle import change_state
 from tournaments.models import Match, Tournament
-from tournaments.notices import build_change_drafts, send_to_active_users
+from tournaments.notices import build_change_drafts
 from tournaments.services.points import (
     lock_existing_players,
     update_match_points,
@@ -138,7 +139,7 @@ def commit_plan(plan: BracketPlan) -> None:
     if affects_standings:
         update_standings(tournament, plan.settled_matches)
         publish_bracket_changed(tournament.id)
-    send_to_active_users(drafts)
+    send_notifications(drafts)
 
 
 def advance_bracket(tournament: Tournament, edits: Sequence[BracketMatch] = ()) -> None:

@@ -14,7 +14,9 @@ from tournaments.notices import notify_players
 
 def store_current_states() -> None:
     upcoming = annotate_current_state(Tournament.objects.filter(state__in=UPCOMING_STATES))
-    for tournament_id in list(upcoming.exclude(state=F("current_state")).values_list("id", flat=True)):
+    for tournament_id in list(
+        upcoming.exclude(state=F("current_state")).values_list("id", flat=True)
+    ):
         with transaction.atomic():
             lock_tournament(tournament_id)
 

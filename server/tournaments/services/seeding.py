@@ -7,6 +7,7 @@ from django.utils import timezone
 from accounts.models import User
 from audit.services import record_organizer_action
 from core.errors import ConflictError
+from notifications.services import send_notifications
 from tournaments.bracket.structure import (
     MIN_PLAYER_COUNT,
     BracketMatch,
@@ -18,7 +19,7 @@ from tournaments.choices import RegistrationStatus, TournamentState
 from tournaments.events import publish_bracket_changed
 from tournaments.lifecycle import change_state, lock_tournament, require_state
 from tournaments.models import Match, Registration, Tournament
-from tournaments.notices import build_change_drafts, notify_players, send_to_active_users
+from tournaments.notices import build_change_drafts, notify_players
 from tournaments.selectors.entrants import get_entrants_in_seed_order
 from tournaments.services.progression import set_match_times
 
@@ -53,7 +54,7 @@ def create_matches(tournament: Tournament, player_ids: list[UUID]) -> None:
         matches.append(match)
         drafts += build_change_drafts(match, empty_match, bracket_match)
     Match.objects.bulk_create(matches)
-    send_to_active_users(drafts)
+    send_notifications(drafts)
 
 
 @transaction.atomic

@@ -82,7 +82,9 @@ def update_tournament(organizer: User, tournament_id: UUID, **fields: Any) -> No
 
     if "starts_at" in changes:
         tournament.is_check_in_announced = False
-        notify_entrants(tournament, "Start time changed", f"{tournament.name} has a new start time.")
+        notify_entrants(
+            tournament, "Start time changed", f"{tournament.name} has a new start time."
+        )
     tournament.save()
     is_extended = "reg_closes" in changes and tournament.reg_closes > timezone.now()
     if is_extended and tournament.state == TournamentState.CLOSED:

@@ -135,7 +135,9 @@ class ForfeitView(TournamentsBaseView):
     @extend_schema(request=ForfeitSerializer, responses=MatchDetailSerializer)
     def post(self, request: Request, match_id: UUID) -> Response:
         data = validate_data(ForfeitSerializer, request.data)
-        record_match_result(self.viewer, match_id, ForfeitSide(data["forfeit"]), data.get("version"))
+        record_match_result(
+            self.viewer, match_id, ForfeitSide(data["forfeit"]), data.get("version")
+        )
         return self.render_match(match_id)
 
 

@@ -143,5 +143,7 @@ class TournamentHistoryView(TournamentsBaseView):
         responses=build_page_serializer(TournamentHistoryEntrySerializer),
     )
     def get(self, request: Request, player_id: UUID) -> Response:
-        page = get_history_page(self.viewer, player_id, validate_query(PageQuerySerializer, request))
+        page = get_history_page(
+            self.viewer, player_id, validate_query(PageQuerySerializer, request)
+        )
         return Response(page.serialize(TournamentHistoryEntrySerializer))
