@@ -1,8 +1,12 @@
 import { crashReporter } from './standins/crashReporter';
+import { fileUploader } from './standins/fileUploader';
+import { mediaPicker } from './standins/mediaPicker';
 import { tokenStorage } from './standins/tokenStorage';
 
 /** For the browser preview, the browser tests and the screenshots. */
 export const browserServices = {
   crashReporter,
+  fileUploader,
+  mediaPicker,
   tokenStorage,
 };

@@ -5,6 +5,8 @@ import { createContext, use } from 'react';
  *
  * @typedef {object} Services
  * @property {{ apiUrl: string, socketUrl: string }} config
+ * @property {typeof import('../services/device/fileUploader').fileUploader} fileUploader
+ * @property {typeof import('../services/device/mediaPicker').mediaPicker} mediaPicker
  * @property {typeof import('../services/device/tokenStorage').tokenStorage} tokenStorage
  * @property {{ reportError(error: Error): void, setUserId(id: string | null): void }} crashReporter
  */

@@ -377,6 +377,30 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Refusal'
+  /clips/check:
+    post:
+      operationId: clips_check_create
+      description: Refuse as POST /clips would, before the app sends a large file.
+        It changes nothing.
+      tags:
+      - clips
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClipAttemptRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
   /conversations:
     get:
       operationId: conversations_list
@@ -3185,6 +3209,22 @@ components:
       - thumbnail_url
       - title
       - url
+    ClipAttemptRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 80
+        game_id:
+          type: string
+          format: uuid
+        client_id:
+          type: string
+          format: uuid
+      required:
+      - game_id
+      - title
     ClipPage:
       type: object
       properties:

@@ -5,6 +5,7 @@ export const colors = {
   bar: '#0B1224',
   raised: '#1E2745',
   overlay: 'rgba(4, 6, 16, 0.72)',
+  letterbox: '#000000',
   transparent: 'transparent',
 
   border: 'rgba(255, 255, 255, 0.06)',

@@ -6,10 +6,10 @@ from rest_framework import serializers
 
 from clips.links import get_site_name, parse_video_url
 from clips.models import MAX_CLIP_SIZE_BYTES, Clip
-from core.contact_info import validate_no_contact_info
 from core.errors import BodyTooLargeError
 from core.media import build_media_url
 from games.models import Game
+from players.fields import ProfileTextField
 
 CLIP_TOO_LARGE_MESSAGE = "That clip is too big. Pick one under 200 MB."
 MISSING_TITLE_MESSAGE = "Give your clip a title."
@@ -55,13 +55,11 @@ class ClipSerializer(serializers.ModelSerializer[Clip]):
 
 
 class ClipDetailsSerializer(serializers.Serializer[Any]):
-    title = serializers.CharField(
+    title = ProfileTextField(
         max_length=80,
-        validators=[validate_no_contact_info],
         error_messages={
             "required": MISSING_TITLE_MESSAGE,
             "blank": MISSING_TITLE_MESSAGE,
-            "max_length": "Keep the title to 80 characters.",
         },
     )
     game_id = serializers.PrimaryKeyRelatedField(
@@ -72,8 +70,11 @@ class ClipDetailsSerializer(serializers.Serializer[Any]):
     )
 
 
-class NewClipSerializer(ClipDetailsSerializer):
+class ClipAttemptSerializer(ClipDetailsSerializer):
     client_id = serializers.UUIDField(default=uuid.uuid4)
+
+
+class NewClipSerializer(ClipAttemptSerializer):
     file = serializers.FileField(
         required=False, error_messages={"empty": "That file is empty. Pick another clip."}
     )
@@ -83,7 +84,7 @@ class NewClipSerializer(ClipDetailsSerializer):
         error_messages={"blank": "Paste a link to your clip.", "max_length": "That's too long."},
     )
 
-    def validate_file(self, file: UploadedFile) -> UploadedFile:
+    def validate_file(self, file: UploadedFile[bytes]) -> UploadedFile[bytes]:
         if (file.size or 0) > MAX_CLIP_SIZE_BYTES:
             raise BodyTooLargeError(CLIP_TOO_LARGE_MESSAGE)
         return file

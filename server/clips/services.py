@@ -29,6 +29,16 @@ def save_status_change(clip: Clip) -> None:
     publish_frame(get_user_group(clip.player_id), frame)
 
 
+def require_below_clip_limit(player_id: UUID, client_id: UUID) -> None:
+    other_clips = Clip.objects.filter(player_id=player_id).exclude(client_id=client_id)
+    if other_clips.count() >= MAX_CLIPS_PER_PLAYER:
+        raise ConflictError(
+            f"You have {MAX_CLIPS_PER_PLAYER} clips, which is the limit. "
+            "Delete one to add another.",
+            code="clip_limit",
+        )
+
+
 def lock_clip_for_attempt(player_id: UUID, client_id: UUID) -> tuple[Clip, bool]:
     """Return the clip of client_id, and whether an earlier attempt already delivered it.
 
@@ -38,12 +48,7 @@ def lock_clip_for_attempt(player_id: UUID, client_id: UUID) -> tuple[Clip, bool]
     previous_clip = player.clips.filter(client_id=client_id).first()
     clip = Clip(player=player, client_id=client_id)
     if previous_clip is None:
-        if player.clips.count() >= MAX_CLIPS_PER_PLAYER:
-            raise ConflictError(
-                f"You have {MAX_CLIPS_PER_PLAYER} clips, which is the limit. "
-                "Delete one to add another.",
-                code="clip_limit",
-            )
+        require_below_clip_limit(player_id, client_id)
         return clip, False
     if previous_clip.status in (ClipStatus.PROCESSING, ClipStatus.READY):
         return previous_clip, True

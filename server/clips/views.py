@@ -8,8 +8,13 @@ from rest_framework.response import Response
 from accounts.base_views import SignedInView
 from accounts.permissions import IsPlayer
 from clips.selectors import get_own_clip, get_player_clips, get_visible_clip
-from clips.serializers import ClipDetailsSerializer, ClipSerializer, NewClipSerializer
-from clips.services import add_link_clip, delete_clip, update_clip
+from clips.serializers import (
+    ClipAttemptSerializer,
+    ClipDetailsSerializer,
+    ClipSerializer,
+    NewClipSerializer,
+)
+from clips.services import add_link_clip, delete_clip, require_below_clip_limit, update_clip
 from clips.uploads import add_uploaded_clip
 from core.pagination import PageQuerySerializer, build_page_serializer, paginate
 from core.validation import validate_data, validate_query
@@ -27,6 +32,17 @@ class ClipListView(SignedInView):
         else:
             clip = add_link_clip(self.viewer.id, **data)
         return Response(ClipSerializer(clip).data, status=201)
+
+
+class ClipCheckView(SignedInView):
+    permission = IsPlayer
+
+    @extend_schema(request=ClipAttemptSerializer, responses={204: None})
+    def post(self, request: Request) -> Response:
+        """Refuse as POST /clips would, before the app sends a large file. It changes nothing."""
+        data = validate_data(ClipAttemptSerializer, request.data)
+        require_below_clip_limit(self.viewer.id, data["client_id"])
+        return Response(status=204)
 
 
 class ClipView(SignedInView):

@@ -1,10 +1,14 @@
 import { createCrashReporter } from './crashReporter';
+import { fileUploader } from './fileUploader';
+import { mediaPicker } from './mediaPicker';
 import { tokenStorage } from './tokenStorage';
 
 /** Returns the phone's implementation of every service that App takes, except `config`. */
 export function createDeviceServices({ bugsnagApiKey } = {}) {
   return {
     crashReporter: createCrashReporter(bugsnagApiKey),
+    fileUploader,
+    mediaPicker,
     tokenStorage,
   };
 }

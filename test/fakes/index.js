@@ -1,3 +1,5 @@
+import { createFakeFileUploader } from './fileUploader';
+import { createFakeMediaPicker } from './mediaPicker';
 import { createFakeTokenStorage } from './tokenStorage';
 
 /** A fake of every service that App takes. */
@@ -5,6 +7,8 @@ export function createFakeServices() {
   return {
     config: { apiUrl: 'https://api.firstpick.test', socketUrl: 'wss://api.firstpick.test/ws' },
     crashReporter: { reportError: jest.fn(), setUserId: jest.fn() },
+    fileUploader: createFakeFileUploader(),
+    mediaPicker: createFakeMediaPicker(),
     tokenStorage: createFakeTokenStorage(),
   };
 }

@@ -3,7 +3,9 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 jest.mock('@react-native-community/netinfo', () => require('./mocks/netInfo'));
 jest.mock('@gorhom/bottom-sheet', () => require('./mocks/bottomSheet'));
+jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => ({})) }));
 jest.mock('@react-native-picker/picker', () => require('./mocks/picker'));
+jest.mock('expo-video', () => require('./mocks/video'));
 jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => require('./mocks/icon'));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),

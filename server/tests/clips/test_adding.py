@@ -176,6 +176,20 @@ def test_failed_clip_can_be_retried_at_the_limit(upload_clip, player, game):
     assert upload_clip(client_id=CLIENT_ID).status_code == 201
 
 
+def test_check_refuses_a_title_with_contact_information(client, game):
+    reply = client.post("/clips/check", {"title": "maya@example.com", "game_id": game.id})
+
+    assert reply.data["fields"].keys() == {"title"}
+
+
+def test_check_refuses_a_clip_past_the_limit(client, player, game):
+    ClipFactory.create_batch(30, player=player, game=game)
+
+    reply = client.post("/clips/check", {"title": "Ace", "game_id": game.id})
+
+    assert reply.data["code"] == "clip_limit"
+
+
 def test_first_ready_clip_grants_the_bonus(upload_clip, player):
     upload_clip()
 

@@ -28,6 +28,12 @@ add_row(
     ),
 )
 add_row(
+    "POST",
+    "/clips/check",
+    allow=PLAYERS,
+    build_call=lambda world: Call(data={"title": "Ace", "game_id": GameFactory().id}),
+)
+add_row(
     "GET",
     "/clips/<uuid:clip_id>",
     **HIDDEN_PROFILE_ACCESS,
