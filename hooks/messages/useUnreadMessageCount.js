@@ -1,4 +1,14 @@
-/** Feeds the badge of the Inbox tab. */
+import { useQuery } from '@tanstack/react-query';
+
+import { fetchUnreadMessageCount } from '../../services/api/messages';
+import { messagingKeys } from '../../services/realtime/messageCache';
+
+/** For players and recruiters only. It is 0 until the count has loaded. */
 export function useUnreadMessageCount() {
-  return 0;
+  const query = useQuery({
+    queryKey: messagingKeys.unreadCount,
+    queryFn: fetchUnreadMessageCount,
+    meta: { persist: true },
+  });
+  return query.data ?? 0;
 }

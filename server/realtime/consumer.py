@@ -171,7 +171,7 @@ class SocketConsumer(AsyncWebsocketConsumer):
         if self.is_closed:
             return
         try:
-            await self.base_send({"type": "websocket.send", "text": text})
+            await self.send(text_data=text)
         except (Disconnected, OSError):
             # The peer has begun to close, and the disconnect event is still on its way.
             self.is_closed = True

@@ -12,7 +12,7 @@ from collections.abc import Coroutine
 from typing import Any, Protocol
 from uuid import UUID, uuid4
 
-from channels.layers import DEFAULT_CHANNEL_LAYER, channel_layers
+from channels.layers import get_channel_layer
 from django.db import DatabaseError
 from redis import RedisError
 
@@ -39,7 +39,7 @@ class Subscriber(Protocol):
 
 class Hub:
     def __init__(self) -> None:
-        self.layer: Any = channel_layers[DEFAULT_CHANNEL_LAYER]
+        self.layer: Any = get_channel_layer()
         self.channel_name: str | None = None
         self.subscribers_by_group: dict[str, set[Subscriber]] = {}
         self.probe_group = f"probe.{uuid4()}"
