@@ -1,6 +1,7 @@
 import { crashReporter } from './standins/crashReporter';
 import { fileUploader } from './standins/fileUploader';
 import { mediaPicker } from './standins/mediaPicker';
+import { pushService } from './standins/pushService';
 import { tokenStorage } from './standins/tokenStorage';
 
 /** For the browser preview, the browser tests and the screenshots. */
@@ -8,5 +9,6 @@ export const browserServices = {
   crashReporter,
   fileUploader,
   mediaPicker,
+  pushService,
   tokenStorage,
 };

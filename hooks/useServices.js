@@ -7,6 +7,7 @@ import { createContext, use } from 'react';
  * @property {{ apiUrl: string, socketUrl: string }} config
  * @property {typeof import('../services/device/fileUploader').fileUploader} fileUploader
  * @property {typeof import('../services/device/mediaPicker').mediaPicker} mediaPicker
+ * @property {typeof import('../services/device/pushService').pushService} pushService
  * @property {typeof import('../services/device/tokenStorage').tokenStorage} tokenStorage
  * @property {{ reportError(error: Error): void, setUserId(id: string | null): void }} crashReporter
  */

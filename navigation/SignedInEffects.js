@@ -1,7 +1,13 @@
+import { useMessageSync } from '../hooks/messages/useMessageSync';
+import { usePushNotices } from '../hooks/notifications/usePushNotices';
+import { useSocketConnection } from '../hooks/realtime/useSocketConnection';
 import { useSessionRenewal } from '../hooks/useSessionRenewal';
 
 /** Mounts the hooks that run for as long as an onboarded user is signed in. */
 export function SignedInEffects() {
   useSessionRenewal();
+  useSocketConnection();
+  useMessageSync();
+  usePushNotices();
   return null;
 }

@@ -17,7 +17,12 @@ function getProfileLink({ id, role, recruiter, is_deleted }) {
     return { label: 'View school', icon: 'school', route: 'SchoolProfile', params };
   }
   if (role !== 'player' || is_deleted) return null;
-  return { label: 'View profile', icon: 'account', route: 'PlayerProfile', params: { playerId: id } };
+  return {
+    label: 'View profile',
+    icon: 'account',
+    route: 'PlayerProfile',
+    params: { playerId: id },
+  };
 }
 
 export function ConversationHeader({ member }) {

@@ -23,7 +23,9 @@ const POSITION_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: 120 }
 /** Returns the outbox's entries and then `messages`, newest first. */
 function useRows(conversationId, messages, member) {
   const entries = useOutboxStore(
-    useShallow((state) => state.entries.filter((entry) => entry.conversation_id === conversationId)),
+    useShallow((state) =>
+      state.entries.filter((entry) => entry.conversation_id === conversationId),
+    ),
   );
   // A message whose ack was lost is both stored and still in the outbox.
   const ownMessages = messages.filter((message) => message.sender_id !== member.id);

@@ -27,8 +27,13 @@ export function MessageMenu({ message, member, canEdit, visible, onClose }) {
       title={isRefused ? 'Message not sent' : 'Message'}
       onClose={onClose}
       actions={[
-        isRefused && { label: 'Try again', icon: 'refresh', onPress: () => outbox.enqueue(message) },
-        isRefused && canEdit && { label: 'Edit', icon: 'pencil', onPress: () => moveToDraft(message) },
+        isRefused && {
+          label: 'Try again',
+          icon: 'refresh',
+          onPress: () => outbox.enqueue(message),
+        },
+        isRefused &&
+          canEdit && { label: 'Edit', icon: 'pencil', onPress: () => moveToDraft(message) },
         { label: 'Copy text', icon: 'content-copy', onPress: () => copyBody(message) },
         isRefused && {
           label: 'Discard',

@@ -14,7 +14,13 @@ import { hasDisplayableData, QueryFallback } from './QueryView';
 // Otherwise a row that a refetch puts first is inserted above the visible area.
 const NO_POSITION_ANCHOR = { disabled: true };
 
-function PageStatus({ query }) {
+export function loadNextPage(query) {
+  if (query.hasNextPage && !query.isFetchNextPageError) {
+    query.fetchNextPage({ cancelRefetch: false });
+  }
+}
+
+export function PageStatus({ query }) {
   if (query.isFetchingNextPage) {
     return <ActivityIndicator aria-label="Loading more" color={colors.accent} />;
   }
@@ -50,12 +56,6 @@ export function PagedList({
   const hasData = hasDisplayableData(query);
   useRefetchOnFocus(query);
 
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetchNextPageError) {
-      query.fetchNextPage({ cancelRefetch: false });
-    }
-  }
-
   return (
     <FlashList
       data={hasData ? items : []}
@@ -68,7 +68,7 @@ export function PagedList({
           <PageStatus query={query} />
         </View>
       }
-      onEndReached={loadNextPage}
+      onEndReached={() => loadNextPage(query)}
       onEndReachedThreshold={1}
       refreshControl={<PullToRefresh onRefresh={query.refetch} />}
       maintainVisibleContentPosition={NO_POSITION_ANCHOR}

@@ -47,7 +47,8 @@ function Conversation({ conversation }) {
 export default function ConversationScreen({ route }) {
   const query = useConversationQuery(route.params.conversationId);
 
-  if (hasDisplayableData(query)) return <Conversation key={query.data.id} conversation={query.data} />;
+  if (hasDisplayableData(query))
+    return <Conversation key={query.data.id} conversation={query.data} />;
   return (
     <Screen title="Conversation">
       <QueryFallback query={query} skeleton={<MessagesSkeleton />} />

@@ -40,7 +40,11 @@ export default function InboxScreen() {
         query={query}
         header={<ScreenTitle title="Inbox" right={unreadCaption} />}
         empty={
-          <EmptyState icon="message-text" title="No messages yet" {...getEmptyStateProps(recruiter)} />
+          <EmptyState
+            icon="message-text"
+            title="No messages yet"
+            {...getEmptyStateProps(recruiter)}
+          />
         }
         renderItem={({ item }) => (
           <ConversationRow

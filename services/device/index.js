@@ -1,6 +1,7 @@
 import { createCrashReporter } from './crashReporter';
 import { fileUploader } from './fileUploader';
 import { mediaPicker } from './mediaPicker';
+import { pushService } from './pushService';
 import { tokenStorage } from './tokenStorage';
 
 /** Returns the phone's implementation of every service that App takes, except `config`. */
@@ -9,6 +10,7 @@ export function createDeviceServices({ bugsnagApiKey } = {}) {
     crashReporter: createCrashReporter(bugsnagApiKey),
     fileUploader,
     mediaPicker,
+    pushService,
     tokenStorage,
   };
 }

@@ -32,7 +32,11 @@ function updateMessagePages(conversationId, updateMessages) {
       results: updateMessages(page.results, pageIndex),
     }));
     // Keeps the age of the data: one event does not make a stale list fresh.
-    queryClient.setQueryData(queryKey, { ...state.data, pages }, { updatedAt: state.dataUpdatedAt });
+    queryClient.setQueryData(
+      queryKey,
+      { ...state.data, pages },
+      { updatedAt: state.dataUpdatedAt },
+    );
   }
   // The reply of a fetch in progress would overwrite this change.
   if (state.fetchStatus === 'fetching') restartQueries(queryKey);

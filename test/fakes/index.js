@@ -1,5 +1,6 @@
 import { createFakeFileUploader } from './fileUploader';
 import { createFakeMediaPicker } from './mediaPicker';
+import { createFakePushService } from './pushService';
 import { createFakeTokenStorage } from './tokenStorage';
 
 /** A fake of every service that App takes. */
@@ -9,6 +10,7 @@ export function createFakeServices() {
     crashReporter: { reportError: jest.fn(), setUserId: jest.fn() },
     fileUploader: createFakeFileUploader(),
     mediaPicker: createFakeMediaPicker(),
+    pushService: createFakePushService(),
     tokenStorage: createFakeTokenStorage(),
   };
 }

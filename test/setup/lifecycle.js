@@ -6,10 +6,12 @@ import { queryClient } from '../../services/queryClient';
 import { useSessionStore } from '../../stores/session';
 import { resetUserStores } from '../../stores/userStore';
 import { fakeApi } from '../fake-api';
+import { fakeSocket, FakeWebSocket } from '../fake-api/socket';
 
 configure({ asyncUtilTimeout: 10_000 });
 
 apiClient.defaults.adapter = fakeApi.adapter;
+globalThis.WebSocket = FakeWebSocket;
 
 const defaultOptions = queryClient.getDefaultOptions();
 queryClient.setDefaultOptions({
@@ -25,6 +27,7 @@ notifyManager.setNotifyFunction((notify) => {
 
 beforeEach(() => {
   fakeApi.reset();
+  fakeSocket.reset();
   onlineManager.setOnline(true);
 });
 

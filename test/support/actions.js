@@ -3,6 +3,7 @@ import { setTimeout as waitForRealTimer } from 'node:timers/promises';
 import { Platform } from 'react-native';
 
 import { fakeApi } from '../fake-api';
+import { fakeSocket } from '../fake-api/socket';
 
 /** Lets pending promises, zero-delay timers and the renders that they cause finish. */
 export async function flushUpdates() {
@@ -37,6 +38,11 @@ export async function selectOption(label, optionLabel) {
   await runAction(() => fireEvent(picker, 'valueChange', item.value));
 
   if (Platform.OS === 'ios') await press('Done');
+}
+
+/** Sends `frame` from the server to the app that `renderApp` rendered. */
+export async function emitSocketFrame(frame) {
+  await runAction(() => fakeSocket.emit(frame));
 }
 
 export async function setOffline(isOffline) {

@@ -5,6 +5,7 @@ export {
   buildPlayerUser,
   buildRecruiterUser,
 } from '../fake-api/handlers/session';
+export { fakeSocket } from '../fake-api/socket';
 export * from './actions';
 export * from './renderApp';
 export * from './renderComponent';

@@ -57,7 +57,9 @@ export function storeMessage(state, fields) {
 }
 
 function getUnreadMessages(state, { id, member }) {
-  return getMessages(state, id).filter(({ sender_id, read_at }) => sender_id === member.id && !read_at);
+  return getMessages(state, id).filter(
+    ({ sender_id, read_at }) => sender_id === member.id && !read_at,
+  );
 }
 
 function getVisibleConversations(state) {
