@@ -71,6 +71,45 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Refusal'
+  /audit-log:
+    get:
+      operationId: audit_log_list
+      description: The base of every route that needs a session.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 25
+      - in: query
+        name: subject_user_id
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - audit-log
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AuditLogEntryPage'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
   /auth/apple:
     post:
       operationId: auth_apple_create
@@ -401,6 +440,27 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Refusal'
+  /console:
+    get:
+      operationId: console_retrieve
+      description: The base of every route that needs a session.
+      tags:
+      - console
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ConsoleCounts'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
   /conversations:
     get:
       operationId: conversations_list
@@ -722,6 +782,25 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Health'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /legal/contact:
+    get:
+      operationId: legal_contact_retrieve
+      description: The base of every route that needs no session.
+      tags:
+      - legal
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SupportContact'
           description: ''
         default:
           description: Refusal
@@ -1170,6 +1249,43 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/CurrentUser'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+    delete:
+      operationId: me_destroy
+      description: The base of every route that needs a session.
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /me/export:
+    get:
+      operationId: me_export_retrieve
+      description: The base of every route that needs a session.
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DataExport'
           description: ''
         default:
           description: Refusal
@@ -2251,6 +2367,141 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Refusal'
+  /reports:
+    get:
+      operationId: reports_list
+      description: List reports, newest first. With status=open the longest-waiting
+        comes first.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 25
+      - in: query
+        name: reported_user_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: status
+        schema:
+          enum:
+          - open
+          - resolved
+          type: string
+          minLength: 1
+      tags:
+      - reports
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReportPage'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+    post:
+      operationId: reports_create
+      description: The base of every route that needs a session.
+      tags:
+      - reports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewReportRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FiledReport'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /reports/{report_id}:
+    get:
+      operationId: reports_retrieve
+      description: The base of every route that needs a session.
+      parameters:
+      - in: path
+        name: report_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - reports
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReportDetail'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /reports/{report_id}/resolve:
+    post:
+      operationId: reports_resolve_create
+      description: The base of every route that needs a session.
+      parameters:
+      - in: path
+        name: report_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - reports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReportResolutionRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Report'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
   /school-directory:
     get:
       operationId: school_directory_search
@@ -3050,6 +3301,144 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Refusal'
+  /users:
+    get:
+      operationId: users_list
+      description: The base of every route that needs a session.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 25
+      - in: query
+        name: q
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 254
+      - in: query
+        name: status
+        schema:
+          enum:
+          - active
+          - suspended
+          type: string
+          minLength: 1
+      tags:
+      - users
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UserPage'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /users/{user_id}:
+    get:
+      operationId: users_retrieve
+      description: The base of every route that needs a session.
+      parameters:
+      - in: path
+        name: user_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - users
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UserDetail'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /users/{user_id}/reinstate:
+    post:
+      operationId: users_reinstate_create
+      description: The base of every route that needs a session.
+      parameters:
+      - in: path
+        name: user_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - users
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UserDetail'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /users/{user_id}/suspend:
+    post:
+      operationId: users_suspend_create
+      description: The base of every route that needs a session.
+      parameters:
+      - in: path
+        name: user_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - users
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SuspensionRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UserDetail'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
 components:
   schemas:
     AppleSignInRequest:
@@ -3074,6 +3463,58 @@ components:
           type: string
           format: uuid
           description: When given, the recruiter must still be at this school.
+    AuditLogEntry:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        organizer:
+          $ref: '#/components/schemas/UserSummary'
+        action:
+          type: string
+          readOnly: true
+        target_id:
+          type: string
+          format: uuid
+          readOnly: true
+        summary:
+          type: string
+          readOnly: true
+        note:
+          type: string
+          readOnly: true
+        subject_user:
+          allOf:
+          - $ref: '#/components/schemas/UserSummary'
+          nullable: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - action
+      - created_at
+      - id
+      - note
+      - organizer
+      - subject_user
+      - summary
+      - target_id
+    AuditLogEntryPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/AuditLogEntry'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     Block:
       type: object
       properties:
@@ -3249,6 +3690,19 @@ components:
       required:
       - id
       - name
+    ConsoleCounts:
+      type: object
+      properties:
+        open_reports:
+          type: integer
+        pending_recruiters:
+          type: integer
+        requested_schools:
+          type: integer
+      required:
+      - open_reports
+      - pending_recruiters
+      - requested_schools
     Conversation:
       type: object
       properties:
@@ -3470,6 +3924,26 @@ components:
       - recruiter
       - role
       - status
+    DataExport:
+      type: object
+      properties:
+        exported_at:
+          type: string
+          format: date-time
+        account:
+          type: object
+          additionalProperties: {}
+        sections:
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              type: object
+              additionalProperties: {}
+      required:
+      - account
+      - exported_at
+      - sections
     DeviceRequest:
       type: object
       properties:
@@ -3672,6 +4146,85 @@ components:
       required:
       - next
       - results
+    Evidence:
+      type: object
+      properties:
+        title:
+          type: string
+        subtitle:
+          type: string
+        text:
+          type: string
+        messages:
+          type: array
+          items:
+            $ref: '#/components/schemas/EvidenceMessage'
+      required:
+      - messages
+      - subtitle
+      - text
+      - title
+    EvidenceMessage:
+      type: object
+      properties:
+        body:
+          type: string
+        sent_at:
+          type: string
+          format: date-time
+        is_from_reporter:
+          type: boolean
+        is_reported:
+          type: boolean
+      required:
+      - body
+      - is_from_reporter
+      - is_reported
+      - sent_at
+    FiledReport:
+      type: object
+      description: A report as its reporter sees it.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        reporter_id:
+          type: string
+          format: uuid
+        target_type:
+          enum:
+          - user
+          - message
+          - clip
+          - match
+          type: string
+          readOnly: true
+        target_id:
+          type: string
+          format: uuid
+          readOnly: true
+        reason:
+          type: string
+          readOnly: true
+        status:
+          enum:
+          - open
+          - resolved
+          type: string
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - created_at
+      - id
+      - reason
+      - reporter_id
+      - status
+      - target_id
+      - target_type
     ForfeitRequest:
       type: object
       properties:
@@ -4396,6 +4949,27 @@ components:
       - gamer_tag
       - grad_year
       - state
+    NewReportRequest:
+      type: object
+      properties:
+        target_type:
+          enum:
+          - user
+          - message
+          - clip
+          - match
+          type: string
+        target_id:
+          type: string
+          format: uuid
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 1000
+      required:
+      - reason
+      - target_id
+      - target_type
     Notification:
       type: object
       properties:
@@ -5188,6 +5762,195 @@ components:
           maxLength: 500
       required:
       - reason
+    Report:
+      type: object
+      description: A report as its reporter sees it.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        reporter_id:
+          type: string
+          format: uuid
+        target_type:
+          enum:
+          - user
+          - message
+          - clip
+          - match
+          type: string
+          readOnly: true
+        target_id:
+          type: string
+          format: uuid
+          readOnly: true
+        reason:
+          type: string
+          readOnly: true
+        status:
+          enum:
+          - open
+          - resolved
+          type: string
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        reporter:
+          $ref: '#/components/schemas/UserSummary'
+        reported_user:
+          allOf:
+          - $ref: '#/components/schemas/UserSummary'
+          nullable: true
+        title:
+          type: string
+        is_content_removed:
+          type: boolean
+          readOnly: true
+        is_user_suspended:
+          type: boolean
+          readOnly: true
+        resolution_note:
+          type: string
+          readOnly: true
+        resolved_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+      required:
+      - created_at
+      - id
+      - is_content_removed
+      - is_user_suspended
+      - reason
+      - reported_user
+      - reporter
+      - reporter_id
+      - resolution_note
+      - resolved_at
+      - status
+      - target_id
+      - target_type
+      - title
+    ReportDetail:
+      type: object
+      description: A report as its reporter sees it.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        reporter_id:
+          type: string
+          format: uuid
+        target_type:
+          enum:
+          - user
+          - message
+          - clip
+          - match
+          type: string
+          readOnly: true
+        target_id:
+          type: string
+          format: uuid
+          readOnly: true
+        reason:
+          type: string
+          readOnly: true
+        status:
+          enum:
+          - open
+          - resolved
+          type: string
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        reporter:
+          $ref: '#/components/schemas/UserSummary'
+        reported_user:
+          allOf:
+          - $ref: '#/components/schemas/UserSummary'
+          nullable: true
+        title:
+          type: string
+        is_content_removed:
+          type: boolean
+          readOnly: true
+        is_user_suspended:
+          type: boolean
+          readOnly: true
+        resolution_note:
+          type: string
+          readOnly: true
+        resolved_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        evidence:
+          $ref: '#/components/schemas/Evidence'
+        clip:
+          allOf:
+          - $ref: '#/components/schemas/Clip'
+          nullable: true
+          readOnly: true
+        can_remove_content:
+          type: boolean
+          readOnly: true
+        can_suspend_user:
+          type: boolean
+          readOnly: true
+      required:
+      - can_remove_content
+      - can_suspend_user
+      - clip
+      - created_at
+      - evidence
+      - id
+      - is_content_removed
+      - is_user_suspended
+      - reason
+      - reported_user
+      - reporter
+      - reporter_id
+      - resolution_note
+      - resolved_at
+      - status
+      - target_id
+      - target_type
+      - title
+    ReportPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Report'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    ReportResolutionRequest:
+      type: object
+      properties:
+        removes_content:
+          type: boolean
+          default: false
+        suspends_user:
+          type: boolean
+          default: false
+        note:
+          type: string
+          default: ''
+          maxLength: 500
     RequestedSchool:
       type: object
       properties:
@@ -5696,6 +6459,23 @@ components:
           format: uuid
       required:
       - member_id
+    SupportContact:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+      required:
+      - email
+    SuspensionRequest:
+      type: object
+      properties:
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 500
+      required:
+      - reason
     Tournament:
       type: object
       properties:
@@ -6059,6 +6839,157 @@ components:
       - suggested_stats
       - team_size
       - tier_names
+    User:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        email:
+          type: string
+          format: email
+          readOnly: true
+          nullable: true
+        role:
+          enum:
+          - player
+          - recruiter
+          - organizer
+          - null
+          type: string
+          readOnly: true
+          nullable: true
+        status:
+          enum:
+          - active
+          - suspended
+          - deleted
+          type: string
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        player:
+          allOf:
+          - $ref: '#/components/schemas/CurrentPlayer'
+          nullable: true
+        recruiter:
+          allOf:
+          - $ref: '#/components/schemas/CurrentRecruiter'
+          nullable: true
+        suspension_reason:
+          type: string
+          readOnly: true
+      required:
+      - created_at
+      - email
+      - id
+      - player
+      - recruiter
+      - role
+      - status
+      - suspension_reason
+    UserDetail:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        email:
+          type: string
+          format: email
+          readOnly: true
+          nullable: true
+        role:
+          enum:
+          - player
+          - recruiter
+          - organizer
+          - null
+          type: string
+          readOnly: true
+          nullable: true
+        status:
+          enum:
+          - active
+          - suspended
+          - deleted
+          type: string
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        player:
+          allOf:
+          - $ref: '#/components/schemas/CurrentPlayer'
+          nullable: true
+        recruiter:
+          allOf:
+          - $ref: '#/components/schemas/CurrentRecruiter'
+          nullable: true
+        suspension_reason:
+          type: string
+          readOnly: true
+        report_count:
+          type: integer
+      required:
+      - created_at
+      - email
+      - id
+      - player
+      - recruiter
+      - report_count
+      - role
+      - status
+      - suspension_reason
+    UserPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/User'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    UserSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        role:
+          enum:
+          - player
+          - recruiter
+          - organizer
+          - null
+          type: string
+          readOnly: true
+          nullable: true
+        status:
+          enum:
+          - active
+          - suspended
+          - deleted
+          type: string
+          readOnly: true
+      required:
+      - id
+      - name
+      - role
+      - status
     VerifyCodeRequest:
       type: object
       properties:

@@ -75,7 +75,9 @@ if DATABASES["default"]["ENGINE"] == "django.db.backends.sqlite3":
     DATABASES["default"]["OPTIONS"] = {
         "transaction_mode": "IMMEDIATE",
         "timeout": 20,
-        "init_command": "PRAGMA journal_mode=WAL; PRAGMA mmap_size=1073741824",
+        "init_command": (
+            "PRAGMA journal_mode=WAL; PRAGMA secure_delete=ON; PRAGMA mmap_size=1073741824"
+        ),
     }
 else:
     DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {"min_size": 2, "max_size": 20}
@@ -136,6 +138,10 @@ CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
     "delete-orphan-clip-files": {
         "task": "clips.tasks.delete_orphan_files",
         "schedule": crontab(hour=8, minute=40),
+    },
+    "purge-deleted-users": {
+        "task": "privacy.tasks.purge_deleted_users",
+        "schedule": crontab(hour=8, minute=30),
     },
     "delete-old-notifications": {
         "task": "notifications.tasks.delete_old_notifications",

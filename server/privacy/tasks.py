@@ -1,0 +1,10 @@
+from celery import shared_task
+
+from privacy.deletion import purge_user
+from privacy.models import PendingPurge
+
+
+@shared_task
+def purge_deleted_users() -> None:
+    for user_id in list(PendingPurge.objects.values_list("user_id", flat=True)):
+        purge_user(user_id)

@@ -1,0 +1,52 @@
+import pytest
+
+from privacy.deletion import delete_account
+from tests.client import create_client
+
+pytestmark = pytest.mark.django_db
+
+
+def get_export(account):
+    return create_client(account).get("/me/export")
+
+
+@pytest.mark.parametrize(
+    "expected_text",
+    [
+        "zephyrine@example.com",
+        "Zephyrine's bio",
+        "3.87",
+        "Zephyrine's rank",
+        "clips/video.mp4",
+        "Come to our tryout",
+        "I would love to",
+        "Zephyrine's reason",
+        "Verified a GPA",
+    ],
+)
+def test_player_export_holds_their_data(player, expected_text):
+    assert expected_text in get_export(player).text
+
+
+@pytest.mark.parametrize("private_text", ["Private note", "bell@example.edu"])
+def test_player_export_holds_nothing_private_of_a_recruiter(player, private_text):
+    assert private_text not in get_export(player).text
+
+
+@pytest.mark.usefixtures("player")
+def test_recruiter_export_holds_their_notes(recruiter):
+    [saved_player] = get_export(recruiter).json()["sections"]["saved_players"]
+
+    assert saved_player["note"] == "Private note on Zephyrine"
+
+
+def test_recruiter_export_does_not_name_a_deleted_player(player, recruiter):
+    delete_account(player.pk)
+
+    assert "zephyrine" not in get_export(recruiter).text.lower()
+
+
+def test_11th_export_in_an_hour_is_refused(recruiter):
+    statuses = [get_export(recruiter).status_code for _ in range(11)]
+
+    assert statuses == [200] * 10 + [429]
