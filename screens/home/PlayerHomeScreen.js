@@ -1,9 +1,30 @@
-import { Screen, ScreenTitle } from '../../components/layout';
+import { Screen } from '../../components/layout';
+import { ScoreSection } from '../../components/scores/ScoreSection';
+import { ListRow, RowGroup } from '../../components/ui';
+import { useUnreadMessageCount } from '../../hooks/messages/useUnreadMessageCount';
+import { useOwnProfileQuery } from '../../hooks/players/usePlayerQuery';
+import { useScoreSummaryQuery, useScoreSync } from '../../hooks/scores/useScoreQueries';
+import { useRefetchActiveQueries } from '../../hooks/useRefetchActiveQueries';
+import { formatCount } from '../../utils/numbers';
 
-export default function PlayerHomeScreen() {
+export default function PlayerHomeScreen({ navigation }) {
+  const refetchActiveQueries = useRefetchActiveQueries();
+  const { dataUpdatedAt } = useScoreSummaryQuery();
+  const unreadCount = useUnreadMessageCount();
+  useScoreSync();
+  // Loaded here so that the profile opens offline, even if the player has not visited it.
+  useOwnProfileQuery();
+
   return (
-    <Screen>
-      <ScreenTitle title="Home" />
+    <Screen onRefresh={refetchActiveQueries} updatedAt={dataUpdatedAt}>
+      <ScoreSection />
+      <RowGroup>
+        <ListRow
+          icon="message-text"
+          title={unreadCount > 0 ? formatCount(unreadCount, 'unread message') : 'No unread messages'}
+          onPress={() => navigation.navigate('Inbox')}
+        />
+      </RowGroup>
     </Screen>
   );
 }

@@ -1,9 +1,5 @@
-import { Screen, ScreenTitle } from '../../components/layout';
+import { Rankings } from '../../components/scores/Rankings';
 
 export default function RankingsScreen() {
-  return (
-    <Screen>
-      <ScreenTitle title="Rankings" />
-    </Screen>
-  );
+  return <Rankings />;
 }

@@ -4,6 +4,7 @@ from players import views
 
 urlpatterns = [
     path("players", views.PlayerListView.as_view()),
+    path("players/age-check", views.AgeCheckView.as_view()),
     path("players/check", views.ProfileCheckView.as_view()),
     path("players/count", views.PlayerCountView.as_view()),
     path("players/<uuid:player_id>", views.PlayerDetailView.as_view()),

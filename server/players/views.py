@@ -39,6 +39,10 @@ def require_owner(viewer: User, player_id: UUID) -> None:
         raise ForbiddenError("You can only edit your own profile.")
 
 
+def check_age(viewer: User, request: Request) -> None:
+    services.enforce_minimum_age(viewer, **validate_data(BirthDateSerializer, request.data))
+
+
 class PlayerListView(SignedInView):
     method_permissions = {"POST": IsNotOnboarded}
 
@@ -57,14 +61,23 @@ class PlayerListView(SignedInView):
     @extend_schema(request=NewPlayerSerializer, responses={201: CurrentUserSerializer})
     def post(self, request: Request) -> Response:
         # The age check comes first, so that an error in another field never delays the erasure.
-        birth_date = validate_data(BirthDateSerializer, request.data)
-        services.enforce_minimum_age(self.viewer, **birth_date)
+        check_age(self.viewer, request)
         data = validate_data(NewPlayerSerializer, request.data)
         profile_fields = {
             name: data[name] for name in ProfileInputSerializer().fields.keys() & data
         }
         services.create_player(self.viewer, profile_fields, data["game_entries"])
         return Response(CurrentUserSerializer(self.viewer).data, status=201)
+
+
+class AgeCheckView(SignedInView):
+    permission = IsNotOnboarded
+
+    @extend_schema(request=BirthDateSerializer, responses={204: None})
+    def post(self, request: Request) -> Response:
+        """Apply the age check of POST /players before the user enters anything else."""
+        check_age(self.viewer, request)
+        return Response(status=204)
 
 
 class ProfileCheckView(SignedInView):

@@ -76,6 +76,13 @@ def test_account_under_13_is_erased_even_when_other_fields_are_invalid():
     assert not User.objects.exists()
 
 
+@time_machine.travel(datetime(2027, 3, 15, tzinfo=UTC))
+def test_age_check_alone_erases_an_account_under_13():
+    create_client(UserFactory()).post("/players/age-check", {"birth_year": 2017, "birth_month": 1})
+
+    assert not User.objects.exists()
+
+
 def test_birth_date_in_the_future_is_a_field_error_and_erases_nothing():
     response = post_player(birth_year=2999)
 

@@ -13,7 +13,7 @@ def build_hidden_profile_call(world):
 
 add_row("GET", "/players", allow=ONBOARDED)
 add_row("GET", "/players/count", allow=ONBOARDED)
-for route in ["/players", "/players/check"]:
+for route in ["/players", "/players/age-check", "/players/check"]:
     add_row(
         "POST",
         route,

@@ -1,0 +1,137 @@
+import { useNavigation } from '@react-navigation/native';
+import { isToday } from 'date-fns';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { STATE_OPTIONS } from '../../constants/states';
+import {
+  hasRankingFilters,
+  NO_RANKING_FILTERS,
+  useRankingsQuery,
+} from '../../hooks/scores/useRankingsQuery';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useGamesQuery } from '../../hooks/useGamesQuery';
+import { getPagedResults } from '../../hooks/usePagedQuery';
+import { openScreen } from '../../navigation/navigationRef';
+import { spacing } from '../../styles';
+import { formatDateTime, formatTime } from '../../utils/dates';
+import { getGameOptions, getGradYearOptions } from '../../utils/players';
+import { Screen, ScreenTitle } from '../layout';
+import { AppText, ChipRow, Column, EmptyState, FilterChip, PagedList } from '../ui';
+import { OwnRankingRow } from './OwnRankingRow';
+import { Podium, PODIUM_SIZE } from './Podium';
+import { RankingRow } from './RankingRow';
+
+function UpdatedTime({ computedAt }) {
+  if (!computedAt) return null;
+  return (
+    <AppText variant="caption" color="dim">
+      Updated {isToday(computedAt) ? formatTime(computedAt) : formatDateTime(computedAt)}
+    </AppText>
+  );
+}
+
+function RankingFilters({ filters, onChange }) {
+  const games = useGamesQuery().data;
+  const bindFilter = (name) => ({
+    value: filters[name],
+    onChange: (value) => onChange({ ...filters, [name]: value }),
+  });
+
+  return (
+    <ChipRow>
+      <FilterChip
+        label="Game"
+        placeholder="All games"
+        options={getGameOptions(games)}
+        {...bindFilter('game_id')}
+      />
+      <FilterChip
+        label="Class"
+        placeholder="Any year"
+        options={getGradYearOptions()}
+        {...bindFilter('grad_year')}
+      />
+      <FilterChip
+        label="State"
+        placeholder="Any state"
+        options={STATE_OPTIONS}
+        {...bindFilter('state')}
+      />
+    </ChipRow>
+  );
+}
+
+function NoRankings({ isFiltered, onClear }) {
+  if (isFiltered) {
+    return (
+      <EmptyState
+        icon="podium"
+        title="No ranked players match"
+        message="Try another game, year or state."
+        action={{ label: 'Clear filters', variant: 'secondary', onPress: onClear }}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="podium"
+      title="No one is ranked yet"
+      message="Players are ranked within an hour of finishing their first tournament match."
+      action={{ label: 'See tournaments', onPress: () => openScreen('Tournaments') }}
+    />
+  );
+}
+
+/** The national rankings, as a whole screen. `tabs` take the place of the title. */
+export function Rankings({ tabs }) {
+  const navigation = useNavigation();
+  const user = useCurrentUser();
+  const [filters, setFilters] = useState(NO_RANKING_FILTERS);
+  const query = useRankingsQuery(filters);
+  const rows = getPagedResults(query.data);
+  const hasPodium = rows.length >= PODIUM_SIZE;
+  const updatedTime = <UpdatedTime computedAt={query.data?.pages[0].computed_at} />;
+  const openProfile = (row) => navigation.navigate('PlayerProfile', { playerId: row.id });
+
+  return (
+    <Screen scroll={false} updatedAt={query.dataUpdatedAt}>
+      <Column gap="sm" style={styles.controls}>
+        {tabs ?? <ScreenTitle title="Rankings" right={updatedTime} />}
+        <RankingFilters filters={filters} onChange={setFilters} />
+        {tabs && updatedTime}
+      </Column>
+      <PagedList
+        // New filters start at the top.
+        key={JSON.stringify(filters)}
+        query={query}
+        items={hasPodium ? rows.slice(PODIUM_SIZE) : rows}
+        header={hasPodium && <Podium rows={rows} viewerId={user.id} onPressRow={openProfile} />}
+        empty={
+          hasPodium ? null : (
+            <NoRankings
+              isFiltered={hasRankingFilters(filters)}
+              onClear={() => setFilters(NO_RANKING_FILTERS)}
+            />
+          )
+        }
+        renderItem={({ item }) => (
+          <RankingRow
+            highlighted={item.id === user.id}
+            nationalRank={item.national_rank}
+            name={item.display_name}
+            title={item.gamer_tag}
+            subtitle={[item.game_name, item.grad_year, item.state].filter(Boolean).join(' · ')}
+            score={item.varsity_score}
+            onPress={() => openProfile(item)}
+          />
+        )}
+      />
+      {user.player && <OwnRankingRow player={user.player} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm, paddingBottom: spacing.xs },
+});

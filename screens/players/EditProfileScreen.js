@@ -1,0 +1,113 @@
+import { useNavigation } from '@react-navigation/native';
+import { useForm } from 'react-hook-form';
+
+import { FormScreen, TextField } from '../../components/forms';
+import { Screen } from '../../components/layout';
+import { ProfileFields } from '../../components/players/ProfileFields';
+import { VisibilityField } from '../../components/players/VisibilityField';
+import {
+  GameGlyph,
+  ListRow,
+  QueryFallback,
+  RowGroup,
+  Section,
+  SkeletonCards,
+} from '../../components/ui';
+import { useOwnProfileQuery } from '../../hooks/players/usePlayerQuery';
+import { useProfileMutation } from '../../hooks/players/useProfileMutation';
+import { updatePlayer } from '../../services/api/players';
+import { showToast } from '../../stores/toast';
+import { buildProfileBody, getProfileValues } from '../../utils/profileForm';
+
+const TITLE = 'Edit profile';
+
+function GameEntryRows({ entries }) {
+  const navigation = useNavigation();
+
+  return (
+    <RowGroup>
+      {entries.map((entry) => (
+        <ListRow
+          key={entry.id}
+          leading={<GameGlyph gameName={entry.game_name} />}
+          title={entry.game_name}
+          subtitle={[entry.tier_name, entry.role].filter(Boolean).join(' · ')}
+          onPress={() => navigation.navigate('EditGameEntry', { gameId: entry.game_id })}
+        />
+      ))}
+      <ListRow icon="plus" title="Add a game" onPress={() => navigation.navigate('EditGameEntry')} />
+    </RowGroup>
+  );
+}
+
+function ProfileForm({ profile }) {
+  const navigation = useNavigation();
+  const mutation = useProfileMutation(profile.id, updatePlayer);
+  const form = useForm({
+    defaultValues: {
+      ...getProfileValues(profile),
+      bio: profile.bio,
+      visibility: profile.visibility,
+    },
+  });
+
+  /** Leaves out unchanged fields, so that a change made on another device is not overwritten. */
+  function getChanges(values) {
+    const originalBody = buildProfileBody(form.formState.defaultValues);
+    const entries = Object.entries(buildProfileBody(values));
+    return Object.fromEntries(entries.filter(([name, value]) => value !== originalBody[name]));
+  }
+
+  async function saveProfile(values) {
+    await mutation.mutateAsync(getChanges(values));
+    showToast('Profile saved');
+    navigation.goBack();
+  }
+
+  async function openPreview() {
+    if (!(await form.trigger(undefined, { shouldFocus: true }))) return;
+    const changes = getChanges(form.getValues());
+    const isGpaVerified = profile.gpa_verified && !('gpa' in changes);
+    navigation.navigate('ProfilePreview', {
+      player: { ...profile, ...changes, gpa_verified: isGpaVerified },
+    });
+  }
+
+  return (
+    <FormScreen title={TITLE} form={form} onSubmit={saveProfile} submitLabel="Save profile">
+      <RowGroup>
+        <ListRow icon="eye" title="Preview what a coach sees" onPress={openPreview} />
+      </RowGroup>
+      <ProfileFields
+        control={form.control}
+        gpaHint={
+          profile.gpa_verified ? 'Verified. If you change it, it shows as self-reported.' : undefined
+        }
+      />
+      <TextField
+        control={form.control}
+        name="bio"
+        label="About you"
+        optional
+        hint="Your goals and how you play. Leave out contact details."
+        multiline
+        maxLength={500}
+      />
+      <VisibilityField control={form.control} />
+      <Section title="Games and stats">
+        <GameEntryRows entries={profile.game_entries} />
+      </Section>
+    </FormScreen>
+  );
+}
+
+export default function EditProfileScreen() {
+  const query = useOwnProfileQuery();
+  if (query.data) return <ProfileForm profile={query.data} />;
+
+  return (
+    <Screen title={TITLE}>
+      <QueryFallback query={query} skeleton={<SkeletonCards count={6} height={72} />} />
+    </Screen>
+  );
+}

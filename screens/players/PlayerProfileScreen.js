@@ -1,0 +1,94 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { Screen, ScreenHeader } from '../../components/layout';
+import { GpaVerificationButton } from '../../components/players/GpaVerificationButton';
+import { PlayerHeader } from '../../components/players/PlayerHeader';
+import { ProfileSections } from '../../components/players/ProfileSections';
+import {
+  ActionSheet,
+  Button,
+  hasDisplayableData,
+  IconButton,
+  Notice,
+  QueryView,
+  Row,
+  SkeletonCards,
+} from '../../components/ui';
+import { usePlayerQuery } from '../../hooks/players/usePlayerQuery';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useRefetchActiveQueries } from '../../hooks/useRefetchActiveQueries';
+import { gradients } from '../../styles';
+
+function ProfileMenu({ player }) {
+  const navigation = useNavigation();
+  const [isOpen, setIsOpen] = useState(false);
+  const reportAction = {
+    label: 'Report this player',
+    icon: 'flag',
+    destructive: true,
+    onPress: () => navigation.navigate('Report', { targetType: 'user', targetId: player.id }),
+  };
+
+  return (
+    <>
+      <IconButton icon="dots-horizontal" label="More options" onPress={() => setIsOpen(true)} />
+      <ActionSheet
+        visible={isOpen}
+        title={player.display_name}
+        onClose={() => setIsOpen(false)}
+        actions={[reportAction]}
+      />
+    </>
+  );
+}
+
+function RecruiterActions({ player }) {
+  return <Row></Row>;
+}
+
+export default function PlayerProfileScreen({ navigation, route }) {
+  const { playerId } = route.params;
+  const user = useCurrentUser();
+  const query = usePlayerQuery(playerId);
+  const refetchActiveQueries = useRefetchActiveQueries();
+  const player = hasDisplayableData(query) ? query.data : null;
+  const isOwnProfile = playerId === user.id;
+
+  function renderActions() {
+    if (isOwnProfile) {
+      return (
+        <Button icon="pencil" label="Edit profile" onPress={() => navigation.navigate('EditProfile')} />
+      );
+    }
+    if (user.role === 'recruiter') return <RecruiterActions player={player} />;
+    const canVerifyGpa = user.role === 'organizer' && player.gpa !== null;
+    return canVerifyGpa && <GpaVerificationButton player={player} />;
+  }
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          backgroundColor={player ? gradients.playerHeader[0] : undefined}
+          right={player && !isOwnProfile && <ProfileMenu player={player} />}
+        />
+      }
+      hero={player && <PlayerHeader player={player} />}
+      footer={player && renderActions()}
+      onRefresh={refetchActiveQueries}
+      updatedAt={query.dataUpdatedAt}
+    >
+      <QueryView query={query} skeleton={<SkeletonCards count={4} height={112} />}>
+        {() => (
+          <>
+            {isOwnProfile && player.visibility === 'recruiters' && (
+              <Notice icon="shield-lock" message="Only verified coaches and FirstPick staff can see this profile." />
+            )}
+            <ProfileSections player={player} isEditable={isOwnProfile} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
