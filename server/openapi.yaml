@@ -1931,6 +1931,30 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Refusal'
+  /players/age-check:
+    post:
+      operationId: players_age_check_create
+      description: Apply the age check of POST /players before the user enters anything
+        else.
+      tags:
+      - players
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BirthDateRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
   /players/check:
     post:
       operationId: players_check_create
@@ -3515,6 +3539,19 @@ components:
       required:
       - next
       - results
+    BirthDateRequest:
+      type: object
+      properties:
+        birth_year:
+          type: integer
+          minimum: 1900
+        birth_month:
+          type: integer
+          maximum: 12
+          minimum: 1
+      required:
+      - birth_month
+      - birth_year
     Block:
       type: object
       properties:

@@ -132,6 +132,10 @@ export function PlayerSearch({ tabs, criteria, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  controls: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  controls: {
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
   fill: { flex: 1 },
 });

@@ -8,7 +8,7 @@ const VISIBILITY_OPTIONS = [
     value: 'recruiters',
     label: 'Recruiters only',
     icon: 'shield-lock',
-    description: "Only verified coaches and FirstPick staff see your profile and clips.",
+    description: 'Only verified coaches and FirstPick staff see your profile and clips.',
   },
   {
     value: 'public',

@@ -133,5 +133,9 @@ export function Rankings({ tabs }) {
 }
 
 const styles = StyleSheet.create({
-  controls: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  controls: {
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
 });

@@ -21,7 +21,9 @@ export default function PlayerHomeScreen({ navigation }) {
       <RowGroup>
         <ListRow
           icon="message-text"
-          title={unreadCount > 0 ? formatCount(unreadCount, 'unread message') : 'No unread messages'}
+          title={
+            unreadCount > 0 ? formatCount(unreadCount, 'unread message') : 'No unread messages'
+          }
           onPress={() => navigation.navigate('Inbox')}
         />
       </RowGroup>

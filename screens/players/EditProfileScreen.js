@@ -35,7 +35,11 @@ function GameEntryRows({ entries }) {
           onPress={() => navigation.navigate('EditGameEntry', { gameId: entry.game_id })}
         />
       ))}
-      <ListRow icon="plus" title="Add a game" onPress={() => navigation.navigate('EditGameEntry')} />
+      <ListRow
+        icon="plus"
+        title="Add a game"
+        onPress={() => navigation.navigate('EditGameEntry')}
+      />
     </RowGroup>
   );
 }
@@ -81,7 +85,9 @@ function ProfileForm({ profile }) {
       <ProfileFields
         control={form.control}
         gpaHint={
-          profile.gpa_verified ? 'Verified. If you change it, it shows as self-reported.' : undefined
+          profile.gpa_verified
+            ? 'Verified. If you change it, it shows as self-reported.'
+            : undefined
         }
       />
       <TextField

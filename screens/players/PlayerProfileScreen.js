@@ -58,7 +58,11 @@ export default function PlayerProfileScreen({ navigation, route }) {
   function renderActions() {
     if (isOwnProfile) {
       return (
-        <Button icon="pencil" label="Edit profile" onPress={() => navigation.navigate('EditProfile')} />
+        <Button
+          icon="pencil"
+          label="Edit profile"
+          onPress={() => navigation.navigate('EditProfile')}
+        />
       );
     }
     if (user.role === 'recruiter') return <RecruiterActions player={player} />;
@@ -83,7 +87,10 @@ export default function PlayerProfileScreen({ navigation, route }) {
         {() => (
           <>
             {isOwnProfile && player.visibility === 'recruiters' && (
-              <Notice icon="shield-lock" message="Only verified coaches and FirstPick staff can see this profile." />
+              <Notice
+                icon="shield-lock"
+                message="Only verified coaches and FirstPick staff can see this profile."
+              />
             )}
             <ProfileSections player={player} isEditable={isOwnProfile} />
           </>

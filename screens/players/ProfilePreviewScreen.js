@@ -11,7 +11,9 @@ export default function ProfilePreviewScreen({ navigation, route }) {
 
   return (
     <Screen
-      header={<ScreenHeader title="What a coach sees" backgroundColor={gradients.playerHeader[0]} />}
+      header={
+        <ScreenHeader title="What a coach sees" backgroundColor={gradients.playerHeader[0]} />
+      }
       hero={<PlayerHeader player={player} />}
       footer={
         <Button label="Back to editing" variant="secondary" onPress={() => navigation.goBack()} />

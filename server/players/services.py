@@ -85,19 +85,24 @@ def update_profile(player_id: UUID, changes: dict[str, Any]) -> None:
     grant_profile_bonus_if_earned(player_id)
 
 
+def mark_player_changed(player_id: UUID) -> None:
+    """Set changed_at, which also locks the player's row until the transaction ends."""
+    PlayerProfile.objects.filter(user_id=player_id).update(changed_at=timezone.now())
+
+
 @transaction.atomic
 def save_game_entry(player_id: UUID, game: Game, **entry_fields: Any) -> None:
     """Create or replace the player's entry for game."""
-    player = lock_player(player_id)
-    player.changed_at = timezone.now()
-    player.save(update_fields=["changed_at"])
+    mark_player_changed(player_id)
     GameEntry.objects.update_or_create(
-        player=player, game=game, defaults={**entry_fields, "updated_at": player.changed_at}
+        player_id=player_id, game=game, defaults={**entry_fields, "updated_at": timezone.now()}
     )
     grant_profile_bonus_if_earned(player_id)
 
 
+@transaction.atomic
 def delete_game_entry(player_id: UUID, game_id: UUID) -> None:
+    mark_player_changed(player_id)
     GameEntry.objects.filter(player_id=player_id, game_id=game_id).delete()
 
 
