@@ -129,6 +129,14 @@ CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
         "task": "messaging.tasks.send_unread_message_emails",
         "schedule": crontab(),
     },
+    "refresh-saved-filters": {
+        "task": "recruiting.tasks.refresh_saved_filters",
+        "schedule": crontab(minute="*/5"),
+    },
+    "send-saved-filter-notices": {
+        "task": "recruiting.tasks.send_saved_filter_notices",
+        "schedule": crontab(minute=32),
+    },
     "delete-expired-sign-ins": {
         "task": "accounts.tasks.delete_expired_sign_ins",
         "schedule": crontab(hour=8, minute=10),

@@ -63,6 +63,8 @@ class SavedFilter(UuidModel):
     created_at = models.DateTimeField(default=timezone.now)
     # Player changes before this time are reflected in new_matches.
     checked_at = models.DateTimeField(default=timezone.now)
+    # Whether the recruiter could see recruiters-only profiles when the baseline was taken.
+    is_baseline_verified = models.BooleanField(default=False)
 
 
 class FilterBaseline(models.Model):
@@ -78,12 +80,24 @@ class FilterBaseline(models.Model):
 class NewMatch(models.Model):
     """A player who matches a saved filter and is not in its baseline."""
 
-    saved_filter = models.ForeignKey(SavedFilter, models.CASCADE, related_name="new_matches")
-    player = models.ForeignKey(PlayerProfile, models.CASCADE, related_name="new_matches")
+    saved_filter = models.ForeignKey(
+        SavedFilter, models.CASCADE, related_name="new_matches", db_index=False
+    )
+    player = models.ForeignKey(
+        PlayerProfile, models.CASCADE, related_name="new_matches", db_index=False
+    )
+    # A copy of saved_filter.recruiter, so that one index lists the matches of all filters.
+    recruiter = models.ForeignKey(
+        RecruiterProfile, models.CASCADE, related_name="new_matches", db_index=False
+    )
 
     class Meta:
         constraints = [
             models.UniqueConstraint(fields=["saved_filter", "player"], name="one_match_per_player"),
+        ]
+        indexes = [
+            models.Index(fields=["recruiter", "id"], name="new_match_recency"),
+            models.Index(fields=["player", "recruiter", "id"], name="new_match_by_player"),
         ]
 
 

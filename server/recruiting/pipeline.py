@@ -4,26 +4,22 @@ from typing import Any
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import Count, Exists, OuterRef, QuerySet
+from django.db.models import Count, QuerySet
 
 from accounts.models import User
 from core.errors import ConflictError, NotFoundError
-from players.selectors import get_visible_player, get_visible_players
+from players.selectors import get_visible_player
+from recruiting.access import build_visibility_condition, lock_recruiter
 from recruiting.models import SavedPlayer, Stage
-from schools.models import RecruiterProfile
 
 MAX_SAVED_PLAYERS = 2000
 SAVED_PLAYER_ORDERING = ["-created_at", "id"]
-
-
-def lock_recruiter(viewer: User) -> None:
-    RecruiterProfile.objects.select_for_update(no_key=True).get(user_id=viewer.id)
+SAVED_PLAYER_COLUMNS = ["id", "player_id", "stage", "note", "created_at"]
 
 
 def get_saved_players(viewer: User) -> QuerySet[SavedPlayer]:
     """Return the viewer's saved players, without those whom the viewer can no longer see."""
-    is_visible = Exists(get_visible_players(viewer).filter(user_id=OuterRef("player_id")))
-    return SavedPlayer.objects.filter(is_visible, recruiter_id=viewer.id)
+    return SavedPlayer.objects.filter(build_visibility_condition(viewer), recruiter_id=viewer.id)
 
 
 def get_saved_player(viewer: User, player_id: UUID) -> SavedPlayer:

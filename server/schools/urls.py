@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from schools import logo_views
+
+# GET /schools and /schools/{id} include the viewer's fit, so they are in recruiting.urls.
+urlpatterns = [
+    path("schools/<uuid:school_id>/logo", logo_views.SchoolLogoView.as_view()),
+]

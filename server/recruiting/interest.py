@@ -1,0 +1,83 @@
+"""Interest in both directions: follows and commitments, profile views and scouting."""
+
+from typing import Any
+from uuid import UUID
+
+from django.db import transaction
+from django.db.models import QuerySet
+from django.utils import timezone
+
+from accounts.models import User
+from players.models import PlayerProfile, SchoolFollow
+from players.selectors import get_visible_player
+from recruiting.fit import get_best_fits
+from recruiting.models import ProfileView
+from recruiting.school_pages import get_viewing_player, summarize_school
+from schools.profiles import get_verified_school
+from tournaments.choices import UNFINISHED_STATES
+from tournaments.models import Registration, ScoutingSchool
+
+PROFILE_VIEW_ORDERING = ["-viewed_at", "id"]
+SCOUTING_ORDERING = ["-created_at", "id"]
+
+
+def update_player(viewer: User, **changes: Any) -> None:
+    """Apply changes to the viewer's profile, and make saved filters evaluate it again."""
+    PlayerProfile.objects.filter(user_id=viewer.id).update(changed_at=timezone.now(), **changes)
+
+
+@transaction.atomic
+def follow_school(viewer: User, school_id: UUID) -> None:
+    SchoolFollow.objects.get_or_create(player_id=viewer.id, school=get_verified_school(school_id))
+    update_player(viewer)
+
+
+@transaction.atomic
+def unfollow_school(viewer: User, school_id: UUID) -> None:
+    SchoolFollow.objects.filter(player_id=viewer.id, school_id=school_id).delete()
+    update_player(viewer)
+
+
+def commit_to_school(viewer: User, school_id: UUID) -> None:
+    update_player(viewer, committed_school=get_verified_school(school_id))
+
+
+def withdraw_commitment(viewer: User) -> None:
+    update_player(viewer, committed_school=None)
+
+
+def record_profile_view(viewer: User, player_id: UUID) -> None:
+    """Record that the school of viewer, a verified recruiter, viewed the profile today."""
+    ProfileView.objects.get_or_create(
+        player=get_visible_player(viewer, player_id),
+        school_id=viewer.recruiter_profile.school_id,
+        day=timezone.localdate(),
+    )
+
+
+def get_profile_views(viewer: User) -> QuerySet[ProfileView]:
+    views = ProfileView.objects.filter(player_id=viewer.id, school__verified=True)
+    return views.select_related("school")
+
+
+def get_scouting_schools(viewer: User) -> QuerySet[ScoutingSchool]:
+    """Return the schools that scout the unfinished tournaments which viewer has entered."""
+    registrations = Registration.objects.exclude_withdrawn().filter(
+        player_id=viewer.id, tournament__state__in=UNFINISHED_STATES
+    )
+    scouting_schools = ScoutingSchool.objects.filter(
+        tournament_id__in=registrations.values("tournament_id"), school__verified=True
+    )
+    return scouting_schools.select_related("school", "tournament")
+
+
+def summarize_schools_with_fit(
+    viewer: User, rows: list[ProfileView | ScoutingSchool]
+) -> dict[UUID, dict[str, Any]]:
+    """Map the school_id of each of rows to the school's summary."""
+    player = get_viewing_player(viewer)
+    fits = get_best_fits(player, [row.school_id for row in rows]) if player else {}
+    return {
+        row.school_id: {**summarize_school(row.school), "fit": fits.get(row.school_id)}
+        for row in rows
+    }

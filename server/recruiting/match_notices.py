@@ -1,0 +1,50 @@
+"""Tells a recruiter about new matches: one notification a run, and each player only once."""
+
+from django.db import transaction
+from django.db.models import Exists, OuterRef
+
+from accounts.models import User
+from notifications.models import NotificationKind
+from notifications.services import NotificationDraft, send_notifications
+from players.selectors import get_visible_players
+from recruiting.access import lock_recruiter
+from recruiting.models import NewMatch, NotifiedPlayer
+
+MAX_NAMED_PLAYERS = 3
+
+
+def format_names(names: list[str], player_count: int) -> str:
+    """Return text such as "Ana and Bo" or "Ana, Bo, Cy and 2 more"."""
+    unnamed_count = player_count - len(names)
+    *first_parts, last_part = [*names, f"{unnamed_count:,} more"] if unnamed_count else names
+    return f"{', '.join(first_parts)} and {last_part}" if first_parts else last_part
+
+
+@transaction.atomic
+def send_new_match_notice(viewer: User) -> None:
+    lock_recruiter(viewer)
+    matches = NewMatch.objects.filter(recruiter_id=viewer.id, saved_filter__notify=True)
+    notices = NotifiedPlayer.objects.filter(recruiter_id=viewer.id, player_id=OuterRef("user_id"))
+    players = list(
+        get_visible_players(viewer)
+        .filter(~Exists(notices), user_id__in=matches.values("player_id"))
+        .order_by("-varsity_score", "display_name")
+        .values_list("user_id", "display_name")
+    )
+    if not players:
+        return
+
+    NotifiedPlayer.objects.bulk_create(
+        NotifiedPlayer(recruiter_id=viewer.id, player_id=player_id) for player_id, _ in players
+    )
+    named_players = dict(players[:MAX_NAMED_PLAYERS])
+    subject = "1 new player matches" if len(players) == 1 else f"{len(players):,} new players match"
+    draft = NotificationDraft(
+        recipient_id=viewer.id,
+        kind=NotificationKind.SAVED_SEARCH,
+        title=f"{subject} your saved searches",
+        body=format_names(list(named_players.values()), len(players)),
+        path="/new-matches",
+        named_user_ids=list(named_players),
+    )
+    send_notifications([draft])

@@ -1,0 +1,122 @@
+"""Keeps NewMatch equal to "matches a saved filter now, and did not when the recruiter looked".
+
+Looking stores the filter's whole result as its baseline. After that, only players whose
+changed_at has moved can enter or leave the result, so only those are evaluated again.
+"""
+
+from collections.abc import Sequence
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from django.db import transaction
+from django.db.models import Exists, OuterRef, QuerySet
+from django.utils import timezone
+
+from accounts.models import User
+from players.models import PlayerProfile
+from players.search import filter_players
+from recruiting.access import lock_recruiter
+from recruiting.id_sets import IdSet
+from recruiting.models import FilterBaseline, NewMatch, SavedFilter
+from schools.permissions import is_verified_recruiter
+
+# changed_at is set before its transaction commits, so each check overlaps the previous one.
+COMMIT_MARGIN = timedelta(seconds=30)
+
+# (saved filter id, player id)
+MatchPair = tuple[UUID, UUID]
+
+
+def get_matching_players(viewer: User, saved_filter: SavedFilter) -> QuerySet[PlayerProfile]:
+    if saved_filter.criteria.get("interested") and not is_verified_recruiter(viewer):
+        return PlayerProfile.objects.none()
+    return filter_players(viewer, saved_filter.criteria)
+
+
+def list_matching_ids(viewer: User, saved_filter: SavedFilter) -> list[UUID]:
+    return list(get_matching_players(viewer, saved_filter).values_list("user_id", flat=True))
+
+
+def store_baseline(viewer: User, saved_filter: SavedFilter, matching_ids: list[UUID]) -> None:
+    """Make matching_ids the baseline of saved_filter, unless it was deleted meanwhile."""
+    baseline = IdSet.from_members(matching_ids)
+    with transaction.atomic():
+        lock_recruiter(viewer)
+        filter_rows = SavedFilter.objects.filter(id=saved_filter.id)
+        if filter_rows.update(is_baseline_verified=is_verified_recruiter(viewer)):
+            FilterBaseline(saved_filter=saved_filter, packed_player_ids=baseline.packed_keys).save()
+
+
+def find_matches(
+    viewer: User, saved_filters: Sequence[SavedFilter], players: QuerySet[PlayerProfile]
+) -> set[MatchPair]:
+    """Evaluate each of saved_filters against players, in one query."""
+    conditions = [
+        Exists(get_matching_players(viewer, saved_filter).filter(user_id=OuterRef("user_id")))
+        for saved_filter in saved_filters
+    ]
+    return {
+        (saved_filter.id, player_id)
+        for player_id, *results in players.values_list("user_id", *conditions)
+        for saved_filter, is_match in zip(saved_filters, results, strict=True)
+        if is_match
+    }
+
+
+def add_new_matches(viewer: User, matches: set[MatchPair]) -> None:
+    """Store those of matches that are not in their filter's baseline."""
+    rows = FilterBaseline.objects.filter(pk__in={filter_id for filter_id, _ in matches})
+    baselines = {row.pk: IdSet(bytes(row.packed_player_ids)) for row in rows}
+    NewMatch.objects.bulk_create(
+        (
+            NewMatch(saved_filter_id=filter_id, player_id=player_id, recruiter_id=viewer.id)
+            for filter_id, player_id in matches
+            if filter_id in baselines and player_id not in baselines[filter_id]
+        ),
+        ignore_conflicts=True,
+    )
+
+
+def apply_player_changes(viewer: User, saved_filters: Sequence[SavedFilter]) -> None:
+    started_at = timezone.now()
+    since: datetime = min(each.checked_at for each in saved_filters) - COMMIT_MARGIN
+    changed_players = PlayerProfile.objects.filter(changed_at__range=(since, started_at))
+    if not changed_players.exists():
+        return
+    matches = find_matches(viewer, saved_filters, changed_players)
+
+    with transaction.atomic():
+        lock_recruiter(viewer)
+        stored_rows = NewMatch.objects.filter(
+            recruiter_id=viewer.id, player__in=changed_players
+        ).values_list("id", "saved_filter_id", "player_id")
+        row_ids = {(filter_id, player_id): row_id for row_id, filter_id, player_id in stored_rows}
+        NewMatch.objects.filter(
+            id__in=[row_ids[pair] for pair in row_ids.keys() - matches]
+        ).delete()
+        add_new_matches(viewer, matches - row_ids.keys())
+        filter_ids = [saved_filter.id for saved_filter in saved_filters]
+        SavedFilter.objects.filter(id__in=filter_ids).update(checked_at=started_at)
+
+
+def refresh_new_matches(viewer: User) -> None:
+    """Bring the viewer's NewMatch rows up to date."""
+    saved_filters = list(SavedFilter.objects.filter(recruiter_id=viewer.id))
+    if not saved_filters:
+        return
+    for saved_filter in saved_filters:
+        # Verification reveals profiles that matched all along. They are not new.
+        if saved_filter.is_baseline_verified != is_verified_recruiter(viewer):
+            store_baseline(viewer, saved_filter, list_matching_ids(viewer, saved_filter))
+    apply_player_changes(viewer, saved_filters)
+
+
+def mark_filter_seen(viewer: User, saved_filter: SavedFilter, last_match_id: int) -> None:
+    """Record that viewer looked at saved_filter. Matches after last_match_id stay new."""
+    matching_ids = list_matching_ids(viewer, saved_filter)
+    # Gives a row to each player who entered the result since the viewer's list was loaded.
+    refresh_new_matches(viewer)
+    unseen_matches = saved_filter.new_matches.filter(id__gt=last_match_id)
+    unseen_ids = set(unseen_matches.values_list("player_id", flat=True))
+    store_baseline(viewer, saved_filter, [each for each in matching_ids if each not in unseen_ids])
+    saved_filter.new_matches.filter(id__lte=last_match_id).delete()

@@ -1,0 +1,27 @@
+from celery import shared_task
+
+from accounts.models import User, UserStatus
+from recruiting.match_notices import send_new_match_notice
+from recruiting.match_tracking import refresh_new_matches
+from recruiting.models import SavedFilter
+
+
+def list_filter_owners() -> list[User]:
+    owners = User.objects.filter(
+        status=UserStatus.ACTIVE, id__in=SavedFilter.objects.values("recruiter_id")
+    )
+    return list(owners.select_related("recruiter_profile"))
+
+
+@shared_task
+def refresh_saved_filters() -> None:
+    """Keep the backlog of player changes short, because Recruiter Home works through the rest."""
+    for owner in list_filter_owners():
+        refresh_new_matches(owner)
+
+
+@shared_task
+def send_saved_filter_notices() -> None:
+    for owner in list_filter_owners():
+        refresh_new_matches(owner)
+        send_new_match_notice(owner)
