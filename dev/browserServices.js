@@ -2,6 +2,7 @@ import { crashReporter } from './standins/crashReporter';
 import { fileUploader } from './standins/fileUploader';
 import { mediaPicker } from './standins/mediaPicker';
 import { pushService } from './standins/pushService';
+import { sharing } from './standins/sharing';
 import { tokenStorage } from './standins/tokenStorage';
 
 /** For the browser preview, the browser tests and the screenshots. */
@@ -10,5 +11,6 @@ export const browserServices = {
   fileUploader,
   mediaPicker,
   pushService,
+  sharing,
   tokenStorage,
 };

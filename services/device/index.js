@@ -2,6 +2,7 @@ import { createCrashReporter } from './crashReporter';
 import { fileUploader } from './fileUploader';
 import { mediaPicker } from './mediaPicker';
 import { pushService } from './pushService';
+import { sharing } from './sharing';
 import { tokenStorage } from './tokenStorage';
 
 /** Returns the phone's implementation of every service that App takes, except `config`. */
@@ -11,6 +12,7 @@ export function createDeviceServices({ bugsnagApiKey } = {}) {
     fileUploader,
     mediaPicker,
     pushService,
+    sharing,
     tokenStorage,
   };
 }

@@ -11,6 +11,7 @@ export function createFakeServices() {
     fileUploader: createFakeFileUploader(),
     mediaPicker: createFakeMediaPicker(),
     pushService: createFakePushService(),
+    sharing: { shareFile: jest.fn(async () => {}) },
     tokenStorage: createFakeTokenStorage(),
   };
 }
