@@ -1272,6 +1272,45 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Refusal'
+  /me/commitment:
+    put:
+      operationId: me_commitment_update
+      description: The base of every route that needs a session.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CommitmentRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+    delete:
+      operationId: me_commitment_destroy
+      description: The base of every route that needs a session.
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
   /me/export:
     get:
       operationId: me_export_retrieve
@@ -1374,6 +1413,40 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Refusal'
+  /me/profile-views:
+    get:
+      operationId: me_profile_views_retrieve
+      description: The base of every route that needs a session.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 25
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProfileViewPage'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
   /me/score:
     get:
       operationId: me_score_retrieve
@@ -1423,6 +1496,102 @@ paths:
               schema:
                 $ref: '#/components/schemas/ScoreEventPage'
           description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /me/scouting-schools:
+    get:
+      operationId: me_scouting_schools_retrieve
+      description: The base of every route that needs a session.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 25
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ScoutingActivityPage'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /new-matches:
+    get:
+      operationId: new_matches_retrieve
+      description: The base of every route that needs a session.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 25
+      - in: query
+        name: saved_filter_id
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - new-matches
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NewMatchPage'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /new-matches/seen:
+    post:
+      operationId: new_matches_seen_create
+      description: The base of every route that needs a session.
+      tags:
+      - new-matches
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SeenMatchesRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: Refusal
           content:
@@ -1500,6 +1669,79 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/UnreadNotifications'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /pipeline:
+    get:
+      operationId: pipeline_retrieve
+      description: The base of every route that needs a session.
+      tags:
+      - pipeline
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Pipeline'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /pipeline/comparison:
+    get:
+      operationId: pipeline_comparison_retrieve
+      description: The base of every route that needs a session.
+      parameters:
+      - in: query
+        name: player_ids
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 200
+        description: Separated by commas.
+        required: true
+      tags:
+      - pipeline
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Comparison'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /pipeline/export:
+    get:
+      operationId: pipeline_export_retrieve
+      description: The base of every route that needs a session.
+      tags:
+      - pipeline
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+                format: binary
           description: ''
         default:
           description: Refusal
@@ -1931,6 +2173,30 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Refusal'
+  /players/{player_id}/views:
+    post:
+      operationId: players_views_create
+      description: The base of every route that needs a session.
+      parameters:
+      - in: path
+        name: player_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - players
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
   /players/age-check:
     post:
       operationId: players_age_check_create
@@ -2222,6 +2488,27 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/RankingsPage'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /recruiter-home:
+    get:
+      operationId: recruiter_home_retrieve
+      description: The base of every route that needs a session.
+      tags:
+      - recruiter-home
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RecruiterHome'
           description: ''
         default:
           description: Refusal
@@ -2526,6 +2813,252 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Refusal'
+  /saved-filters:
+    get:
+      operationId: saved_filters_retrieve
+      description: The base of every route that needs a session.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 25
+      tags:
+      - saved-filters
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavedFilterPage'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+    post:
+      operationId: saved_filters_create
+      description: The base of every route that needs a session.
+      tags:
+      - saved-filters
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewSavedFilterRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavedFilter'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /saved-filters/{saved_filter_id}:
+    patch:
+      operationId: saved_filters_partial_update
+      description: The base of every route that needs a session.
+      parameters:
+      - in: path
+        name: saved_filter_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - saved-filters
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedSavedFilterChangesRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavedFilter'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+    delete:
+      operationId: saved_filters_destroy
+      description: The base of every route that needs a session.
+      parameters:
+      - in: path
+        name: saved_filter_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - saved-filters
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /saved-players:
+    get:
+      operationId: saved_players_list
+      description: The base of every route that needs a session.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 25
+      - in: query
+        name: stage
+        schema:
+          enum:
+          - prospect
+          - contacted
+          - evaluating
+          - offered
+          - committed
+          - passed
+          type: string
+          minLength: 1
+      tags:
+      - saved-players
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavedPlayerCardPage'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /saved-players/{player_id}:
+    get:
+      operationId: saved_players_retrieve
+      description: The base of every route that needs a session.
+      parameters:
+      - in: path
+        name: player_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - saved-players
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavedPlayer'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+    put:
+      operationId: saved_players_update
+      description: Save the player. A stage or note that the body leaves out keeps
+        its value.
+      parameters:
+      - in: path
+        name: player_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - saved-players
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SavedPlayerChangesRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavedPlayer'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+    delete:
+      operationId: saved_players_destroy
+      description: The base of every route that needs a session.
+      parameters:
+      - in: path
+        name: player_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - saved-players
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
   /school-directory:
     get:
       operationId: school_directory_search
@@ -2555,6 +3088,193 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Refusal'
+  /schools:
+    get:
+      operationId: schools_list
+      description: The base of every route that needs a session.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: followed
+        schema:
+          type: boolean
+          default: false
+      - in: query
+        name: game_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 25
+      - in: query
+        name: offers_scholarship
+        schema:
+          type: boolean
+      - in: query
+        name: q
+        schema:
+          type: string
+          maxLength: 120
+      - in: query
+        name: sort
+        schema:
+          enum:
+          - name
+          - fit
+          type: string
+          default: name
+          minLength: 1
+      - in: query
+        name: state
+        schema:
+          enum:
+          - AL
+          - AK
+          - AZ
+          - AR
+          - CA
+          - CO
+          - CT
+          - DE
+          - DC
+          - FL
+          - GA
+          - HI
+          - ID
+          - IL
+          - IN
+          - IA
+          - KS
+          - KY
+          - LA
+          - ME
+          - MD
+          - MA
+          - MI
+          - MN
+          - MS
+          - MO
+          - MT
+          - NE
+          - NV
+          - NH
+          - NJ
+          - NM
+          - NY
+          - NC
+          - ND
+          - OH
+          - OK
+          - OR
+          - PA
+          - RI
+          - SC
+          - SD
+          - TN
+          - TX
+          - UT
+          - VT
+          - VA
+          - WA
+          - WV
+          - WI
+          - WY
+          - AS
+          - GU
+          - MP
+          - PR
+          - VI
+          - FM
+          - MH
+          - PW
+          type: string
+          minLength: 1
+      tags:
+      - schools
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SchoolCardPage'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /schools/{school_id}:
+    get:
+      operationId: schools_retrieve
+      description: The base of every route that needs a session.
+      parameters:
+      - in: path
+        name: school_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - schools
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SchoolProfile'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+    patch:
+      operationId: schools_partial_update
+      description: The base of every route that needs a session.
+      parameters:
+      - in: path
+        name: school_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - schools
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedSchoolChangesRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SchoolProfile'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
   /schools/{school_id}/approve:
     post:
       operationId: schools_approve_create
@@ -2577,6 +3297,213 @@ paths:
               schema:
                 $ref: '#/components/schemas/DirectorySchool'
           description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /schools/{school_id}/follow:
+    put:
+      operationId: schools_follow_update
+      description: The base of every route that needs a session.
+      parameters:
+      - in: path
+        name: school_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - schools
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+    delete:
+      operationId: schools_follow_destroy
+      description: The base of every route that needs a session.
+      parameters:
+      - in: path
+        name: school_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - schools
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /schools/{school_id}/logo:
+    post:
+      operationId: schools_logo_create
+      description: The base of every route that needs a session.
+      parameters:
+      - in: path
+        name: school_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - schools
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/LogoUploadRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Logo'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+    delete:
+      operationId: schools_logo_destroy
+      description: The base of every route that needs a session.
+      parameters:
+      - in: path
+        name: school_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - schools
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /schools/{school_id}/openings:
+    post:
+      operationId: schools_openings_create
+      description: The base of every route that needs a session.
+      parameters:
+      - in: path
+        name: school_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - schools
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OpeningInputRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Opening'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /schools/{school_id}/openings/{opening_id}:
+    put:
+      operationId: schools_openings_update
+      description: The base of every route that needs a session.
+      parameters:
+      - in: path
+        name: opening_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: school_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - schools
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OpeningInputRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Opening'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+    delete:
+      operationId: schools_openings_destroy
+      description: The base of every route that needs a session.
+      parameters:
+      - in: path
+        name: opening_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: school_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - schools
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: Refusal
           content:
@@ -3716,6 +4643,14 @@ components:
       required:
       - next
       - results
+    CommitmentRequest:
+      type: object
+      properties:
+        school_id:
+          type: string
+          format: uuid
+      required:
+      - school_id
     CommittedSchool:
       type: object
       properties:
@@ -3727,6 +4662,43 @@ components:
       required:
       - id
       - name
+    ComparedPlayer:
+      type: object
+      properties:
+        profile:
+          $ref: '#/components/schemas/PlayerProfile'
+        stage:
+          enum:
+          - prospect
+          - contacted
+          - evaluating
+          - offered
+          - committed
+          - passed
+          type: string
+        win_count:
+          type: integer
+        loss_count:
+          type: integer
+      required:
+      - loss_count
+      - profile
+      - stage
+      - win_count
+    Comparison:
+      type: object
+      properties:
+        players:
+          type: array
+          items:
+            $ref: '#/components/schemas/ComparedPlayer'
+        head_to_head:
+          type: array
+          items:
+            $ref: '#/components/schemas/HeadToHead'
+      required:
+      - head_to_head
+      - players
     ConsoleCounts:
       type: object
       properties:
@@ -4262,6 +5234,19 @@ components:
       - status
       - target_id
       - target_type
+    Fit:
+      type: object
+      properties:
+        game_name:
+          type: string
+        met_count:
+          type: integer
+        requirement_count:
+          type: integer
+      required:
+      - game_name
+      - met_count
+      - requirement_count
     ForfeitRequest:
       type: object
       properties:
@@ -4410,6 +5395,21 @@ components:
       required:
       - gpa
       - gpa_verified
+    HeadToHead:
+      type: object
+      properties:
+        winner_id:
+          type: string
+          format: uuid
+        loser_id:
+          type: string
+          format: uuid
+        match_count:
+          type: integer
+      required:
+      - loser_id
+      - match_count
+      - winner_id
     Health:
       type: object
       properties:
@@ -4420,6 +5420,22 @@ components:
       required:
       - database
       - redis
+    Logo:
+      type: object
+      properties:
+        logo_url:
+          type: string
+          format: uri
+      required:
+      - logo_url
+    LogoUploadRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+      required:
+      - file
     MarkMessagesReadRequest:
       type: object
       properties:
@@ -4876,6 +5892,38 @@ components:
       required:
       - game_id
       - title
+    NewMatch:
+      type: object
+      properties:
+        id:
+          type: integer
+        player_id:
+          type: string
+          format: uuid
+        player:
+          $ref: '#/components/schemas/PlayerCard'
+        filter_names:
+          type: array
+          items:
+            type: string
+      required:
+      - filter_names
+      - id
+      - player
+      - player_id
+    NewMatchPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/NewMatch'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     NewPlayerRequest:
       type: object
       properties:
@@ -5007,6 +6055,21 @@ components:
       - reason
       - target_id
       - target_type
+    NewSavedFilterRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        notify:
+          type: boolean
+          default: true
+        criteria:
+          $ref: '#/components/schemas/SearchCriteriaRequest'
+      required:
+      - criteria
+      - name
     Notification:
       type: object
       properties:
@@ -5080,6 +6143,78 @@ components:
           type: boolean
         message_email:
           type: boolean
+    Opening:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        game_id:
+          type: string
+          format: uuid
+        game_name:
+          type: string
+        role:
+          type: string
+        grad_years:
+          type: array
+          items:
+            type: integer
+        min_rank_tier:
+          type: integer
+          nullable: true
+        min_gpa:
+          type: number
+          format: double
+          nullable: true
+        requirements:
+          type: array
+          items:
+            $ref: '#/components/schemas/Requirement'
+        criteria:
+          allOf:
+          - $ref: '#/components/schemas/SearchCriteria'
+          description: The search for players who meet all of them.
+      required:
+      - criteria
+      - game_id
+      - game_name
+      - grad_years
+      - id
+      - min_gpa
+      - min_rank_tier
+      - requirements
+      - role
+    OpeningInputRequest:
+      type: object
+      properties:
+        game_id:
+          type: string
+          format: uuid
+        role:
+          type: string
+          default: ''
+          maxLength: 40
+        grad_years:
+          type: array
+          items:
+            type: integer
+          maxItems: 10
+        min_rank_tier:
+          type: integer
+          maximum: 10
+          minimum: 1
+          nullable: true
+        min_gpa:
+          type: number
+          format: double
+          maximum: 10
+          minimum: -10
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+          nullable: true
+      required:
+      - game_id
     OptionalReasonRequest:
       type: object
       properties:
@@ -5293,6 +6428,36 @@ components:
           - public
           - recruiters
           type: string
+    PatchedSavedFilterChangesRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        notify:
+          type: boolean
+          default: true
+    PatchedSchoolChangesRequest:
+      type: object
+      properties:
+        city:
+          type: string
+          maxLength: 60
+        games:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
+        offers_scholarship:
+          type: boolean
+        scholarship_note:
+          type: string
+          maxLength: 500
+        looking_for:
+          type: string
+          maxLength: 1000
     PatchedTournamentInputRequest:
       type: object
       properties:
@@ -5345,6 +6510,21 @@ components:
           format: uuid
         school_request:
           $ref: '#/components/schemas/SchoolRequestRequest'
+    Pipeline:
+      type: object
+      properties:
+        stage_counts:
+          type: object
+          additionalProperties:
+            type: integer
+        player_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - player_ids
+      - stage_counts
     PlayerCard:
       type: object
       description: The schema of a card. Cards are built as dictionaries and need
@@ -5649,6 +6829,34 @@ components:
       - gamer_tag
       - grad_year
       - state
+    ProfileView:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        school:
+          $ref: '#/components/schemas/SchoolSummary'
+        viewed_at:
+          type: string
+          format: date-time
+      required:
+      - id
+      - school
+      - viewed_at
+    ProfileViewPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProfileView'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     QueueCounts:
       type: object
       properties:
@@ -5775,6 +6983,43 @@ components:
       required:
       - next
       - results
+    RecruiterHome:
+      type: object
+      properties:
+        stage_counts:
+          type: object
+          additionalProperties:
+            type: integer
+        saved_players:
+          type: array
+          items:
+            $ref: '#/components/schemas/SavedPlayerCard'
+        saved_filters:
+          type: array
+          items:
+            $ref: '#/components/schemas/SavedFilter'
+        new_player_count:
+          type: integer
+          description: At most 100.
+        new_matches:
+          type: array
+          items:
+            $ref: '#/components/schemas/NewMatch'
+        interested_player_count:
+          type: integer
+          description: At most 100.
+        interested_players:
+          type: array
+          items:
+            $ref: '#/components/schemas/PlayerCard'
+      required:
+      - interested_player_count
+      - interested_players
+      - new_matches
+      - new_player_count
+      - saved_filters
+      - saved_players
+      - stage_counts
     Refusal:
       type: object
       properties:
@@ -6088,6 +7333,30 @@ components:
       required:
       - next
       - results
+    Requirement:
+      type: object
+      properties:
+        kind:
+          enum:
+          - grad_year
+          - rank
+          - gpa
+          - role
+          type: string
+        text:
+          type: string
+        is_met:
+          type: boolean
+          nullable: true
+          description: Null unless a player asks.
+        player_value:
+          type: string
+          nullable: true
+      required:
+      - is_met
+      - kind
+      - player_value
+      - text
     ResolutionRequest:
       type: object
       description: Both scores, a forfeit or a replay. With none of them, the result
@@ -6150,6 +7419,285 @@ components:
           type: string
         replay:
           type: boolean
+    SavedFilter:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        criteria:
+          type: object
+          additionalProperties: {}
+          description: Parameters of GET /players.
+        notify:
+          type: boolean
+        new_player_count:
+          type: integer
+          description: At most 100.
+      required:
+      - criteria
+      - id
+      - name
+      - new_player_count
+      - notify
+    SavedFilterPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SavedFilter'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    SavedPlayer:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        player_id:
+          type: string
+          format: uuid
+        stage:
+          enum:
+          - prospect
+          - contacted
+          - evaluating
+          - offered
+          - committed
+          - passed
+          type: string
+        note:
+          type: string
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - created_at
+      - id
+      - note
+      - player_id
+      - stage
+    SavedPlayerCard:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        player_id:
+          type: string
+          format: uuid
+        stage:
+          enum:
+          - prospect
+          - contacted
+          - evaluating
+          - offered
+          - committed
+          - passed
+          type: string
+        note:
+          type: string
+        created_at:
+          type: string
+          format: date-time
+        player:
+          $ref: '#/components/schemas/PlayerCard'
+      required:
+      - created_at
+      - id
+      - note
+      - player
+      - player_id
+      - stage
+    SavedPlayerCardPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SavedPlayerCard'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    SavedPlayerChangesRequest:
+      type: object
+      properties:
+        stage:
+          enum:
+          - prospect
+          - contacted
+          - evaluating
+          - offered
+          - committed
+          - passed
+          type: string
+        note:
+          type: string
+          maxLength: 2000
+    SchoolCard:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        logo_url:
+          type: string
+          format: uri
+          nullable: true
+        fit:
+          allOf:
+          - $ref: '#/components/schemas/Fit'
+          nullable: true
+          description: The viewing player's best opening.
+        city:
+          type: string
+        state:
+          type: string
+        verified:
+          type: boolean
+        offers_scholarship:
+          type: boolean
+        games:
+          type: array
+          items:
+            type: string
+            format: uuid
+        game_names:
+          type: array
+          items:
+            type: string
+        opening_count:
+          type: integer
+        is_followed:
+          type: boolean
+        is_committed:
+          type: boolean
+      required:
+      - city
+      - fit
+      - game_names
+      - games
+      - id
+      - is_committed
+      - is_followed
+      - logo_url
+      - name
+      - offers_scholarship
+      - opening_count
+      - state
+      - verified
+    SchoolCardPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SchoolCard'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    SchoolProfile:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        logo_url:
+          type: string
+          format: uri
+          nullable: true
+        fit:
+          allOf:
+          - $ref: '#/components/schemas/Fit'
+          nullable: true
+          description: The viewing player's best opening.
+        city:
+          type: string
+        state:
+          type: string
+        verified:
+          type: boolean
+        offers_scholarship:
+          type: boolean
+        games:
+          type: array
+          items:
+            type: string
+            format: uuid
+        game_names:
+          type: array
+          items:
+            type: string
+        opening_count:
+          type: integer
+        is_followed:
+          type: boolean
+        is_committed:
+          type: boolean
+        scholarship_note:
+          type: string
+        looking_for:
+          type: string
+        openings:
+          type: array
+          items:
+            $ref: '#/components/schemas/Opening'
+        recruiters:
+          type: array
+          items:
+            $ref: '#/components/schemas/SchoolRecruiter'
+        can_edit:
+          type: boolean
+      required:
+      - can_edit
+      - city
+      - fit
+      - game_names
+      - games
+      - id
+      - is_committed
+      - is_followed
+      - logo_url
+      - looking_for
+      - name
+      - offers_scholarship
+      - opening_count
+      - openings
+      - recruiters
+      - scholarship_note
+      - state
+      - verified
+    SchoolRecruiter:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        display_name:
+          type: string
+        title:
+          type: string
+      required:
+      - display_name
+      - id
+      - title
     SchoolRequestRequest:
       type: object
       properties:
@@ -6219,6 +7767,28 @@ components:
       required:
       - name
       - state
+    SchoolSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        logo_url:
+          type: string
+          format: uri
+          nullable: true
+        fit:
+          allOf:
+          - $ref: '#/components/schemas/Fit'
+          nullable: true
+          description: The viewing player's best opening.
+      required:
+      - fit
+      - id
+      - logo_url
+      - name
     ScoreEvent:
       type: object
       properties:
@@ -6334,6 +7904,37 @@ components:
       - ranking
       - starting_score
       - varsity_score
+    ScoutingActivity:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        school:
+          $ref: '#/components/schemas/SchoolSummary'
+        tournament_id:
+          type: string
+          format: uuid
+        tournament_name:
+          type: string
+      required:
+      - id
+      - school
+      - tournament_id
+      - tournament_name
+    ScoutingActivityPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ScoutingActivity'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     ScoutingSchool:
       type: object
       properties:
@@ -6444,6 +8045,212 @@ components:
       required:
       - count
       - is_capped
+    SearchCriteria:
+      type: object
+      description: Every criterion is optional, and a player must meet all that are
+        given.
+      properties:
+        q:
+          type: string
+          maxLength: 80
+        game_id:
+          type: string
+          format: uuid
+        min_rank_tier:
+          type: integer
+          maximum: 10
+          minimum: 1
+        role:
+          type: string
+          maxLength: 40
+        min_gpa:
+          type: number
+          format: double
+          maximum: 10
+          minimum: -10
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+        grad_year:
+          type: array
+          items:
+            type: integer
+            maximum: 2999
+            minimum: 1900
+          maxItems: 12
+        state:
+          enum:
+          - AL
+          - AK
+          - AZ
+          - AR
+          - CA
+          - CO
+          - CT
+          - DE
+          - DC
+          - FL
+          - GA
+          - HI
+          - ID
+          - IL
+          - IN
+          - IA
+          - KS
+          - KY
+          - LA
+          - ME
+          - MD
+          - MA
+          - MI
+          - MN
+          - MS
+          - MO
+          - MT
+          - NE
+          - NV
+          - NH
+          - NJ
+          - NM
+          - NY
+          - NC
+          - ND
+          - OH
+          - OK
+          - OR
+          - PA
+          - RI
+          - SC
+          - SD
+          - TN
+          - TX
+          - UT
+          - VT
+          - VA
+          - WA
+          - WV
+          - WI
+          - WY
+          - AS
+          - GU
+          - MP
+          - PR
+          - VI
+          type: string
+        min_score:
+          type: integer
+          maximum: 1000000
+          minimum: 0
+        max_score:
+          type: integer
+          maximum: 1000000
+          minimum: 0
+        interested:
+          type: boolean
+        include_committed:
+          type: boolean
+    SearchCriteriaRequest:
+      type: object
+      description: Every criterion is optional, and a player must meet all that are
+        given.
+      properties:
+        q:
+          type: string
+          maxLength: 80
+        game_id:
+          type: string
+          format: uuid
+        min_rank_tier:
+          type: integer
+          maximum: 10
+          minimum: 1
+        role:
+          type: string
+          maxLength: 40
+        min_gpa:
+          type: number
+          format: double
+          maximum: 10
+          minimum: -10
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+        grad_year:
+          type: array
+          items:
+            type: integer
+            maximum: 2999
+            minimum: 1900
+          maxItems: 12
+        state:
+          enum:
+          - AL
+          - AK
+          - AZ
+          - AR
+          - CA
+          - CO
+          - CT
+          - DE
+          - DC
+          - FL
+          - GA
+          - HI
+          - ID
+          - IL
+          - IN
+          - IA
+          - KS
+          - KY
+          - LA
+          - ME
+          - MD
+          - MA
+          - MI
+          - MN
+          - MS
+          - MO
+          - MT
+          - NE
+          - NV
+          - NH
+          - NJ
+          - NM
+          - NY
+          - NC
+          - ND
+          - OH
+          - OK
+          - OR
+          - PA
+          - RI
+          - SC
+          - SD
+          - TN
+          - TX
+          - UT
+          - VT
+          - VA
+          - WA
+          - WV
+          - WI
+          - WY
+          - AS
+          - GU
+          - MP
+          - PR
+          - VI
+          type: string
+        min_score:
+          type: integer
+          maximum: 1000000
+          minimum: 0
+        max_score:
+          type: integer
+          maximum: 1000000
+          minimum: 0
+        interested:
+          type: boolean
+        include_committed:
+          type: boolean
     SeedingPreview:
       type: object
       properties:
@@ -6468,6 +8275,21 @@ components:
         checked_in_only:
           type: boolean
           default: false
+    SeenMatchesRequest:
+      type: object
+      properties:
+        saved_filter_id:
+          type: string
+          format: uuid
+        last_match_id:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: 0
+          format: int64
+          description: The id of the newest match shown, or 0. Later matches stay
+            new.
+      required:
+      - last_match_id
     SendCodeRequest:
       type: object
       properties:
