@@ -1,17 +1,22 @@
 from django.db import transaction
+from django.test import override_settings
 
 from accounts.models import User
 from demo.people import load_people
 from demo.schools import load_schools
+from demo.tournaments import load_tournaments
 from demo.world import World
 
 # In order. Each loader may use what the earlier ones put into the World.
 LOADERS = [
     load_schools,
     load_people,
+    load_tournaments,
 ]
 
 
+# No socket is open yet, so the thousands of events need not travel to Redis.
+@override_settings(CHANNEL_LAYERS={"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}})
 @transaction.atomic
 def load_demo_world() -> None:
     if User.objects.exists():

@@ -10,7 +10,7 @@ from players.gamer_tags import build_gamer_tag_key
 from tournaments.bracket.structure import MIN_PLAYER_COUNT, build_bracket
 from tournaments.choices import RegistrationStatus
 from tournaments.models import Registration
-from tournaments.selectors.match_rows import Row, select_gamer_tag
+from tournaments.selectors.match_rows import Row, RowQuerySet, select_gamer_tag
 from tournaments.selectors.tournaments import require_visible_tournament
 
 SCORE_PATH = "player__player_profile__varsity_score"
@@ -26,7 +26,7 @@ def match_gamer_tag(user_field: str, text: str) -> Q:
     )
 
 
-def select_entrant_rows(registrations: QuerySet[Registration]) -> QuerySet[Registration, Row]:
+def select_entrant_rows(registrations: QuerySet[Registration]) -> RowQuerySet:
     return registrations.values(
         "id",
         "player_id",

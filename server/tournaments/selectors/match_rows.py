@@ -9,6 +9,8 @@ from tournaments.bracket.structure import get_match_number, get_round_name
 from tournaments.models import Match, Registration
 
 Row = dict[str, Any]
+# The result of QuerySet.values.
+RowQuerySet = QuerySet[Any, Any]
 
 PUBLIC_COLUMNS = [
     "id",
@@ -42,9 +44,9 @@ def select_seed(user_field: str) -> Subquery:
     return Subquery(registrations.values("seed"))
 
 
-def select_match_rows(matches: QuerySet[Match], *extra_columns: str) -> QuerySet[Match, Row]:
+def select_match_rows(matches: QuerySet[Match], *extra_columns: str) -> RowQuerySet:
     """Select the public fields and extra_columns. Pass each fetched row to add_round_labels."""
-    return matches.values(
+    rows: RowQuerySet = matches.values(
         *PUBLIC_COLUMNS,
         *extra_columns,
         gamer_tag_a=select_gamer_tag("player_a"),
@@ -53,6 +55,7 @@ def select_match_rows(matches: QuerySet[Match], *extra_columns: str) -> QuerySet
         seed_b=select_seed("player_b"),
         round_count=F("tournament__round_count"),
     )
+    return rows
 
 
 def add_round_labels(row: Row) -> Row:

@@ -19,6 +19,7 @@ from tournaments.choices import (
 from tournaments.models import DISPUTE_WINDOW, Dispute, Match, ScoreReport
 from tournaments.selectors.match_rows import (
     Row,
+    RowQuerySet,
     add_round_labels,
     list_public_matches,
     select_match_rows,
@@ -38,7 +39,7 @@ def filter_by_player(matches: QuerySet[Match], player_id: UUID) -> QuerySet[Matc
     return matches.filter(Q(player_a=player_id) | Q(player_b=player_id))
 
 
-def select_detail_rows(matches: QuerySet[Match]) -> QuerySet[Match, Row]:
+def select_detail_rows(matches: QuerySet[Match]) -> RowQuerySet:
     return select_match_rows(matches, "tournament_id", "completed_at", *PRIVATE_COLUMNS).annotate(
         tournament_name=F("tournament__name"),
         tournament_state=F("tournament__state"),
@@ -91,7 +92,7 @@ def add_viewer_fields(viewer: User, rows: list[Row]) -> None:
 
 
 def get_match_detail(viewer: User, match_id: UUID) -> Row:
-    row = select_detail_rows(Match.objects.filter(id=match_id)).first()
+    row: Row | None = select_detail_rows(Match.objects.filter(id=match_id)).first()
     if row is None:
         raise NotFoundError(MATCH_NOT_FOUND_MESSAGE)
     add_viewer_fields(viewer, [row])
@@ -99,7 +100,7 @@ def get_match_detail(viewer: User, match_id: UUID) -> Row:
 
 
 def get_match_page(
-    viewer: User, rows: QuerySet[Match, Row], ordering: list[str], query: dict[str, Any]
+    viewer: User, rows: RowQuerySet, ordering: list[str], query: dict[str, Any]
 ) -> Page:
     page = paginate(rows, ordering, query)
     add_viewer_fields(viewer, page.rows)

@@ -15,7 +15,7 @@ from players.models import ScoreEvent
 from players.selectors import get_visible_player
 from tournaments.choices import MatchOutcome
 from tournaments.models import Match, Registration
-from tournaments.selectors.match_rows import Row
+from tournaments.selectors.match_rows import RowQuerySet
 from tournaments.selectors.matches import filter_by_player
 from tournaments.selectors.tournaments import select_count
 
@@ -55,7 +55,7 @@ def get_head_to_head_wins(player_ids: Collection[UUID]) -> Counter[tuple[UUID, U
     return Counter(list_winners_and_losers(Q(player_a__in=player_ids, player_b__in=player_ids)))
 
 
-def select_history_rows(player_id: UUID) -> QuerySet[Registration, Row]:
+def select_history_rows(player_id: UUID) -> RowQuerySet:
     tournament = OuterRef("tournament")
     matches = filter_by_player(get_played_matches(), player_id).filter(tournament=tournament)
     events = ScoreEvent.objects.filter(player_id=player_id, source_tournament=tournament)

@@ -28,7 +28,7 @@ from tournaments.choices import (
 )
 from tournaments.lifecycle import NOT_FOUND_MESSAGE, annotate_current_state
 from tournaments.models import CHECK_IN_WINDOW, Registration, ScoutingSchool, Tournament
-from tournaments.selectors.match_rows import Row, select_gamer_tag
+from tournaments.selectors.match_rows import Row, RowQuerySet, select_gamer_tag
 
 STATES_BY_PHASE: dict[str, list[TournamentState]] = {
     Phase.UPCOMING: UPCOMING_STATES,
@@ -78,11 +78,11 @@ def get_outer_entrants() -> QuerySet[Registration]:
 
 def select_cards(
     viewer: User, tournaments: QuerySet[Tournament], *extra_columns: str
-) -> QuerySet[Tournament, Row]:
+) -> RowQuerySet:
     scouts = ScoutingSchool.objects.filter(tournament=OuterRef("id"), school__verified=True)
     champions = get_outer_entrants().filter(final_place=1).values(tag=select_gamer_tag("player"))
     is_recruiter = viewer.role == Role.RECRUITER
-    return tournaments.values(
+    cards: RowQuerySet = tournaments.values(
         *CARD_COLUMNS,
         *extra_columns,
         game_name=F("game__name"),
@@ -93,6 +93,7 @@ def select_cards(
         if is_recruiter
         else Value(False),
     )
+    return cards
 
 
 def add_viewer_fields(viewer: User, cards: list[Row]) -> None:
