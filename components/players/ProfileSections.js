@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../styles';
 import { formatNumber } from '../../utils/numbers';
 import { formatGpa, formatNationalRank, getGpaStatus } from '../../utils/players';
+import { HighlightsSection } from '../clips/HighlightsSection';
 import { AppText, Card, EmptyState, Section, StatColumns } from '../ui';
 import { GameEntryCard } from './GameEntryCard';
 
@@ -56,6 +57,7 @@ export function ProfileSections({ player, isEditable = false }) {
       </Card>
       {Boolean(player.bio) && <AppText color="muted">{player.bio}</AppText>}
       <GamesSection entries={player.game_entries} isEditable={isEditable} />
+      <HighlightsSection playerId={player.id} preview={!isEditable} />
     </>
   );
 }

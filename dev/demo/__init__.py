@@ -3,6 +3,7 @@ from django.test import override_settings
 
 from accounts.models import User
 from demo.people import load_people
+from demo.ranks import load_ranks
 from demo.schools import load_schools
 from demo.tournaments import load_tournaments
 from demo.world import World
@@ -12,6 +13,7 @@ LOADERS = [
     load_schools,
     load_people,
     load_tournaments,
+    load_ranks,
 ]
 
 

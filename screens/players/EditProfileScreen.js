@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 
+import { HighlightsSection } from '../../components/clips/HighlightsSection';
 import { FormScreen, TextField } from '../../components/forms';
 import { Screen } from '../../components/layout';
 import { ProfileFields } from '../../components/players/ProfileFields';
@@ -103,6 +104,7 @@ function ProfileForm({ profile }) {
       <Section title="Games and stats">
         <GameEntryRows entries={profile.game_entries} />
       </Section>
+      <HighlightsSection playerId={profile.id} />
     </FormScreen>
   );
 }

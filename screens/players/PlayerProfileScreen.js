@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Screen, ScreenHeader } from '../../components/layout';
+import { MessageButton } from '../../components/messages/MessageButton';
 import { GpaVerificationButton } from '../../components/players/GpaVerificationButton';
 import { PlayerHeader } from '../../components/players/PlayerHeader';
 import { ProfileSections } from '../../components/players/ProfileSections';
@@ -44,7 +46,11 @@ function ProfileMenu({ player }) {
 }
 
 function RecruiterActions({ player }) {
-  return <Row></Row>;
+  return (
+    <Row style={styles.actions}>
+      <MessageButton playerId={player.id} style={styles.mainAction} />
+    </Row>
+  );
 }
 
 export default function PlayerProfileScreen({ navigation, route }) {
@@ -99,3 +105,8 @@ export default function PlayerProfileScreen({ navigation, route }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { alignItems: 'flex-start' },
+  mainAction: { flex: 1 },
+});

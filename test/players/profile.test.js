@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { openScreen } from '../../navigation/navigationRef';
 import { buildGameEntry, buildPlayer } from '../fake-api/handlers/players';
 import {
   buildOrganizerUser,
@@ -13,7 +14,6 @@ import {
   runAction,
   setOffline,
 } from '../support';
-import { openScreen } from '../../navigation/navigationRef';
 
 const VERIFICATION_ROUTE = 'POST /players/{player_id}/gpa-verification';
 

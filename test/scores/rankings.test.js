@@ -71,7 +71,11 @@ describe('rankings', () => {
   });
 
   it("pins the player's own row with the score of the last computation", async () => {
-    fakeApi.state.scoreSummary.ranking = { national_rank: 214, varsity_score: 1365, rank_change: -4 };
+    fakeApi.state.scoreSummary.ranking = {
+      national_rank: 214,
+      varsity_score: 1365,
+      rank_change: -4,
+    };
 
     await openRankings();
 
