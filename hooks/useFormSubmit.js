@@ -46,5 +46,11 @@ export function useFormSubmit(form, onSubmit) {
     }
   }
 
-  return useSingleFlight(() => form.handleSubmit(submitValues, playErrorHaptic)()).run;
+  function submit() {
+    // Validation clears only the errors of mounted fields, and any other would block the submit.
+    form.clearErrors();
+    return form.handleSubmit(submitValues, playErrorHaptic)();
+  }
+
+  return useSingleFlight(submit).run;
 }

@@ -1,5 +1,5 @@
 import { createStackNavigator } from '@react-navigation/stack';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { ScreenHeader } from '../components/layout';
@@ -21,6 +21,8 @@ export function StackNavigator({ audience }) {
         headerMode: 'screen',
         header: ({ options }) => <ScreenHeader title={options.title} />,
         cardStyle: styles.card,
+        // The default drops the swipe back along with the animation.
+        gestureEnabled: Platform.OS === 'ios',
         ...(isMotionReduced && { animation: 'none' }),
       }}
     >

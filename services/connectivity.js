@@ -4,8 +4,13 @@ import { AppState } from 'react-native';
 
 const OFFLINE_RECHECK_INTERVAL_MS = 3_000;
 
-/** Feeds network and foreground changes to react-query. Returns the unsubscribe function. */
-export function watchConnectivity(apiUrl) {
+let configuredApiUrl = null;
+
+/** Points NetInfo's check at the API. NetInfo drops its listeners each time it is configured. */
+export function configureReachability(apiUrl) {
+  if (apiUrl === configuredApiUrl) return;
+  configuredApiUrl = apiUrl;
+
   NetInfo.configure({
     reachabilityUrl: `${apiUrl}/health`,
     reachabilityMethod: 'GET',
@@ -14,6 +19,11 @@ export function watchConnectivity(apiUrl) {
     reachabilityShortTimeout: OFFLINE_RECHECK_INTERVAL_MS,
     useNativeReachability: false,
   });
+}
+
+/** Feeds network and foreground changes to react-query. Returns the unsubscribe function. */
+export function watchConnectivity(apiUrl) {
+  configureReachability(apiUrl);
 
   // Both values are null until measured, which counts as online.
   const unsubscribeNetwork = NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {

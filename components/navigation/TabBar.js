@@ -20,14 +20,17 @@ function TabButton({ name, icon, isSelected, unreadCount = 0, onPress }) {
         <Icon name={icon} size={25} color={color} />
         <CountBadge count={unreadCount} style={styles.badge} />
       </View>
-      <AppText
-        variant="tab"
-        color={color}
-        numberOfLines={1}
-        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-      >
-        {name}
-      </AppText>
+      <View style={styles.label}>
+        <AppText
+          variant="tab"
+          color={color}
+          align="center"
+          numberOfLines={1}
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+        >
+          {name}
+        </AppText>
+      </View>
       <View style={[styles.underline, isSelected && styles.selectedUnderline]} />
     </Touchable>
   );
@@ -76,8 +79,9 @@ const styles = StyleSheet.create({
     borderTopColor: colors.border,
     borderTopWidth: 1,
   },
-  // Growing from the label's width keeps "Tournaments" whole on a narrow phone.
-  tab: { flexGrow: 1, minWidth: 52, alignItems: 'center', gap: 1, paddingTop: spacing.sm },
+  tab: { flex: 1, alignItems: 'center', gap: 1, paddingTop: spacing.sm },
+  // Wider than its tab, so that "Tournaments" stays whole on a narrow phone.
+  label: { alignSelf: 'stretch', marginHorizontal: -spacing.md, pointerEvents: 'none' },
   badge: { position: 'absolute', top: -4, left: 16 },
   underline: { width: 36, height: 3, marginTop: 5, borderRadius: radii.round },
   selectedUnderline: { backgroundColor: colors.text },

@@ -18,6 +18,7 @@ export function SwitchRow({ title, value, onChange, disabled = false, ...rowProp
           disabled={disabled}
           trackColor={TRACK_COLORS}
           thumbColor={colors.text}
+          activeThumbColor={colors.text}
         />
       }
       {...rowProps}

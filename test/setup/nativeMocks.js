@@ -41,6 +41,15 @@ jest.mock('@tanstack/query-async-storage-persister', () => {
   };
 });
 
+// @react-navigation/stack reads the deprecated InteractionManager as it loads.
+jest.mock('react-native/Libraries/Utilities/warnOnce', () => {
+  const { default: warnOnce } = jest.requireActual('react-native/Libraries/Utilities/warnOnce');
+  return {
+    __esModule: true,
+    default: (key, message) => key !== 'interaction-manager-deprecated' && warnOnce(key, message),
+  };
+});
+
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
 jest.mock('expo-linking', () => ({

@@ -5,9 +5,14 @@ import { Platform } from 'react-native';
 import { fakeApi } from '../fake-api';
 import { fakeSocket } from '../fake-api/socket';
 
+const FLUSH_ROUND_COUNT = 3;
+
 /** Lets pending promises, zero-delay timers and the renders that they cause finish. */
 export async function flushUpdates() {
-  await act(() => waitForRealTimer(1));
+  // Each render may start another timer: a reply, then its render, then a screen transition.
+  for (let round = 0; round < FLUSH_ROUND_COUNT; round += 1) {
+    await act(() => waitForRealTimer(1));
+  }
 }
 
 /** Runs `action`, such as a socket event, and then the updates that follow from it. */

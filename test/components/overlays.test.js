@@ -1,0 +1,118 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { useState } from 'react';
+
+import { ErrorBoundary } from '../../components/layout/ErrorBoundary';
+import { ActionSheet, AppText, Button } from '../../components/ui';
+import { TOAST_DURATION_MS } from '../../components/ui/ToastHost';
+import { useConfirm } from '../../hooks/useConfirm';
+import { createOfflineError } from '../../services/api/errors';
+import { showErrorToast, showToast } from '../../stores/toast';
+import { press, renderComponent, runAction } from '../support';
+
+describe('ActionSheet', () => {
+  function Menu({ onBlock }) {
+    const [isOpen, setIsOpen] = useState(false);
+    return (
+      <>
+        <Button label="More" onPress={() => setIsOpen(true)} />
+        <ActionSheet
+          visible={isOpen}
+          title="Options"
+          actions={[false, { label: 'Block', onPress: onBlock }]}
+          onClose={() => setIsOpen(false)}
+        />
+      </>
+    );
+  }
+
+  it('closes and runs the pressed action', async () => {
+    const block = jest.fn();
+    await renderComponent(<Menu onBlock={block} />);
+
+    await press('More');
+    await press('Block');
+
+    expect(block).toHaveBeenCalledTimes(1);
+    expect(screen.queryByText('Options')).not.toBeOnTheScreen();
+  });
+
+  it('opens again after a swipe closed it', async () => {
+    await renderComponent(<Menu />);
+    await press('More');
+    fireEvent(screen.getByTestId('sheet'), 'swipeDown');
+
+    await press('More');
+
+    expect(screen.getByText('Options')).toBeOnTheScreen();
+  });
+});
+
+describe('useConfirm', () => {
+  function WithdrawButton({ onAnswer }) {
+    const confirm = useConfirm();
+    const ask = () => confirm({ title: 'Withdraw?', confirmLabel: 'Yes, withdraw' }).then(onAnswer);
+    return <Button label="Withdraw" onPress={ask} />;
+  }
+
+  it.each([
+    ['Yes, withdraw', true],
+    ['Cancel', false],
+  ])('resolves "%s" to %s', async (label, expected) => {
+    const handleAnswer = jest.fn();
+    await renderComponent(<WithdrawButton onAnswer={handleAnswer} />);
+
+    await press('Withdraw');
+    await press(label);
+
+    expect(handleAnswer).toHaveBeenCalledWith(expected);
+    expect(screen.queryByText('Withdraw?')).not.toBeOnTheScreen();
+  });
+});
+
+describe('toast', () => {
+  it('disappears after its duration', async () => {
+    await renderComponent(null);
+    jest.useFakeTimers();
+    act(() => showErrorToast(createOfflineError()));
+    expect(screen.getByRole('alert')).toHaveTextContent(/You're offline/);
+
+    act(() => jest.advanceTimersByTime(TOAST_DURATION_MS));
+
+    expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
+  });
+
+  it('runs its action when pressed', async () => {
+    const openConversation = jest.fn();
+    await renderComponent(null);
+    await runAction(() => showToast('New message', { onPress: openConversation }));
+
+    await press('New message', 'alert');
+
+    expect(openConversation).toHaveBeenCalled();
+  });
+});
+
+describe('ErrorBoundary', () => {
+  afterEach(() => jest.mocked(console.error).mockRestore());
+
+  it('reports a render error and recovers on Try again', async () => {
+    jest.spyOn(console, 'error').mockImplementation(() => {});
+    const reportError = jest.fn();
+    let error = new Error('Render failure');
+    function Content() {
+      if (error) throw error;
+      return <AppText>Recovered</AppText>;
+    }
+    render(
+      <ErrorBoundary onError={reportError}>
+        <Content />
+      </ErrorBoundary>,
+    );
+    expect(reportError).toHaveBeenCalledWith(error);
+
+    error = null;
+    await press('Try again');
+
+    expect(screen.getByText('Recovered')).toBeOnTheScreen();
+  });
+});
