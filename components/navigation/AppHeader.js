@@ -48,8 +48,9 @@ export function AppHeader() {
       colors={gradients.header}
       style={[styles.header, { paddingTop: insets.top + spacing.sm }]}
     >
-      <Wordmark />
-      <View style={styles.spacer} />
+      <View style={styles.brand}>
+        <Wordmark />
+      </View>
       {user.player && <ScorePill score={user.player.varsity_score} />}
       <NotificationBell />
       <AccountMenu user={user} />
@@ -65,7 +66,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.md,
     paddingBottom: spacing.sm,
   },
-  spacer: { flex: 1 },
+  brand: { flex: 1, alignItems: 'flex-start', overflow: 'hidden' },
   pill: {
     minHeight: 30,
     paddingHorizontal: 10,

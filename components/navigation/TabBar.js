@@ -26,6 +26,7 @@ function TabButton({ name, icon, isSelected, unreadCount = 0, onPress }) {
           color={color}
           align="center"
           numberOfLines={1}
+          adjustsFontSizeToFit
           maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
         >
           {name}
@@ -52,6 +53,7 @@ export function TabBar({ tabs, state, navigation, insets }) {
   return (
     <View
       role="tablist"
+      aria-label="Main"
       style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}
     >
       {state.routes.map((route, index) => {
@@ -81,7 +83,7 @@ const styles = StyleSheet.create({
   },
   tab: { flex: 1, alignItems: 'center', gap: 1, paddingTop: spacing.sm },
   // Wider than its tab, so that "Tournaments" stays whole on a narrow phone.
-  label: { alignSelf: 'stretch', marginHorizontal: -spacing.md, pointerEvents: 'none' },
+  label: { alignSelf: 'stretch', marginHorizontal: -5, pointerEvents: 'none' },
   badge: { position: 'absolute', top: -4, left: 16 },
   underline: { width: 36, height: 3, marginTop: 5, borderRadius: radii.round },
   selectedUnderline: { backgroundColor: colors.text },

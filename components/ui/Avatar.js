@@ -14,11 +14,7 @@ export function Avatar({ name, imageUrl, size = 40, square = false, ringColor, s
   const ring = ringColor && { borderWidth: 2, borderColor: resolveColor(ringColor) };
 
   return (
-    <Gradient
-      aria-hidden
-      colors={getAvatarGradient(name)}
-      style={[styles.avatar, shape, ring, style]}
-    >
+    <Gradient colors={getAvatarGradient(name)} style={[styles.avatar, shape, ring, style]}>
       {imageUrl && imageUrl !== failedUrl ? (
         <Image
           source={imageUrl}
@@ -30,6 +26,7 @@ export function Avatar({ name, imageUrl, size = 40, square = false, ringColor, s
         />
       ) : (
         <AppText
+          aria-hidden
           allowFontScaling={false}
           style={[styles.initials, { fontSize: size * 0.37, lineHeight: size * 0.56 }]}
         >

@@ -12,7 +12,7 @@ export function SwitchRow({ title, value, onChange, disabled = false, ...rowProp
       title={title}
       trailing={
         <Switch
-          aria-label={title}
+          accessibilityLabel={title}
           value={value}
           onValueChange={onChange}
           disabled={disabled}

@@ -33,7 +33,7 @@ export function Wordmark({ size = 'regular' }) {
   return (
     <Row accessible role="img" aria-label="FirstPick">
       <Logo size={logoSize} />
-      <AppText allowFontScaling={false} style={textStyle}>
+      <AppText allowFontScaling={false} numberOfLines={1} style={textStyle}>
         First
         <AppText allowFontScaling={false} color="accent" style={textStyle}>
           Pick

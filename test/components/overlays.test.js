@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
 
 import { ErrorBoundary } from '../../components/layout/ErrorBoundary';
 import { ActionSheet, AppText, Button } from '../../components/ui';
@@ -35,6 +36,19 @@ describe('ActionSheet', () => {
     expect(block).toHaveBeenCalledTimes(1);
     expect(screen.queryByText('Options')).not.toBeOnTheScreen();
   });
+
+  if (Platform.OS === 'android') {
+    it('closes on the back button instead of leaving the screen', async () => {
+      const addListener = jest.spyOn(BackHandler, 'addEventListener');
+      await renderComponent(<Menu />);
+      await press('More');
+      const [, handleBackPress] = addListener.mock.lastCall;
+
+      await runAction(() => expect(handleBackPress()).toBe(true));
+
+      expect(screen.queryByText('Options')).not.toBeOnTheScreen();
+    });
+  }
 
   it('opens again after a swipe closed it', async () => {
     await renderComponent(<Menu />);

@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import { navigationRef, openScreen } from '../../navigation/navigationRef';
 import {
   buildNewUser,
   buildOrganizerUser,
@@ -9,13 +10,13 @@ import {
   getCurrentRoute,
   press,
   renderApp,
+  runAction,
 } from '../support';
 
 function getTabNames() {
-  return screen
+  return within(screen.getByLabelText('Main'))
     .getAllByRole('tab')
-    .map((tab) => tab.props.accessibilityLabel)
-    .filter(Boolean);
+    .map((tab) => tab.props.accessibilityLabel);
 }
 
 describe('initial screen', () => {
@@ -37,7 +38,7 @@ describe('tabs', () => {
     ['player', buildPlayerUser, ['Home', 'Rankings', 'Tournaments', 'Schools', 'Inbox']],
     ['recruiter', buildRecruiterUser, ['Home', 'Players', 'Tournaments', 'Saved', 'Inbox']],
     ['organizer', buildOrganizerUser, ['Console', 'Tournaments', 'Rankings', 'Schools']],
-  ])('lists those of a %s', async (_role, buildUser, expectedNames) => {
+  ])('lists those of the %s', async (_role, buildUser, expectedNames) => {
     await renderApp({ user: buildUser() });
 
     expect(getTabNames()).toEqual(expectedNames);
@@ -69,6 +70,17 @@ describe('header', () => {
 
     await press('Back');
     expect(getCurrentRoute().name).toBe('Home');
+  });
+});
+
+describe('openScreen', () => {
+  it('returns from a stack screen to a tab', async () => {
+    await renderApp({ user: buildRecruiterUser(), route: 'Schools' });
+
+    await runAction(() => openScreen('Inbox'));
+
+    expect(getCurrentRoute().name).toBe('Inbox');
+    expect(navigationRef.getRootState().routes).toHaveLength(1);
   });
 });
 

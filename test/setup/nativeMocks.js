@@ -7,6 +7,9 @@ jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => ({}
 jest.mock('@react-native-picker/picker', () => require('./mocks/picker'));
 jest.mock('expo-video', () => require('./mocks/video'));
 jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => require('./mocks/icon'));
+jest.mock('react-native/Libraries/Components/Switch/AndroidSwitchNativeComponent', () =>
+  require('./mocks/androidSwitch'),
+);
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
