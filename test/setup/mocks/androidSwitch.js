@@ -1,8 +1,9 @@
 // Testing Library recognises only the host component of iOS as a switch.
-import { createElement } from 'react';
+const { createElement } = require('react');
 
-export const Commands = { setNativeValue() {} };
-
-export default function AndroidSwitch({ on, enabled, ...props }) {
+function AndroidSwitch({ on, enabled, ...props }) {
   return createElement('RCTSwitch', { ...props, value: on, disabled: !enabled });
 }
+
+// React Native's Babel plugin reserves an ES export named Commands.
+module.exports = { __esModule: true, default: AndroidSwitch, Commands: { setNativeValue() {} } };
