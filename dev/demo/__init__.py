@@ -2,6 +2,7 @@ from django.db import transaction
 from django.test import override_settings
 
 from accounts.models import User
+from demo.messages import load_messages
 from demo.people import load_people
 from demo.ranks import load_ranks
 from demo.schools import load_schools
@@ -14,6 +15,7 @@ LOADERS = [
     load_people,
     load_tournaments,
     load_ranks,
+    load_messages,
 ]
 
 

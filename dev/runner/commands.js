@@ -39,6 +39,11 @@ const pythonArguments = {
     `--http-port=${httpPort}`,
     ...allowedOrigins.map((origin) => `--allowed-origin=${origin}`),
   ],
+  replay: (host, port) => [
+    path.join(DEV_DIRECTORY, 'replay_server.py'),
+    `--host=${host}`,
+    `--port=${port}`,
+  ],
   redisStandIn: (port) => [path.join(DEV_DIRECTORY, 'redis_stand_in.py'), `--port=${port}`],
   migrate: () => ['manage.py', 'migrate', '--verbosity=0'],
   loadDemo: () => [path.join(DEV_DIRECTORY, 'load_demo.py')],

@@ -57,10 +57,10 @@ function quoteCommand(words) {
 }
 
 /** Starts the server's processes. watchfiles restarts each one when a Python file changes. */
-function startServer(python, env, { bindHost, dataDirectory, ports }) {
+function startServer(python, env, { bindHost, dataDirectory, ports, shouldReplay }) {
   const argumentsByName = {
     api: pythonArguments.api(bindHost, ports.api),
-    socket: pythonArguments.socket(bindHost, ports.socket),
+    socket: pythonArguments[shouldReplay ? 'replay' : 'socket'](bindHost, ports.socket),
     worker: pythonArguments.worker(),
     beat: pythonArguments.beat(dataDirectory),
   };

@@ -18,6 +18,7 @@ const FLAGS = {
   reset: { type: 'boolean' },
   'no-demo': { type: 'boolean' },
   localhost: { type: 'boolean' },
+  replay: { type: 'boolean' },
 };
 
 function parseFlags() {
@@ -62,6 +63,7 @@ function resolveOptions(flags = {}) {
     ),
     shouldReset: Boolean(flags.reset),
     shouldLoadDemo: !flags['no-demo'],
+    shouldReplay: Boolean(flags.replay),
     isLoopbackOnly: Boolean(flags.localhost),
     bindHost: flags.localhost ? LOOPBACK_ADDRESS : '0.0.0.0',
     publicHost: flags.localhost ? LOOPBACK_ADDRESS : process.env.DEV_HOST || findLanAddress(),

@@ -6,17 +6,15 @@ from uuid import UUID
 
 from channels.db import database_sync_to_async
 
-from accounts.models import Role, Session, User, UserStatus
-from accounts.permissions import IsOnboarded
+from accounts.models import Session, User, UserStatus
 from accounts.sessions import get_active_session
 from accounts.throttling import USER_REQUEST_LIMIT
-from core.errors import ForbiddenError, NotFoundError
+from core.errors import ForbiddenError
 from core.validation import validate_data
 from messaging.policy import HasInbox
 from messaging.serializers import MessageSerializer, SendMessageSerializer
 from messaging.services import send_message
-from tournaments.choices import TournamentState
-from tournaments.models import Tournament
+from tournaments.selectors.tournaments import require_visible_tournament
 
 Parameters = ParamSpec("Parameters")
 Result = TypeVar("Result")
@@ -58,11 +56,4 @@ def store_message(token: str, frame: dict[str, Any]) -> dict[str, Any]:
 
 @run_in_thread
 def require_tournament_access(token: str, tournament_id: UUID) -> None:
-    viewer = get_requesting_user(token)
-    if not IsOnboarded().is_allowed(viewer):
-        raise ForbiddenError(IsOnboarded.message)
-    tournaments = Tournament.objects.filter(id=tournament_id)
-    if viewer.role != Role.ORGANIZER:
-        tournaments = tournaments.exclude(state=TournamentState.DRAFT)
-    if not tournaments.exists():
-        raise NotFoundError()
+    require_visible_tournament(get_requesting_user(token), tournament_id)
