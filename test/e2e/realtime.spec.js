@@ -155,7 +155,6 @@ test('500 messages arrive once and in order across drops, lost acks and restarts
   }
   expect(phones.flatMap((phone) => phone.refusedEntries)).toEqual([]);
   expect(Math.min(...Object.values(faults))).toBeGreaterThan(0);
-  console.log(faults);
 });
 
 test('the replay server replays each event and acknowledges a message', async () => {
