@@ -1,9 +1,10 @@
 """Stands in for Apple's identity service, for one fixed Apple account.
 
-GET /apple/keys                the public key, for the server's APPLE_KEYS_URL
-GET /apple/token?nonce=DIGEST  {identity_token}
+GET /apple/keys        the public key, for the server's APPLE_KEYS_URL
+GET /apple/credential  {identityToken, nonce}, as the phone's service returns them
 """
 
+import hashlib
 import time
 import uuid
 
@@ -32,11 +33,13 @@ async def list_keys(request: Request) -> JSONResponse:
     return JSONResponse({"keys": [{**public_jwk, "kid": key_id, "alg": "RS256"}]})
 
 
-async def issue_token(request: Request) -> JSONResponse:
+async def issue_credential(request: Request) -> JSONResponse:
     expires_at = int(time.time()) + TOKEN_LIFETIME_S
-    claims = {**ACCOUNT_CLAIMS, "nonce": request.query_params["nonce"], "exp": expires_at}
+    nonce = str(uuid.uuid4())
+    nonce_digest = hashlib.sha256(nonce.encode()).hexdigest()
+    claims = {**ACCOUNT_CLAIMS, "nonce": nonce_digest, "exp": expires_at}
     token = jwt.encode(claims, private_key, "RS256", headers={"kid": key_id})
-    return JSONResponse({"identity_token": token})
+    return JSONResponse({"identityToken": token, "nonce": nonce})
 
 
-APPLE_ROUTES = [Route("/apple/keys", list_keys), Route("/apple/token", issue_token)]
+APPLE_ROUTES = [Route("/apple/keys", list_keys), Route("/apple/credential", issue_credential)]

@@ -7,4 +7,16 @@ export const onboardingRoutes = [
     path: '',
     getComponent: () => require('../../screens/onboarding/RoleChoiceScreen').default,
   },
+  {
+    name: 'RecruiterOnboarding',
+    roles: [ONBOARDING],
+    path: 'onboarding/recruiter',
+    getComponent: () => require('../../screens/onboarding/RecruiterOnboardingScreen').default,
+  },
+  {
+    name: 'EditRecruiter',
+    roles: ['recruiter'],
+    path: 'recruiter-profile',
+    getComponent: () => require('../../screens/onboarding/EditRecruiterScreen').default,
+  },
 ];

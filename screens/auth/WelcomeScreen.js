@@ -1,9 +1,90 @@
-import { Screen, ScreenTitle } from '../../components/layout';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-export default function WelcomeScreen() {
+import { BRACKET_ART_ASPECT_RATIO, BracketArt } from '../../components/auth/BracketArt';
+import { LegalLinks } from '../../components/auth/LegalLinks';
+import { AppText, Button, Column, Gradient, Notice, Wordmark } from '../../components/ui';
+import { useAppleSignIn } from '../../hooks/auth/useAppleSignIn';
+import { useServices } from '../../hooks/useServices';
+import { useSessionStore } from '../../stores/session';
+import { gradients, spacing } from '../../styles';
+
+const MAX_ART_HEIGHT_FRACTION = 0.31;
+const SIGN_OUT_TITLES = new Map([
+  ['account_suspended', 'Account suspended'],
+  ['under_age', "We couldn't create your account"],
+]);
+
+function SignOutNotice({ reason }) {
   return (
-    <Screen>
-      <ScreenTitle title="Welcome" />
-    </Screen>
+    <Notice
+      accessible
+      role="alert"
+      tone={SIGN_OUT_TITLES.has(reason.code) ? 'warning' : 'info'}
+      title={SIGN_OUT_TITLES.get(reason.code)}
+      message={reason.message}
+    />
   );
 }
+
+export default function WelcomeScreen({ navigation }) {
+  const { SignInButton: AppleButton } = useServices().appleSignIn;
+  const apple = useAppleSignIn();
+  const signOutReason = useSessionStore((session) => session.signOutReason);
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const artWidth = Math.min(
+    width - 2 * spacing.xl,
+    height * MAX_ART_HEIGHT_FRACTION * BRACKET_ART_ASPECT_RATIO,
+  );
+
+  return (
+    <Gradient
+      vertical
+      colors={gradients.playerHeader}
+      locations={[0, 0.62]}
+      style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
+    >
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <Wordmark />
+        {signOutReason && <SignOutNotice reason={signOutReason} />}
+        <View style={styles.hero}>
+          <BracketArt width={artWidth} />
+          <Column gap="sm">
+            <AppText role="heading" variant="display" align="center">
+              Get ranked.{'\n'}
+              <AppText variant="display" color="accent">
+                Get recruited.
+              </AppText>
+            </AppText>
+            <AppText color="muted" align="center">
+              Play live tournaments, earn a national rank and hear from verified college coaches.
+            </AppText>
+          </Column>
+        </View>
+      </ScrollView>
+      <Column gap="sm" style={styles.actions}>
+        {apple.errorMessage && (
+          <Notice accessible role="alert" tone="danger" message={apple.errorMessage} />
+        )}
+        <Button
+          label="Continue with email"
+          icon="email-outline"
+          disabled={apple.isRunning}
+          onPress={() => navigation.navigate('SignInEmail')}
+        />
+        {apple.isRunning && <Button variant="secondary" label="Signing in with Apple" loading />}
+        {apple.isAvailable && !apple.isRunning && <AppleButton onPress={apple.start} />}
+        <LegalLinks color="dim" style={styles.links} />
+      </Column>
+    </Gradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  content: { flexGrow: 1, gap: spacing.md, padding: spacing.gutter },
+  hero: { flexGrow: 1, alignItems: 'center', justifyContent: 'space-evenly', gap: spacing.md },
+  actions: { paddingHorizontal: spacing.gutter },
+  links: { justifyContent: 'center', paddingTop: spacing.sm, paddingBottom: spacing.lg },
+});

@@ -13,3 +13,11 @@ export async function fetchGames() {
   } while (cursor);
   return games;
 }
+
+export async function createGame(body) {
+  await apiClient.post('/games', body);
+}
+
+export async function updateGame(gameId, body) {
+  await apiClient.put(`/games/${gameId}`, body);
+}

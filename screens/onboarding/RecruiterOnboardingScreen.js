@@ -1,0 +1,32 @@
+import { useForm } from 'react-hook-form';
+
+import { ScreenTitle } from '../../components/layout';
+import { StepHeader } from '../../components/onboarding/StepHeader';
+import { TermsField } from '../../components/onboarding/TermsField';
+import { RecruiterForm } from '../../components/recruiters/RecruiterForm';
+import { createRecruiter } from '../../services/api/recruiters';
+import { completeOnboarding } from '../../services/onboarding';
+
+export default function RecruiterOnboardingScreen() {
+  const form = useForm({
+    defaultValues: { school: null, display_name: '', title: '', accepts_terms: false },
+  });
+
+  return (
+    <RecruiterForm
+      form={form}
+      pickerHeader={<StepHeader stepIndex={0} stepCount={2} />}
+      header={<StepHeader stepIndex={1} stepCount={2} />}
+      intro={
+        <ScreenTitle
+          title="About you"
+          subtitle="Most players are minors, so we verify every recruiter before they can message."
+        />
+      }
+      submitLabel="Submit for verification"
+      onSubmit={(body) => completeOnboarding(() => createRecruiter(body))}
+    >
+      <TermsField control={form.control} />
+    </RecruiterForm>
+  );
+}

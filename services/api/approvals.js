@@ -1,0 +1,28 @@
+import { apiClient } from './client';
+
+/** @param {'recruiters' | 'schools'} queue */
+export async function fetchApprovalQueue(queue, cursor) {
+  const { data } = await apiClient.get(`/approvals/${queue}`, { params: { cursor } });
+  return data;
+}
+
+/** The server refuses when the recruiter is no longer at `schoolId`. */
+export async function approveRecruiter({ recruiterId, schoolId }) {
+  await apiClient.post(`/recruiters/${recruiterId}/approve`, { school_id: schoolId });
+}
+
+export async function rejectRecruiter({ recruiterId, reason }) {
+  await apiClient.post(`/recruiters/${recruiterId}/reject`, { reason });
+}
+
+export async function revokeRecruiter({ recruiterId, reason }) {
+  await apiClient.post(`/recruiters/${recruiterId}/revoke`, { reason });
+}
+
+export async function approveSchool({ schoolId }) {
+  await apiClient.post(`/schools/${schoolId}/approve`);
+}
+
+export async function rejectSchool({ schoolId, reason }) {
+  await apiClient.post(`/schools/${schoolId}/reject`, { reason });
+}
