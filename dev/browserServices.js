@@ -1,3 +1,4 @@
+import { appleSignIn } from './standins/appleSignIn';
 import { crashReporter } from './standins/crashReporter';
 import { fileUploader } from './standins/fileUploader';
 import { mediaPicker } from './standins/mediaPicker';
@@ -7,6 +8,7 @@ import { tokenStorage } from './standins/tokenStorage';
 
 /** For the browser preview, the browser tests and the screenshots. */
 export const browserServices = {
+  appleSignIn,
   crashReporter,
   fileUploader,
   mediaPicker,

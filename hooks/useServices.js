@@ -9,6 +9,7 @@ import { createContext, use } from 'react';
  * @property {typeof import('../services/device/mediaPicker').mediaPicker} mediaPicker
  * @property {typeof import('../services/device/pushService').pushService} pushService
  * @property {typeof import('../services/device/tokenStorage').tokenStorage} tokenStorage
+ * @property {typeof import('../services/device/appleSignIn').appleSignIn} appleSignIn
  * @property {{ reportError(error: Error): void, setUserId(id: string | null): void }} crashReporter
  */
 

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { Field, FormScreen, TextField } from '../forms';
-import { ScreenHeader } from '../layout';
 import { TextLink } from '../ui';
 import { SchoolPicker } from './SchoolPicker';
 import { SchoolRow } from './SchoolRow';
@@ -17,7 +16,7 @@ function buildRequestBody({ school, ...fields }) {
  * picker while `school` is null or being changed. `onSubmit` gets the body for the API. `intro` goes
  * above the fields and `children` below them. Other props go to FormScreen.
  */
-export function RecruiterForm({ form, pickerHeader, intro, onSubmit, children, ...screenProps }) {
+export function RecruiterForm({ form, intro, onSubmit, children, ...screenProps }) {
   const { control } = form;
   const school = useWatch({ control, name: 'school' });
   const [isChangingSchool, setIsChangingSchool] = useState(false);
@@ -30,7 +29,7 @@ export function RecruiterForm({ form, pickerHeader, intro, onSubmit, children, .
   }
 
   if (school === null || isChangingSchool) {
-    return <SchoolPicker header={pickerHeader ?? <ScreenHeader />} onPick={pickSchool} />;
+    return <SchoolPicker title={screenProps.title} onPick={pickSchool} />;
   }
 
   return (

@@ -30,7 +30,7 @@ function DirectoryResults({ searchText, onPick, onRequest }) {
 }
 
 /** A whole screen. `onPick` gets a directory entry, or a request: `{ name, state }` without `id`. */
-export function SchoolPicker({ header, onPick }) {
+export function SchoolPicker({ title, onPick }) {
   const [inputText, setInputText] = useState('');
   const [isRequesting, setIsRequesting] = useState(false);
   const searchText = useDebouncedValue(inputText.trim());
@@ -38,7 +38,7 @@ export function SchoolPicker({ header, onPick }) {
 
   return (
     <Screen
-      header={header}
+      title={title}
       scroll={false}
       footer={<Button variant="text" label="My school isn't listed" onPress={openRequestSheet} />}
     >

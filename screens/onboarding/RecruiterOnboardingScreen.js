@@ -1,7 +1,6 @@
 import { useForm } from 'react-hook-form';
 
 import { ScreenTitle } from '../../components/layout';
-import { StepHeader } from '../../components/onboarding/StepHeader';
 import { TermsField } from '../../components/onboarding/TermsField';
 import { RecruiterForm } from '../../components/recruiters/RecruiterForm';
 import { createRecruiter } from '../../services/api/recruiters';
@@ -15,8 +14,7 @@ export default function RecruiterOnboardingScreen() {
   return (
     <RecruiterForm
       form={form}
-      pickerHeader={<StepHeader stepIndex={0} stepCount={2} />}
-      header={<StepHeader stepIndex={1} stepCount={2} />}
+      title="Recruiter sign-up"
       intro={
         <ScreenTitle
           title="About you"

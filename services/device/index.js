@@ -1,3 +1,4 @@
+import { appleSignIn } from './appleSignIn';
 import { createCrashReporter } from './crashReporter';
 import { fileUploader } from './fileUploader';
 import { mediaPicker } from './mediaPicker';
@@ -8,6 +9,7 @@ import { tokenStorage } from './tokenStorage';
 /** Returns the phone's implementation of every service that App takes, except `config`. */
 export function createDeviceServices({ bugsnagApiKey } = {}) {
   return {
+    appleSignIn,
     crashReporter: createCrashReporter(bugsnagApiKey),
     fileUploader,
     mediaPicker,

@@ -1,3 +1,4 @@
+import { createFakeAppleSignIn } from './appleSignIn';
 import { createFakeFileUploader } from './fileUploader';
 import { createFakeMediaPicker } from './mediaPicker';
 import { createFakePushService } from './pushService';
@@ -6,6 +7,7 @@ import { createFakeTokenStorage } from './tokenStorage';
 /** A fake of every service that App takes. */
 export function createFakeServices() {
   return {
+    appleSignIn: createFakeAppleSignIn(),
     config: { apiUrl: 'https://api.firstpick.test', socketUrl: 'wss://api.firstpick.test/ws' },
     crashReporter: { reportError: jest.fn(), setUserId: jest.fn() },
     fileUploader: createFakeFileUploader(),

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { paginate } from '../replies';
+import { findOrRefuse, paginate } from '../replies';
 
 export function buildGame(overrides) {
   return {
@@ -52,4 +52,11 @@ export function createState() {
 
 export const handlers = {
   'GET /games': ({ state, query }) => paginate(state.games, query),
+  'POST /games': ({ state, body: { renamed_roles, ...fields } }) => {
+    const game = buildGame(fields);
+    state.games.push(game);
+    return game;
+  },
+  'PUT /games/{game_id}': ({ state, params, body: { renamed_roles, ...fields } }) =>
+    Object.assign(findOrRefuse(state.games, params.game_id), fields),
 };
