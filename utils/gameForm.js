@@ -15,18 +15,18 @@ export function buildGameFormValues(game = NEW_GAME) {
   return {
     name: game.name,
     team_size: String(game.team_size),
-    tier_names: game.tier_names,
+    tierRows: buildRows(game.tier_names),
     roleRows: buildRows(game.roles),
     statRows: buildRows(game.suggested_stats),
   };
 }
 
-export function buildGameBody({ name, team_size, tier_names, roleRows, statRows }) {
+export function buildGameBody({ name, team_size, tierRows, roleRows, statRows }) {
   const renamedRows = roleRows.filter((row) => row.savedName && row.savedName !== row.name.trim());
   return {
     name,
     team_size: Number(team_size),
-    tier_names,
+    tier_names: getNames(tierRows),
     // Giving a role the name of another merges the two.
     roles: [...new Set(getNames(roleRows))],
     suggested_stats: getNames(statRows),

@@ -22,7 +22,7 @@ export function DecisionButtons({
     const isConfirmed = await confirm({
       title: `Approve ${name}?`,
       message: approvalMessage,
-      confirmLabel: 'Approve',
+      confirmLabel: 'Yes, approve',
     });
     if (isConfirmed) await onApprove().then(() => showToast(`Approved ${name}`), showErrorToast);
   }

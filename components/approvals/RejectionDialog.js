@@ -18,7 +18,7 @@ export function RejectionDialog({ title, message, presets, onReject, onClose }) 
       actions={
         <>
           <FormError control={form.control} />
-          <Button variant="danger" label="Reject" onPress={submit} />
+          <Button variant="danger" label="Send rejection" onPress={submit} />
           <Button variant="secondary" label="Cancel" onPress={onClose} />
         </>
       }

@@ -26,7 +26,12 @@ export function SchoolRequestCard({ school }) {
       />
       <Divider />
       {school.pending_recruiters.map(({ id, display_name: name, title, email }) => (
-        <ApplicationDetail key={id} icon="account-outline" text={`${name}, ${title}`} caption={email} />
+        <ApplicationDetail
+          key={id}
+          icon="account-outline"
+          text={`${name}, ${title}`}
+          caption={email}
+        />
       ))}
       {school.pending_recruiters.length === 0 && (
         <ApplicationDetail icon="account-off-outline" text="No recruiter is waiting on it" />

@@ -76,11 +76,11 @@ export function GameForm({ game, onSaved }) {
         title="Rank tiers"
         explanation="From lowest to highest. Players keep their tier number when you rename a tier."
       >
-        {defaultValues.tier_names.map((_, index) => (
+        {defaultValues.tierRows.map((_, index) => (
           <TextField
             key={index}
             control={control}
-            name={`tier_names.${index}`}
+            name={`tierRows.${index}.name`}
             aria-label={`Tier ${index + 1}`}
             trailing={
               <AppText aria-hidden variant="label" color="dim">

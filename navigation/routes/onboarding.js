@@ -8,6 +8,12 @@ export const onboardingRoutes = [
     getComponent: () => require('../../screens/onboarding/RoleChoiceScreen').default,
   },
   {
+    name: 'PlayerOnboarding',
+    roles: [ONBOARDING],
+    path: 'onboarding/player',
+    getComponent: () => require('../../screens/onboarding/PlayerOnboardingScreen').default,
+  },
+  {
     name: 'RecruiterOnboarding',
     roles: [ONBOARDING],
     path: 'onboarding/recruiter',

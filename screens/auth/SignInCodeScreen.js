@@ -68,7 +68,13 @@ export default function SignInCodeScreen({ navigation, route }) {
       </RowGroup>
       <CodeField control={form.control} onComplete={submit} />
       <Column gap="xs">
-        <Button compact variant="secondary" icon="content-paste" label="Paste" onPress={pasteCode} />
+        <Button
+          compact
+          variant="secondary"
+          icon="content-paste"
+          label="Paste"
+          onPress={pasteCode}
+        />
         <ResendCodeButton sentAt={sentAt} onPress={resendCode} />
       </Column>
     </FormScreen>

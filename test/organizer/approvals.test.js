@@ -44,7 +44,7 @@ it('approves the recruiter for the school that was shown', async () => {
   const { school } = await openQueue();
   await press('Approve Jun Nakamura');
 
-  await press('Approve');
+  await press('Yes, approve');
 
   expect(await screen.findByText('No recruiters waiting')).toBeOnTheScreen();
   expect(fakeApi.getRequests(APPROVE_ROUTE)[0].body).toEqual({ school_id: school.id });
@@ -64,7 +64,7 @@ it('rejects with a preset reason', async () => {
   await press('Reject Jun Nakamura');
   await press('Not on the staff page');
 
-  await press('Reject');
+  await press('Send rejection');
 
   expect(fakeApi.getRequests(REJECT_ROUTE)[0].body.reason).toMatch(/staff page/);
 });
@@ -75,7 +75,7 @@ it('keeps the reason when the rejection fails', async () => {
   await press('Reject Jun Nakamura');
   await fillField('Reason', 'Wrong school');
 
-  await press('Reject');
+  await press('Send rejection');
 
   expect(await screen.findByText(/That took too long/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Wrong school');
@@ -88,7 +88,7 @@ it('explains and removes an application that another Organizer decided', async (
   fakeApi.state.applications = [];
   fakeApi.refuse(REJECT_ROUTE, { status: 409, code: 'already_reviewed', message: 'Too late.' });
 
-  await press('Reject');
+  await press('Send rejection');
 
   expect(await screen.findByText('No recruiters waiting')).toBeOnTheScreen();
   expect(screen.getByText('Too late.')).toBeOnTheScreen();
@@ -99,7 +99,7 @@ it('approves a requested school', async () => {
   await press('Schools', 'tab');
   await press('Approve Westhaven');
 
-  await press('Approve');
+  await press('Yes, approve');
 
   expect(await screen.findByText('No schools waiting')).toBeOnTheScreen();
 });
@@ -110,7 +110,7 @@ it('rejects a requested school', async () => {
   await press('Reject Westhaven');
   await fillField('Reason', 'Not a college');
 
-  await press('Reject');
+  await press('Send rejection');
 
   expect(fakeApi.getRequests('POST /schools/{school_id}/reject')).toMatchObject([
     { body: { reason: 'Not a college' } },

@@ -1,0 +1,124 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { FormScreen } from '../../components/forms';
+import { ScreenTitle } from '../../components/layout';
+import { BirthDateFields } from '../../components/onboarding/BirthDateFields';
+import { GameChoiceFields } from '../../components/onboarding/GameChoiceFields';
+import { StepHeader } from '../../components/onboarding/StepHeader';
+import { TermsField } from '../../components/onboarding/TermsField';
+import { ProfileFields } from '../../components/players/ProfileFields';
+import { VisibilityField } from '../../components/players/VisibilityField';
+import { applyServerError } from '../../hooks/useFormSubmit';
+import { checkAge, checkProfile, createPlayer } from '../../services/api/onboarding';
+import { completeOnboarding } from '../../services/onboarding';
+import { endSession } from '../../services/session';
+import { buildGameEntryBody, buildProfileBody, getProfileValues } from '../../utils/profileForm';
+
+function PrivacyFields({ control }) {
+  return (
+    <>
+      <VisibilityField control={control} />
+      <TermsField control={control} />
+    </>
+  );
+}
+
+/** Each step has a form of its own. `buildBody` gives its part of the request, which `check` tests. */
+function useSteps() {
+  const birthForm = useForm({ defaultValues: { birth_month: null, birth_year: '' } });
+  const profileForm = useForm({ defaultValues: getProfileValues() });
+  const gamesForm = useForm({ defaultValues: { game_entries: [] } });
+  const privacyForm = useForm({ defaultValues: { visibility: null, accepts_terms: false } });
+  const hasGames = useWatch({ control: gamesForm.control, name: 'game_entries' }).length > 0;
+
+  return [
+    {
+      title: 'When were you born?',
+      subtitle: 'We ask every player.',
+      form: birthForm,
+      Fields: BirthDateFields,
+      buildBody: (values) => ({ ...values, birth_year: Number(values.birth_year) }),
+      check: checkAge,
+    },
+    {
+      title: 'Build your profile',
+      subtitle: 'This is what coaches see first.',
+      form: profileForm,
+      Fields: ProfileFields,
+      buildBody: buildProfileBody,
+      check: checkProfile,
+    },
+    {
+      title: 'What do you play?',
+      subtitle: 'Coaches search by game and rank, and tournaments need one too.',
+      form: gamesForm,
+      Fields: GameChoiceFields,
+      buildBody: (values) => ({ game_entries: values.game_entries.map(buildGameEntryBody) }),
+      buttonProps: !hasGames && { submitLabel: 'Skip for now', submitVariant: 'secondary' },
+    },
+    {
+      title: "You're in control",
+      subtitle: 'Your email is never shown. You can change this any time in Settings.',
+      form: privacyForm,
+      Fields: PrivacyFields,
+      buildBody: (values) => values,
+      buttonProps: { submitLabel: 'Create my profile' },
+    },
+  ];
+}
+
+const getStepBody = (step) => step.buildBody(step.form.getValues());
+
+/** Returns the index of the first step that has a field in `error`, or -1. */
+function findRefusedStepIndex(steps, error) {
+  const fieldNames = Object.keys(error.fields ?? {}).map((path) => path.split('.')[0]);
+  return steps.findIndex(({ form }) => fieldNames.some((name) => name in form.getValues()));
+}
+
+export default function PlayerOnboardingScreen() {
+  const steps = useSteps();
+  const [stepIndex, setStepIndex] = useState(0);
+  const step = steps[stepIndex];
+  usePreventRemove(stepIndex > 0, () => setStepIndex(stepIndex - 1));
+
+  async function advance() {
+    if (stepIndex < steps.length - 1) {
+      await step.check?.(getStepBody(step));
+      setStepIndex(stepIndex + 1);
+    } else {
+      await completeOnboarding(() => createPlayer(Object.assign({}, ...steps.map(getStepBody))));
+    }
+  }
+
+  async function submitStep() {
+    try {
+      await advance();
+    } catch (error) {
+      if (error.code === 'under_age') {
+        await endSession(error);
+        return;
+      }
+      const refusedStepIndex = findRefusedStepIndex(steps, error);
+      if (refusedStepIndex === -1) throw error;
+      applyServerError(steps[refusedStepIndex].form, error);
+      setStepIndex(refusedStepIndex);
+    }
+  }
+
+  return (
+    <FormScreen
+      key={stepIndex}
+      header={<StepHeader stepIndex={stepIndex} stepCount={steps.length} />}
+      form={step.form}
+      onSubmit={submitStep}
+      submitLabel="Continue"
+      confirmDiscard={stepIndex === 0}
+      {...step.buttonProps}
+    >
+      <ScreenTitle title={step.title} subtitle={step.subtitle} />
+      <step.Fields control={step.form.control} />
+    </FormScreen>
+  );
+}
