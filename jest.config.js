@@ -13,7 +13,10 @@ function createProject(platform) {
       ...preset.transform,
     },
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup/nativeMocks.js'],
-    setupFilesAfterEnv: ['<rootDir>/test/setup/lifecycle.js'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/setup/consoleFilter.js',
+      '<rootDir>/test/setup/lifecycle.js',
+    ],
     clearMocks: true,
   };
 }
