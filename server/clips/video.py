@@ -1,23 +1,17 @@
 """Checks an uploaded video and writes the files that are served. Nothing here uses the database."""
 
 from pathlib import Path
-from typing import IO, Any
+from typing import IO
 
 import av
 from av.audio.stream import AudioStream
-from av.bitstream import BitStreamFilterContext
-from av.container import InputContainer, OutputContainer
-from av.packet import Packet
+from av.container import InputContainer
 from av.stream import Disposition, Stream
 from av.video.stream import VideoStream
 
 from clips.models import MAX_CLIP_DURATION_SECONDS
+from clips.tracks import CODEC_TAGS, CopiedTrack, EncodedAudioTrack, VideoTrack
 
-# Apple's players reject "hev1", the tag that the muxer would give HEVC.
-CODEC_TAGS = {"h264": "avc1", "hevc": "hvc1"}
-# The NAL unit types of SEI messages, in which a camera can embed its position.
-SEI_UNIT_TYPES = {"h264": [6], "hevc": [39, 40]}
-NAL_START_CODE = b"\0\0\1"
 MAX_FRAME_PIXELS = 8192 * 4320
 THUMBNAIL_SIZE = (640, 640)
 
@@ -61,66 +55,6 @@ def require_complete(container: InputContainer, stream: Stream) -> None:
         raise UnusableVideoError(TRUNCATED_MESSAGE)
 
 
-class CopiedTrack:
-    """Writes the packets of source through a bitstream filter, without decoding them."""
-
-    def __init__(self, output: OutputContainer, source: Stream, filter_description: str) -> None:
-        self.stream = output.add_stream_from_template(source)
-        self.bitstream_filter = BitStreamFilterContext(filter_description, source, self.stream)
-        self.last_dts: int | None = None
-
-    def convert(self, packet: Packet[Any]) -> list[Packet[Any]]:
-        packets = self.bitstream_filter.filter(packet if packet.size else None)
-        for filtered_packet in packets:
-            filtered_packet.stream = self.stream
-            self.make_dts_increase(filtered_packet)
-        return packets
-
-    def make_dts_increase(self, packet: Packet[Any]) -> None:
-        """Screen recorders can repeat a timestamp, which the muxer refuses."""
-        if self.last_dts is not None and packet.dts is not None and packet.dts <= self.last_dts:
-            packet.dts = self.last_dts + 1
-            packet.pts = max(packet.pts or 0, packet.dts)
-        self.last_dts = packet.dts
-
-
-class EncodedAudioTrack:
-    """Encodes audio as AAC, the only audio codec that every phone plays from an MP4."""
-
-    def __init__(self, output: OutputContainer) -> None:
-        self.stream = output.add_stream("aac", rate=48000, options={"aac_coder": "fast"})
-
-    def convert(self, packet: Packet[Any]) -> list[Packet[Any]]:
-        packets = [encoded for frame in packet.decode() for encoded in self.stream.encode(frame)]
-        return packets if packet.size else [*packets, *self.stream.encode(None)]
-
-
-def remove_hevc_header_sei(header: bytes) -> bytes:
-    """Return header, which filter_units converts to Annex B but does not filter, without SEI."""
-    units = header.split(NAL_START_CODE)[1:]
-    kept_units = [unit for unit in units if unit[0] >> 1 not in SEI_UNIT_TYPES["hevc"]]
-    return b"".join(NAL_START_CODE + unit.rstrip(b"\0") for unit in kept_units)
-
-
-def add_video_track(output: OutputContainer, source: VideoStream) -> CopiedTrack:
-    unit_types = "|".join(map(str, SEI_UNIT_TYPES[source.name]))
-    track = CopiedTrack(output, source, f"filter_units=remove_types={unit_types}")
-    codec_context = track.stream.cctx
-    assert codec_context is not None, "a stream made from a video template has a codec context"
-    codec_context.codec_tag = CODEC_TAGS[source.name]
-    if source.name == "hevc" and codec_context.extradata:
-        codec_context.extradata = remove_hevc_header_sei(codec_context.extradata)
-    return track
-
-
-def add_audio_track(
-    output: OutputContainer, source: AudioStream
-) -> CopiedTrack | EncodedAudioTrack:
-    return (
-        CopiedTrack(output, source, "null") if source.name == "aac" else EncodedAudioTrack(output)
-    )
-
-
 def remux_video(original: IO[bytes], video_path: Path) -> int:
     """Write one video and one audio track of original, and return their duration in seconds."""
     # Naming the format keeps FFmpeg from treating the file as a playlist and opening its entries.
@@ -131,10 +65,13 @@ def remux_video(original: IO[bytes], video_path: Path) -> int:
         video_stream = select_video_stream(source)
         require_complete(source, video_stream)
         tracks: dict[Stream, CopiedTrack | EncodedAudioTrack] = {
-            video_stream: add_video_track(output, video_stream)
+            video_stream: VideoTrack(output, video_stream)
         }
         if (audio_stream := select_audio_stream(source)) is not None:
-            tracks[audio_stream] = add_audio_track(output, audio_stream)
+            is_aac = audio_stream.name == "aac"
+            tracks[audio_stream] = (
+                CopiedTrack(output, audio_stream) if is_aac else EncodedAudioTrack(output)
+            )
 
         # A header can claim any duration, so the packets' own timestamps are measured.
         start_seconds = min((stream.start_time or 0) * float(stream.time_base) for stream in tracks)
@@ -174,6 +111,6 @@ def convert_video(original: IO[bytes], video_path: Path, thumbnail_path: Path) -
     except OSError:
         # A full disk or an unreachable storage is no fault of the file, so it is tried again.
         raise
-    except av.FFmpegError as error:
+    except (av.FFmpegError, ValueError) as error:
         raise UnusableVideoError(UNREADABLE_MESSAGE) from error
     return duration_seconds

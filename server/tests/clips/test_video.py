@@ -180,3 +180,11 @@ def test_repeated_timestamp_is_accepted(convert, source_path, video_path):
     convert(bytes(content))
 
     assert list_codecs(video_path) == ["h264"]
+
+
+def test_sample_with_a_wrong_unit_length_is_refused(convert, source_path):
+    content = bytearray(write_video(source_path, audio_codecs=[]).read_bytes())
+    content[content.index(b"mdat") + 4] = 0x7F
+
+    with pytest.raises(UnusableVideoError, match=video.UNREADABLE_MESSAGE):
+        convert(bytes(content))
