@@ -1,3 +1,4 @@
+import { useClipSync } from '../hooks/clips/useClipSync';
 import { useMessageSync } from '../hooks/messages/useMessageSync';
 import { usePushNotices } from '../hooks/notifications/usePushNotices';
 import { useSocketConnection } from '../hooks/realtime/useSocketConnection';
@@ -7,6 +8,7 @@ import { useSessionRenewal } from '../hooks/useSessionRenewal';
 export function SignedInEffects() {
   useSessionRenewal();
   useSocketConnection();
+  useClipSync();
   useMessageSync();
   usePushNotices();
   return null;

@@ -8,10 +8,13 @@ export function refreshClipDependents() {
   queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'clips' });
 }
 
+export function refreshPlayerClips(playerId) {
+  queryClient.invalidateQueries({ queryKey: getPlayerClipsQueryKey(playerId) });
+}
+
 function updatePlayerClips(playerId, updateClips) {
-  const queryKey = getPlayerClipsQueryKey(playerId);
-  queryClient.setQueryData(queryKey, (clips = []) => updateClips(clips));
-  queryClient.invalidateQueries({ queryKey });
+  queryClient.setQueryData(getPlayerClipsQueryKey(playerId), (clips = []) => updateClips(clips));
+  refreshPlayerClips(playerId);
 }
 
 export function cacheAddedClip(clip) {

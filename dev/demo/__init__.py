@@ -2,6 +2,7 @@ from django.db import transaction
 from django.test import override_settings
 
 from accounts.models import User
+from demo.clips import load_clips
 from demo.messages import load_messages
 from demo.people import load_people
 from demo.ranks import load_ranks
@@ -13,6 +14,7 @@ from demo.world import World
 LOADERS = [
     load_schools,
     load_people,
+    load_clips,
     load_tournaments,
     load_ranks,
     load_messages,

@@ -27,7 +27,9 @@ def is_sei(codec_name: str, unit_header: int) -> bool:
     return unit_header >> 1 in HEVC_SEI_TYPES
 
 
-def list_units_without_sei(codec_name: str, length_size: int, sample: memoryview) -> list[memoryview]:
+def list_units_without_sei(
+    codec_name: str, length_size: int, sample: memoryview
+) -> list[memoryview]:
     """Return the NAL units of sample other than SEI, each with its length prefix."""
     kept_units = []
     offset = 0

@@ -8,6 +8,7 @@ import { buildClip } from '../fake-api/handlers/clips';
 import { buildPickedVideo } from '../fakes/mediaPicker';
 import {
   buildPlayerUser,
+  emitSocketFrame,
   fakeApi,
   fillField,
   getCurrentRoute,
@@ -41,8 +42,8 @@ async function submitVideo() {
 
 async function finishProcessing(changes) {
   await screen.findByText('Processing');
-  Object.assign(fakeApi.state.clips[0], changes);
-  await runAction(() => queryClient.refetchQueries({ queryKey: ['clips'] }));
+  const clip = Object.assign(fakeApi.state.clips[0], changes);
+  await emitSocketFrame({ type: 'clip.updated', clip });
 }
 
 describe('picking a video', () => {
@@ -135,6 +136,18 @@ describe('uploading', () => {
     await finishProcessing({ status: 'ready' });
 
     expect(await screen.findByText('Your clip is ready')).toBeOnTheScreen();
+    expect(await screen.findByText('+50')).toBeOnTheScreen();
+  });
+
+  it('learns of the points from a refetch when no socket frame arrives', async () => {
+    const { user } = await openUpload();
+    await submitVideo();
+    await screen.findByText('Processing');
+    user.player.varsity_score = 1050;
+    fakeApi.state.clips[0].status = 'ready';
+
+    await runAction(() => queryClient.refetchQueries({ queryKey: ['clips'] }));
+
     expect(await screen.findByText('+50')).toBeOnTheScreen();
   });
 
