@@ -70,7 +70,7 @@ def get_active_session(raw_token: Any) -> Session:
 
 def announce_session_end(user_id: UUID) -> None:
     """Make each of the user's open sockets check its token again, and close if it has ended."""
-    send_after_commit(get_user_group(user_id), {"type": "session.ended"})
+    send_after_commit([(get_user_group(user_id), {"type": "session.ended"})])
 
 
 def end_session(session: Session) -> None:

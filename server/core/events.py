@@ -1,6 +1,7 @@
 """Publishes socket events to channel layer groups once the current transaction commits."""
 
 import asyncio
+from collections.abc import Iterable, Sequence
 from typing import Any
 from uuid import UUID
 
@@ -11,6 +12,8 @@ from django.db import transaction
 from core.encoding import encode_json
 
 PUBLISH_TIMEOUT_SECONDS = 2
+
+GroupMessage = tuple[str, dict[str, Any]]
 
 
 def get_user_group(user_id: UUID) -> str:
@@ -29,11 +32,26 @@ async def send_to_group(group: str, message: dict[str, Any]) -> None:
         await channel_layer.group_send(group, {**message, "group": group})
 
 
-def send_after_commit(group: str, message: dict[str, Any]) -> None:
+def send_after_commit(messages: Sequence[GroupMessage]) -> None:
+    """Send messages in order. A failure ends the batch, so a hung Redis costs one timeout."""
+
+    async def send_messages() -> None:
+        for group, message in messages:
+            await send_to_group(group, message)
+
     # With robust=True a Redis failure is logged and the committed request still succeeds.
-    transaction.on_commit(lambda: async_to_sync(send_to_group)(group, message), robust=True)
+    transaction.on_commit(lambda: async_to_sync(send_messages)(), robust=True)
+
+
+def publish_frames(frames: Iterable[GroupMessage]) -> None:
+    """Send each (group, frame), encoded once, to every socket in its group."""
+    send_after_commit(
+        [
+            (group, {"type": "socket.frame", "text": encode_json(frame).decode()})
+            for group, frame in frames
+        ]
+    )
 
 
 def publish_frame(group: str, frame: dict[str, Any]) -> None:
-    """Send frame, encoded once, to every socket in group."""
-    send_after_commit(group, {"type": "socket.frame", "text": encode_json(frame).decode()})
+    publish_frames([(group, frame)])

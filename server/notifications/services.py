@@ -8,7 +8,7 @@ from django.db.models import Q
 from django.utils import timezone
 
 from accounts.models import Session, User, UserStatus
-from core.events import get_user_group, publish_frame
+from core.events import get_user_group, publish_frame, publish_frames
 from notifications.models import Device, Notification, NotificationKind, NotificationSettings
 from notifications.selectors import get_notification_settings
 from notifications.serializers import NotificationSerializer
@@ -60,9 +60,10 @@ def send_notifications(drafts: Sequence[NotificationDraft]) -> None:
         for user_id in set(draft.named_user_ids)
     )
     bodies = NotificationSerializer(notifications, many=True).data
-    for notification, body in zip(notifications, bodies, strict=True):
-        frame = {"type": "notification.new", "notification": body}
-        publish_frame(get_user_group(notification.recipient_id), frame)
+    publish_frames(
+        (get_user_group(draft.recipient_id), {"type": "notification.new", "notification": body})
+        for draft, body in zip(drafts, bodies, strict=True)
+    )
 
 
 def mark_notifications_read(user: User, created_until: datetime) -> None:
