@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useConfirm } from '../../hooks/useConfirm';
 import { showErrorToast, showToast } from '../../stores/toast';
 import { Button, Row } from '../ui';
-import { RejectionDialog } from './RejectionDialog';
+import { ReasonDialog } from '../forms';
 
 /** Approve asks for a confirmation and Reject for a reason. Both callbacks return a promise. */
 export function DecisionButtons({
@@ -58,11 +58,12 @@ export function DecisionButtons({
         style={styles.button}
       />
       {isRejecting && (
-        <RejectionDialog
+        <ReasonDialog
+          submitLabel="Send rejection"
           title={`Reject ${name}?`}
           message={rejectionMessage}
           presets={rejectionPresets}
-          onReject={reject}
+          onSubmit={reject}
           onClose={() => setIsRejecting(false)}
         />
       )}

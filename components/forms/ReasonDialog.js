@@ -1,13 +1,14 @@
 import { useForm } from 'react-hook-form';
 
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { FormError, TextField } from '../forms';
 import { Button, Chip, Dialog, Row } from '../ui';
+import { FormError } from './FormError';
+import { TextField } from './TextField';
 
-/** Mount it to show it. `presets` are `{ label, reason }`, and `onReject(reason)` is awaited. */
-export function RejectionDialog({ title, message, presets, onReject, onClose }) {
+/** Mount it to show it. `presets` are `{ label, reason }`, and `onSubmit(reason)` is awaited. */
+export function ReasonDialog({ title, message, submitLabel, presets, onSubmit, onClose }) {
   const form = useForm({ defaultValues: { reason: '' } });
-  const submit = useFormSubmit(form, ({ reason }) => onReject(reason));
+  const submit = useFormSubmit(form, ({ reason }) => onSubmit(reason));
 
   return (
     <Dialog
@@ -18,7 +19,7 @@ export function RejectionDialog({ title, message, presets, onReject, onClose }) 
       actions={
         <>
           <FormError control={form.control} />
-          <Button variant="danger" label="Send rejection" onPress={submit} />
+          <Button variant="danger" label={submitLabel} onPress={submit} />
           <Button variant="secondary" label="Cancel" onPress={onClose} />
         </>
       }
@@ -36,7 +37,7 @@ export function RejectionDialog({ title, message, presets, onReject, onClose }) 
         control={form.control}
         name="reason"
         label="Reason"
-        rules={{ required: 'Say why. The recruiter will see it.' }}
+        rules={{ required: 'Say why. They will see it.' }}
         maxLength={500}
         multiline
       />

@@ -4,6 +4,7 @@ export * from './ChoiceField';
 export * from './Field';
 export * from './FormError';
 export * from './FormScreen';
+export * from './ReasonDialog';
 export * from './Select';
 export * from './SelectField';
 export * from './TextField';
