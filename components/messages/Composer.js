@@ -48,6 +48,7 @@ export function Composer({ conversationId, onSent }) {
       <Row style={styles.row}>
         <Input
           multiline
+          numberOfLines={draft ? undefined : 1}
           aria-label="Message"
           placeholder="Message"
           value={draft}

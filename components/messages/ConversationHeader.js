@@ -8,7 +8,13 @@ import { ScreenHeader } from '../layout';
 import { ActionSheet, AppText, Gradient, IconButton, Touchable } from '../ui';
 import { MemberAvatar } from './MemberAvatar';
 import { MemberName } from './MemberName';
-import { formatMemberRole } from './memberText';
+
+/** "Head coach · Lakemont State", or what else is known about the other person. */
+function formatMemberRole({ is_deleted, role, recruiter }) {
+  if (is_deleted) return 'Account deleted';
+  if (recruiter) return `${recruiter.title} · ${recruiter.school_name}`;
+  return role === 'player' ? 'Player' : 'Recruiter · not verified';
+}
 
 /** Returns the screen that tells more about `member`, or null when there is none. */
 function getProfileLink({ id, role, recruiter, is_deleted }) {

@@ -8,7 +8,6 @@ import { formatDay, formatTime } from '../../utils/dates';
 import { AppText, Card, CountBadge, Row } from '../ui';
 import { MemberAvatar } from './MemberAvatar';
 import { MemberName } from './MemberName';
-import { formatMemberRole } from './memberText';
 import { REMOVED_MESSAGE_TEXT } from './MessageBubble';
 
 /** What needs the user's attention comes first: a refusal, then an unread message, then a draft. */
@@ -49,13 +48,13 @@ export function ConversationRow({ conversation, onPress }) {
         <View style={styles.fill}>
           <Row spread>
             <MemberName member={member} />
-            <AppText variant="small" color={isUnread ? 'accent' : 'dim'}>
+            <AppText variant="small" color={isUnread ? 'accent' : 'dim'} style={styles.time}>
               {time}
             </AppText>
           </Row>
           {member.recruiter && (
             <AppText variant="small" color="dim" numberOfLines={1}>
-              {formatMemberRole(member)}
+              {member.recruiter.school_name}
             </AppText>
           )}
           <Row style={styles.previewRow}>
@@ -80,6 +79,7 @@ export function ConversationRow({ conversation, onPress }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  time: { flexShrink: 0 },
   previewRow: { marginTop: 3 },
   unread: { fontFamily: fonts.semibold },
 });
