@@ -3,10 +3,12 @@ import Constants from 'expo-constants';
 /** The servers of `npm run dev` run on the computer that served this bundle. */
 function getDevServerAddresses() {
   const host = globalThis.location?.hostname ?? Constants.expoConfig.hostUri.split(':')[0];
+  const mailUrl = `http://${host}:${process.env.EXPO_PUBLIC_DEV_MAIL_PORT}`;
   return {
     apiUrl: `http://${host}:${process.env.EXPO_PUBLIC_DEV_API_PORT}`,
     socketUrl: `ws://${host}:${process.env.EXPO_PUBLIC_DEV_SOCKET_PORT}/ws`,
-    mailUrl: `http://${host}:${process.env.EXPO_PUBLIC_DEV_MAIL_PORT}`,
+    mailUrl,
+    appleUrl: mailUrl,
   };
 }
 

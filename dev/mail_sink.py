@@ -3,7 +3,7 @@
 GET /messages?to=ADDRESS     whole messages, oldest first; loopback clients only
 GET /latest-code?to=ADDRESS  {to, code} of the newest sign-in email, or null
 
-`to` is optional on both routes.
+`to` is optional on both routes. The same HTTP port serves the routes of apple_issuer.py.
 """
 
 import argparse
@@ -21,6 +21,8 @@ from starlette.middleware.cors import CORSMiddleware
 from starlette.requests import Request
 from starlette.responses import JSONResponse
 from starlette.routing import Route
+
+from apple_issuer import APPLE_ROUTES
 
 LOOPBACK_ADDRESS = "127.0.0.1"
 MAX_MESSAGE_COUNT = 5000
@@ -90,6 +92,7 @@ def main() -> None:
         routes=[
             Route("/messages", mailbox.list_messages),
             Route("/latest-code", mailbox.get_latest_code),
+            *APPLE_ROUTES,
         ],
         middleware=[Middleware(CORSMiddleware, allow_origins=options.allowed_origin)],
     )

@@ -43,6 +43,7 @@ function buildEnvironment(options) {
     databaseUrl,
     redisUrl: redisUrl ?? `redis://${LOOPBACK_ADDRESS}:${ports.redis}/0`,
     smtpPort: ports.smtp,
+    mailPort: ports.mail,
     publicUrl: `http://${publicHost}:${ports.api}`,
     allowedHosts: getLocalHosts(options),
     allowedOrigins: getAppOrigins(options),

@@ -66,6 +66,7 @@ function buildCommands(ports, dataDirectory) {
         smtpPort: ports.smtp,
         httpHost: LOOPBACK_ADDRESS,
         httpPort: ports.mail,
+        allowedOrigins: [getHttpUrl(ports.app)],
       }),
       ports.mail,
     ),
@@ -119,6 +120,7 @@ async function startStack({
       databaseUrl,
       redisUrl: `redis://${LOOPBACK_ADDRESS}:${redis}/0`,
       smtpPort: smtp,
+      mailPort: mail,
       publicUrl: getHttpUrl(api[0]),
       allowedHosts: [LOOPBACK_ADDRESS],
       allowedOrigins: [getHttpUrl(app)],
@@ -126,7 +128,7 @@ async function startStack({
     ...extraEnv,
   };
   const services = Object.fromEntries(
-    Object.entries(buildCommands({ redis, smtp, mail, api, socket }, dataDirectory)).map(
+    Object.entries(buildCommands({ redis, smtp, mail, app, api, socket }, dataDirectory)).map(
       ([name, command]) => [
         name,
         defineService(command, env, path.join(logDirectory, `${name}.log`)),

@@ -54,7 +54,7 @@ export const test = base.extend({
       context.on('weberror', (webError) => pageErrors.push(webError.error().stack));
       await context.addInitScript(
         (addresses) => Object.assign(globalThis, { FIRSTPICK_ADDRESSES: addresses }),
-        { apiUrl: stack.apiUrl, socketUrl: stack.socketUrl },
+        { apiUrl: stack.apiUrl, socketUrl: stack.socketUrl, appleUrl: stack.mailUrl },
       );
       await controlNetwork(context, stack);
       const page = await context.newPage();
