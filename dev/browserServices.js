@@ -1,5 +1,6 @@
 import { appleSignIn } from './standins/appleSignIn';
 import { crashReporter } from './standins/crashReporter';
+import { dateTimePicker } from './standins/dateTimePicker';
 import { fileUploader } from './standins/fileUploader';
 import { mediaPicker } from './standins/mediaPicker';
 import { pushService } from './standins/pushService';
@@ -10,6 +11,7 @@ import { tokenStorage } from './standins/tokenStorage';
 export const browserServices = {
   appleSignIn,
   crashReporter,
+  dateTimePicker,
   fileUploader,
   mediaPicker,
   pushService,

@@ -5,6 +5,7 @@ import { createContext, use } from 'react';
  *
  * @typedef {object} Services
  * @property {{ apiUrl: string, socketUrl: string }} config
+ * @property {typeof import('../services/device/dateTimePicker').dateTimePicker} dateTimePicker
  * @property {typeof import('../services/device/fileUploader').fileUploader} fileUploader
  * @property {typeof import('../services/device/mediaPicker').mediaPicker} mediaPicker
  * @property {typeof import('../services/device/pushService').pushService} pushService

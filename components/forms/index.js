@@ -1,6 +1,7 @@
 export * from './CheckboxField';
 export * from './ChoiceChips';
 export * from './ChoiceField';
+export * from './DateTimeField';
 export * from './Field';
 export * from './FormError';
 export * from './FormScreen';

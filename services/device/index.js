@@ -1,5 +1,6 @@
 import { appleSignIn } from './appleSignIn';
 import { createCrashReporter } from './crashReporter';
+import { dateTimePicker } from './dateTimePicker';
 import { fileUploader } from './fileUploader';
 import { mediaPicker } from './mediaPicker';
 import { pushService } from './pushService';
@@ -11,6 +12,7 @@ export function createDeviceServices({ bugsnagApiKey } = {}) {
   return {
     appleSignIn,
     crashReporter: createCrashReporter(bugsnagApiKey),
+    dateTimePicker,
     fileUploader,
     mediaPicker,
     pushService,

@@ -1,4 +1,5 @@
 import { createFakeAppleSignIn } from './appleSignIn';
+import { fakeDateTimePicker } from './dateTimePicker';
 import { createFakeFileUploader } from './fileUploader';
 import { createFakeMediaPicker } from './mediaPicker';
 import { createFakePushService } from './pushService';
@@ -10,6 +11,7 @@ export function createFakeServices() {
     appleSignIn: createFakeAppleSignIn(),
     config: { apiUrl: 'https://api.firstpick.test', socketUrl: 'wss://api.firstpick.test/ws' },
     crashReporter: { reportError: jest.fn(), setUserId: jest.fn() },
+    dateTimePicker: fakeDateTimePicker,
     fileUploader: createFakeFileUploader(),
     mediaPicker: createFakeMediaPicker(),
     pushService: createFakePushService(),

@@ -1,0 +1,36 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../../styles';
+import { formatDateTime } from '../../utils/dates';
+import { MANAGED_STATE_BADGES } from '../../utils/organizerLabels';
+import { AppText, Badge, Card, Column, GameBanner, Row, StatColumns } from '../ui';
+
+export function TournamentSummaryCard({ tournament }) {
+  const stats = [
+    { label: 'Entrants', value: `${tournament.registered_count}/${tournament.capacity}` },
+    { label: 'Checked in', value: tournament.checked_in_count },
+    { label: 'Scouting', value: tournament.scouting_count },
+  ];
+
+  return (
+    <Card padded={false}>
+      <GameBanner gameName={tournament.game_name}>
+        <Row>
+          <Badge onArt {...MANAGED_STATE_BADGES[tournament.state]} />
+        </Row>
+        <Column gap="xxs">
+          <AppText variant="overline">{tournament.game_name}</AppText>
+          <AppText role="heading" variant="title">
+            {tournament.name}
+          </AppText>
+          <AppText variant="label">{formatDateTime(tournament.starts_at)}</AppText>
+        </Column>
+      </GameBanner>
+      <StatColumns stats={stats} style={styles.stats} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  stats: { paddingVertical: spacing.md },
+});

@@ -1,0 +1,161 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { Screen } from '../../components/layout';
+import { QueueTiles } from '../../components/organizer/QueueTiles';
+import { ReasonDialog } from '../../components/organizer/ReasonDialog';
+import { TournamentSummaryCard } from '../../components/organizer/TournamentSummaryCard';
+import {
+  Button,
+  ListRow,
+  Notice,
+  QueryView,
+  RowGroup,
+  Section,
+  SkeletonCards,
+} from '../../components/ui';
+import { useOrganizerAction, useOrganizerMutation } from '../../hooks/organizer/useOrganizerMutation';
+import { useTournamentQuery } from '../../hooks/tournaments/useTournamentQuery';
+import { useConfirm } from '../../hooks/useConfirm';
+import { useRefetchActiveQueries } from '../../hooks/useRefetchActiveQueries';
+import { cancelTournament, closeRegistration } from '../../services/api/organizerTournaments';
+import { showToast } from '../../stores/toast';
+import { formatDateTime } from '../../utils/dates';
+import { formatCount } from '../../utils/numbers';
+
+const isFinished = ({ state }) => state === 'complete' || state === 'cancelled';
+
+function getStatusNotice(tournament) {
+  const checkInText = `Check-in: ${formatDateTime(tournament.check_in_opens)}.`;
+  return {
+    draft: {
+      icon: 'eye-off-outline',
+      title: 'Only organizers can see this',
+      message: `Registration opens: ${formatDateTime(tournament.reg_opens)}.`,
+    },
+    open: {
+      icon: 'account-plus-outline',
+      title: 'Players are registering',
+      message: `Closes: ${formatDateTime(tournament.reg_closes)}, or when full. ${checkInText}`,
+    },
+    closed: {
+      tone: 'warning',
+      icon: 'tournament',
+      title: 'Seed the bracket to start',
+      message: `Registration has closed. ${checkInText}`,
+    },
+    complete: {
+      tone: 'success',
+      icon: 'trophy',
+      title: `${tournament.champion_gamer_tag ?? 'Nobody'} won the final`,
+      message: 'You can still correct a result from the bracket.',
+    },
+    cancelled: { tone: 'neutral', title: 'Cancelled', message: tournament.cancellation_reason },
+  }[tournament.state];
+}
+
+function NextStepButton({ tournament }) {
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const sendClose = useOrganizerAction(closeRegistration);
+  const openScreen = (name) => () => navigation.navigate(name, { tournamentId: tournament.id });
+
+  async function confirmClose() {
+    const isConfirmed = await confirm({
+      title: 'Close registration now?',
+      message: `${formatCount(tournament.registered_count, 'player')} entered. Nobody else can register or withdraw.`,
+      confirmLabel: 'Close now',
+    });
+    if (isConfirmed) await sendClose(tournament.id, 'Registration closed');
+  }
+
+  const props = {
+    draft: { label: 'Edit draft', icon: 'pencil', onPress: openScreen('EditTournament') },
+    open: { label: 'Close registration', icon: 'lock-outline', onPress: confirmClose },
+    closed: { label: 'Seed bracket', icon: 'tournament', onPress: openScreen('SeedTournament') },
+    live: { label: 'Open match queue', icon: 'format-list-checks', onPress: openScreen('MatchQueue') },
+  }[tournament.state];
+  return <Button {...props} />;
+}
+
+function CancelRow({ tournament }) {
+  const [isConfirming, setIsConfirming] = useState(false);
+  const sendCancellation = useOrganizerMutation(cancelTournament);
+
+  async function cancelWithReason(reason) {
+    await sendCancellation({ tournamentId: tournament.id, reason });
+    showToast('Tournament cancelled');
+  }
+
+  return (
+    <>
+      <RowGroup>
+        <ListRow destructive icon="cancel" title="Cancel tournament" onPress={() => setIsConfirming(true)} />
+      </RowGroup>
+      {isConfirming && (
+        <ReasonDialog
+          title={`Cancel ${tournament.name}?`}
+          message="This can't be undone. Players keep their match points, and no awards are paid."
+          hint="Everyone who opens the tournament sees this."
+          confirmLabel="Yes, cancel it"
+          cancelLabel="Keep tournament"
+          onConfirm={cancelWithReason}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function TournamentControls({ tournament }) {
+  const navigation = useNavigation();
+  const notice = getStatusNotice(tournament);
+  const openScreen = (name) => () => navigation.navigate(name, { tournamentId: tournament.id });
+
+  return (
+    <>
+      <TournamentSummaryCard tournament={tournament} />
+      {notice && <Notice {...notice} />}
+      {tournament.state === 'live' && (
+        <Section title="Matches">
+          <QueueTiles tournamentId={tournament.id} />
+        </Section>
+      )}
+      <RowGroup>
+        {tournament.round_count > 0 && (
+          <ListRow icon="tournament" title="Bracket" onPress={openScreen('Bracket')} />
+        )}
+        <ListRow
+          icon="account-multiple-outline"
+          title="Entrants"
+          value={tournament.registered_count}
+          onPress={openScreen('TournamentEntrants')}
+        />
+        {!isFinished(tournament) && (
+          <ListRow icon="pencil-outline" title="Edit details" onPress={openScreen('EditTournament')} />
+        )}
+        <ListRow icon="eye-outline" title="Tournament page" onPress={openScreen('TournamentDetail')} />
+      </RowGroup>
+      {!isFinished(tournament) && <CancelRow tournament={tournament} />}
+    </>
+  );
+}
+
+export default function ManageTournamentScreen({ route }) {
+  const query = useTournamentQuery(route.params.tournamentId);
+  const refetchActiveQueries = useRefetchActiveQueries();
+  const hasNextStep = query.data && !isFinished(query.data);
+
+  return (
+    <Screen
+      title="Manage tournament"
+      onRefresh={refetchActiveQueries}
+      updatedAt={query.dataUpdatedAt}
+      footer={hasNextStep && <NextStepButton tournament={query.data} />}
+    >
+      <QueryView query={query} skeleton={<SkeletonCards height={190} />}>
+        {(tournament) => <TournamentControls tournament={tournament} />}
+      </QueryView>
+    </Screen>
+  );
+}
