@@ -76,8 +76,16 @@ export const describePosition = (match) => `Match ${match.number} · ${match.rou
 /** The choices of who forfeits, by the API's `forfeit` value. */
 export function getForfeitOptions(match) {
   return [
-    { value: 'a', label: `${match.gamer_tag_a} forfeits`, effect: `${match.gamer_tag_b} advances.` },
-    { value: 'b', label: `${match.gamer_tag_b} forfeits`, effect: `${match.gamer_tag_a} advances.` },
+    {
+      value: 'a',
+      label: `${match.gamer_tag_a} forfeits`,
+      effect: `${match.gamer_tag_b} advances.`,
+    },
+    {
+      value: 'b',
+      label: `${match.gamer_tag_b} forfeits`,
+      effect: `${match.gamer_tag_a} advances.`,
+    },
     { value: 'both', label: 'Both forfeit', effect: 'Neither player advances.' },
   ];
 }

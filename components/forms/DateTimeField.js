@@ -21,7 +21,9 @@ export function DateTimeField({ control, name, rules, label, hint, disabled = fa
           disabled={disabled}
           onChange={(date) => field.onChange(startOfMinute(date).toISOString())}
         >
-          <AppText aria-disabled={disabled}>{format(field.value, 'EEE, MMM d, yyyy · h:mm a')}</AppText>
+          <AppText aria-disabled={disabled}>
+            {format(field.value, 'EEE, MMM d, yyyy · h:mm a')}
+          </AppText>
         </Control>
       </InputFrame>
     </Field>

@@ -1,7 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { useOrganizerAction, useOrganizerMutation } from '../../hooks/organizer/useOrganizerMutation';
+import {
+  useOrganizerAction,
+  useOrganizerMutation,
+} from '../../hooks/organizer/useOrganizerMutation';
 import { useConfirm } from '../../hooks/useConfirm';
 import {
   disqualifyEntrant,
@@ -69,7 +72,12 @@ export function EntrantSheet({ tournament, sheet }) {
 
   return (
     <>
-      <ActionSheet visible={sheet.isOpen} title={gamerTag} actions={actions} onClose={sheet.close} />
+      <ActionSheet
+        visible={sheet.isOpen}
+        title={gamerTag}
+        actions={actions}
+        onClose={sheet.close}
+      />
       {isDisqualifying && (
         <ReasonDialog
           title={`Disqualify ${gamerTag}?`}

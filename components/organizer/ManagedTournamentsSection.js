@@ -61,7 +61,10 @@ export function ManagedTournamentsSection() {
   }
 
   return (
-    <Section title="Tournaments" action={{ label: 'New tournament', icon: 'plus', onPress: openForm }}>
+    <Section
+      title="Tournaments"
+      action={{ label: 'New tournament', icon: 'plus', onPress: openForm }}
+    >
       <QueryView compact query={liveQuery}>
         {() => (
           <QueryView compact query={upcomingQuery}>

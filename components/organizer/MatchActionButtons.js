@@ -36,7 +36,13 @@ export function MatchActionButtons({ match, onEnterScore, compact = false }) {
         {...shared}
       />
       {isAgreed && (
-        <Button variant="register" label="Confirm" icon="check" onPress={confirmAgreedScore} {...shared} />
+        <Button
+          variant="register"
+          label="Confirm"
+          icon="check"
+          onPress={confirmAgreedScore}
+          {...shared}
+        />
       )}
     </Row>
   );

@@ -18,7 +18,9 @@ function ForfeitSheet({ match, visible, onClose }) {
     onPress: () => confirmForfeit(option),
   }));
 
-  return <ActionSheet visible={visible} title="Who forfeits?" actions={actions} onClose={onClose} />;
+  return (
+    <ActionSheet visible={visible} title="Who forfeits?" actions={actions} onClose={onClose} />
+  );
 }
 
 /** Everything that an Organizer can do to `match`, the body of GET /matches/{id}. */

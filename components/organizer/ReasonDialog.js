@@ -5,7 +5,15 @@ import { FormError, TextField } from '../forms';
 import { Button, Dialog } from '../ui';
 
 /** Confirms a destructive change, with an optional reason. Mount it only while it is shown. */
-export function ReasonDialog({ title, message, hint, confirmLabel, cancelLabel, onConfirm, onClose }) {
+export function ReasonDialog({
+  title,
+  message,
+  hint,
+  confirmLabel,
+  cancelLabel,
+  onConfirm,
+  onClose,
+}) {
   const form = useForm({ defaultValues: { reason: '' } });
   const submit = useFormSubmit(form, async ({ reason }) => {
     await onConfirm(reason);
@@ -26,7 +34,14 @@ export function ReasonDialog({ title, message, hint, confirmLabel, cancelLabel, 
         </>
       }
     >
-      <TextField control={form.control} name="reason" label="Reason" hint={hint} optional maxLength={500} />
+      <TextField
+        control={form.control}
+        name="reason"
+        label="Reason"
+        hint={hint}
+        optional
+        maxLength={500}
+      />
     </Dialog>
   );
 }

@@ -7,7 +7,9 @@ import { Field } from '../forms';
 import { AppText, IconButton, Input, Row, RowGroup } from '../ui';
 
 const SCORE_PATTERN = /^\s*\d+\s*$/;
-const SCORE_RULES = { validate: (text) => SCORE_PATTERN.test(text) || 'A score is a whole number.' };
+const SCORE_RULES = {
+  validate: (text) => SCORE_PATTERN.test(text) || 'A score is a whole number.',
+};
 const MAX_SCORE_DIGITS = 4;
 
 /** The form values for `score`, any object with `score_a` and `score_b`. */

@@ -1,7 +1,13 @@
 import { format } from 'date-fns/format';
 import { StyleSheet, View } from 'react-native';
 
-const INPUT_STYLE = { position: 'absolute', inset: 0, width: '100%', opacity: 0, colorScheme: 'dark' };
+const INPUT_STYLE = {
+  position: 'absolute',
+  inset: 0,
+  width: '100%',
+  opacity: 0,
+  colorScheme: 'dark',
+};
 
 /** The browser's own picker, as an invisible input over `children`. */
 function Control({ label, value, onChange, disabled, children }) {

@@ -22,7 +22,9 @@ function EditForm({ tournament, onSaved }) {
     onSaved();
   }
 
-  return <TournamentForm title={TITLE} form={form} tournament={tournament} onSubmit={saveChanges} />;
+  return (
+    <TournamentForm title={TITLE} form={form} tournament={tournament} onSubmit={saveChanges} />
+  );
 }
 
 export default function EditTournamentScreen({ navigation, route }) {

@@ -14,7 +14,10 @@ import {
   Section,
   SkeletonCards,
 } from '../../components/ui';
-import { useOrganizerAction, useOrganizerMutation } from '../../hooks/organizer/useOrganizerMutation';
+import {
+  useOrganizerAction,
+  useOrganizerMutation,
+} from '../../hooks/organizer/useOrganizerMutation';
 import { useTournamentQuery } from '../../hooks/tournaments/useTournamentQuery';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useRefetchActiveQueries } from '../../hooks/useRefetchActiveQueries';
@@ -73,7 +76,11 @@ function NextStepButton({ tournament }) {
     draft: { label: 'Edit draft', icon: 'pencil', onPress: openScreen('EditTournament') },
     open: { label: 'Close registration', icon: 'lock-outline', onPress: confirmClose },
     closed: { label: 'Seed bracket', icon: 'tournament', onPress: openScreen('SeedTournament') },
-    live: { label: 'Open match queue', icon: 'format-list-checks', onPress: openScreen('MatchQueue') },
+    live: {
+      label: 'Open match queue',
+      icon: 'format-list-checks',
+      onPress: openScreen('MatchQueue'),
+    },
   }[tournament.state];
   return <Button {...props} />;
 }
@@ -90,7 +97,12 @@ function CancelRow({ tournament }) {
   return (
     <>
       <RowGroup>
-        <ListRow destructive icon="cancel" title="Cancel tournament" onPress={() => setIsConfirming(true)} />
+        <ListRow
+          destructive
+          icon="cancel"
+          title="Cancel tournament"
+          onPress={() => setIsConfirming(true)}
+        />
       </RowGroup>
       {isConfirming && (
         <ReasonDialog
@@ -132,9 +144,17 @@ function TournamentControls({ tournament }) {
           onPress={openScreen('TournamentEntrants')}
         />
         {!isFinished(tournament) && (
-          <ListRow icon="pencil-outline" title="Edit details" onPress={openScreen('EditTournament')} />
+          <ListRow
+            icon="pencil-outline"
+            title="Edit details"
+            onPress={openScreen('EditTournament')}
+          />
         )}
-        <ListRow icon="eye-outline" title="Tournament page" onPress={openScreen('TournamentDetail')} />
+        <ListRow
+          icon="eye-outline"
+          title="Tournament page"
+          onPress={openScreen('TournamentDetail')}
+        />
       </RowGroup>
       {!isFinished(tournament) && <CancelRow tournament={tournament} />}
     </>

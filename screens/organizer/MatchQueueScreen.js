@@ -5,13 +5,7 @@ import { Screen } from '../../components/layout';
 import { QueryScreen } from '../../components/organizer/QueryScreen';
 import { QueueMatchCard } from '../../components/organizer/QueueMatchCard';
 import { ResultSheet } from '../../components/organizer/ResultSheet';
-import {
-  Button,
-  EmptyState,
-  PagedList,
-  SearchField,
-  SkeletonCards,
-} from '../../components/ui';
+import { Button, EmptyState, PagedList, SearchField, SkeletonCards } from '../../components/ui';
 import { useMatchQueueQuery, useQueueCountsQuery } from '../../hooks/organizer/useMatchQueue';
 import { useOrganizerAction } from '../../hooks/organizer/useOrganizerMutation';
 import { useSheetTarget } from '../../hooks/organizer/useSheetTarget';
@@ -82,14 +76,21 @@ function MatchQueue({ tournamentId, initialQueue, counts }) {
       title={TITLE}
       scroll={false}
       updatedAt={query.dataUpdatedAt}
-      footer={canStartAll && <StartAllButton tournamentId={tournamentId} readyCount={counts.ready} />}
+      footer={
+        canStartAll && <StartAllButton tournamentId={tournamentId} readyCount={counts.ready} />
+      }
     >
       <PagedList
         query={query}
         gap="md"
         header={
           <>
-            <SearchField value={text} onChangeText={setText} placeholder="Find a player's matches" maxLength={40} />
+            <SearchField
+              value={text}
+              onChangeText={setText}
+              placeholder="Find a player's matches"
+              maxLength={40}
+            />
             {!searchText && (
               <ChoiceChips label="Queue" options={queueOptions} value={queue} onChange={setQueue} />
             )}
@@ -98,13 +99,21 @@ function MatchQueue({ tournamentId, initialQueue, counts }) {
         skeleton={SKELETON}
         empty={
           searchText ? (
-            <EmptyState icon="magnify" title="No matches found" message="Check the spelling of the gamer tag." />
+            <EmptyState
+              icon="magnify"
+              title="No matches found"
+              message="Check the spelling of the gamer tag."
+            />
           ) : (
             <EmptyQueue queue={queue} counts={counts} onSelectQueue={setQueue} />
           )
         }
         renderItem={({ item }) => (
-          <QueueMatchCard match={item} showsTournament={!tournamentId} onEnterScore={resultSheet.open} />
+          <QueueMatchCard
+            match={item}
+            showsTournament={!tournamentId}
+            onEnterScore={resultSheet.open}
+          />
         )}
       />
       <ResultSheet sheet={resultSheet} />

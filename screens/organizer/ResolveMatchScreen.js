@@ -4,7 +4,11 @@ import { ChoiceField, FormScreen, TextField } from '../../components/forms';
 import { OpenDispute, ScoreReports } from '../../components/organizer/MatchEvidence';
 import { MatchSummaryCard } from '../../components/organizer/MatchSummaryCard';
 import { QueryScreen } from '../../components/organizer/QueryScreen';
-import { getScoreValues, parseScoreValues, ScoreFields } from '../../components/organizer/ScoreFields';
+import {
+  getScoreValues,
+  parseScoreValues,
+  ScoreFields,
+} from '../../components/organizer/ScoreFields';
 import { useOrganizerMutation } from '../../hooks/organizer/useOrganizerMutation';
 import { useFreshMatchQuery, usePinnedMatch } from '../../hooks/organizer/usePinnedMatch';
 import { useConfirm } from '../../hooks/useConfirm';
@@ -47,7 +51,9 @@ function getDecisionOptions(match) {
 }
 
 function buildVoidConfirmation(voidedMatches) {
-  const lines = voidedMatches.map((match) => `${describePosition(match)}: ${describeResult(match)}`);
+  const lines = voidedMatches.map(
+    (match) => `${describePosition(match)}: ${describeResult(match)}`,
+  );
   return {
     title: `Void ${formatCount(voidedMatches.length, 'later result')}?`,
     message: `${lines.join('\n')}\n\nTheir points, and any placement awards, are taken back.`,
@@ -76,7 +82,11 @@ function RulingForm({ openedMatch, onSaved }) {
     const voidsResults = voidedMatches.length > 0;
     if (voidsResults && !(await confirm(buildVoidConfirmation(voidedMatches)))) return;
 
-    await sendChange(sendRuling, { ...ruling, note: values.note, void_later_results: voidsResults });
+    await sendChange(sendRuling, {
+      ...ruling,
+      note: values.note,
+      void_later_results: voidsResults,
+    });
     showToast('The players have your decision');
     onSaved();
   }

@@ -63,7 +63,8 @@ export default function SeedTournamentScreen({ navigation, route }) {
     });
     if (!isConfirmed) return;
     const body = { tournamentId, checked_in_only: isCheckedInOnly };
-    if (await sendSeeding(body, 'The bracket is live')) navigation.replace('Bracket', { tournamentId });
+    if (await sendSeeding(body, 'The bracket is live'))
+      navigation.replace('Bracket', { tournamentId });
   }
 
   const emptyProps = isCheckedInOnly
@@ -84,7 +85,11 @@ export default function SeedTournamentScreen({ navigation, route }) {
       title="Seed bracket"
       scroll={false}
       footer={
-        <Button label="Seed and go live" disabled={pairings.length === 0} onPress={confirmSeeding} />
+        <Button
+          label="Seed and go live"
+          disabled={pairings.length === 0}
+          onPress={confirmSeeding}
+        />
       }
     >
       <PagedList
@@ -93,7 +98,11 @@ export default function SeedTournamentScreen({ navigation, route }) {
         keyExtractor={(pairing) => pairing.entrant_a.player_id}
         header={
           <>
-            <SegmentedTabs options={FIELD_OPTIONS} value={isCheckedInOnly} onChange={setIsCheckedInOnly} />
+            <SegmentedTabs
+              options={FIELD_OPTIONS}
+              value={isCheckedInOnly}
+              onChange={setIsCheckedInOnly}
+            />
             {pairings.length > 0 && <PreviewSummary preview={query.data} />}
           </>
         }

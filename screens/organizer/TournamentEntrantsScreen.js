@@ -42,7 +42,12 @@ function EntrantList({ tournament, onBack }) {
         keyExtractor={(entrant) => entrant.player_id}
         header={
           <>
-            <SearchField value={text} onChangeText={setText} placeholder="Gamer tag" maxLength={40} />
+            <SearchField
+              value={text}
+              onChangeText={setText}
+              placeholder="Gamer tag"
+              maxLength={40}
+            />
             <AppText variant="caption" color="dim">
               {summary.join(' · ')}
             </AppText>

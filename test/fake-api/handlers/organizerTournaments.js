@@ -81,7 +81,8 @@ function getResultFields(match, { score_a = null, score_b = null, forfeit }) {
     const winner = { a: match.player_b, b: match.player_a, both: null }[forfeit];
     return { state: 'done', outcome: winner ? 'forfeit' : 'double_forfeit', winner };
   }
-  if (score_a === score_b) throw new Refusal({ code: 'tie', message: "A match can't end in a tie." });
+  if (score_a === score_b)
+    throw new Refusal({ code: 'tie', message: "A match can't end in a tie." });
   const winner = score_a > score_b ? match.player_a : match.player_b;
   return { state: 'done', outcome: 'played', score_a, score_b, winner };
 }
@@ -127,7 +128,8 @@ export const handlers = {
     return { matches: [] };
   },
   [`POST ${TOURNAMENT}/start-matches`]: ({ state, params }) => {
-    for (const match of listQueuedMatches(state, { ...params, queue: 'ready' })) match.state = 'live';
+    for (const match of listQueuedMatches(state, { ...params, queue: 'ready' }))
+      match.state = 'live';
     return { matches: [] };
   },
 
