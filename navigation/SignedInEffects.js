@@ -1,5 +1,6 @@
 import { useClipSync } from '../hooks/clips/useClipSync';
 import { useMessageSync } from '../hooks/messages/useMessageSync';
+import { useNotificationSync } from '../hooks/notifications/useNotifications';
 import { usePushNotices } from '../hooks/notifications/usePushNotices';
 import { useSocketConnection } from '../hooks/realtime/useSocketConnection';
 import { useSessionRenewal } from '../hooks/useSessionRenewal';
@@ -10,6 +11,7 @@ export function SignedInEffects() {
   useSocketConnection();
   useClipSync();
   useMessageSync();
+  useNotificationSync();
   usePushNotices();
   return null;
 }

@@ -17,6 +17,7 @@ export * from './GameArt';
 export * from './Gradient';
 export * from './Icon';
 export * from './IconButton';
+export * from './IconTile';
 export * from './Input';
 export * from './ListRow';
 export * from './Notice';

@@ -17,7 +17,7 @@ export function useApprovalQueueQuery(queue) {
  * A decision changes both queues, the console's counts, the audit log and the Schools list. A refusal
  * also refetches, because it usually means that another Organizer decided first.
  */
-function useDecisionMutation(mutationFn) {
+export function useDecisionMutation(mutationFn) {
   const queryClient = useQueryClient();
   return useMutation({ mutationFn, onSettled: () => void queryClient.invalidateQueries() });
 }

@@ -1,4 +1,14 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { fetchUnreadNotificationCount } from '../../services/api/notifications';
+
+export const UNREAD_NOTIFICATIONS_QUERY_KEY = ['notifications', 'unread'];
+
 /** Feeds the dot on the header's bell. */
 export function useUnreadNotificationCount() {
-  return 0;
+  const query = useQuery({
+    queryKey: UNREAD_NOTIFICATIONS_QUERY_KEY,
+    queryFn: fetchUnreadNotificationCount,
+  });
+  return query.data ?? 0;
 }

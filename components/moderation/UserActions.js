@@ -1,0 +1,90 @@
+import { useState } from 'react';
+
+import { SUSPENSION_PRESETS } from '../../constants/reports';
+import { useRevokeRecruiterMutation } from '../../hooks/approvals';
+import {
+  useReinstateUserMutation,
+  useSuspendUserMutation,
+} from '../../hooks/moderation/useModeration';
+import { useConfirm } from '../../hooks/useConfirm';
+import { showErrorToast, showToast } from '../../stores/toast';
+import { getAccountName } from '../../utils/accounts';
+import { ReasonDialog } from '../forms';
+import { ListRow, RowGroup } from '../ui';
+
+const REVOCATION_PRESETS = [
+  { label: 'Left the school', reason: 'You no longer recruit for this school.' },
+  { label: "Couldn't confirm", reason: "Your school couldn't confirm your role." },
+];
+
+/** A destructive row that asks for a reason, then awaits `onSubmit(reason)`. */
+function ReasonRow({ icon, label, successMessage, onSubmit, ...dialogProps }) {
+  const [isOpen, setIsOpen] = useState(false);
+
+  async function submit(reason) {
+    await onSubmit(reason);
+    setIsOpen(false);
+    showToast(successMessage);
+  }
+
+  return (
+    <>
+      <ListRow destructive icon={icon} title={label} onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <ReasonDialog {...dialogProps} onSubmit={submit} onClose={() => setIsOpen(false)} />
+      )}
+    </>
+  );
+}
+
+export function UserActions({ user }) {
+  const confirm = useConfirm();
+  const suspension = useSuspendUserMutation();
+  const reinstatement = useReinstateUserMutation();
+  const revocation = useRevokeRecruiterMutation();
+  const name = getAccountName(user);
+
+  async function reinstate() {
+    const isConfirmed = await confirm({
+      title: `Reinstate ${name}?`,
+      message: 'They can sign in again and their profile returns. Forfeited matches stand.',
+      confirmLabel: 'Reinstate',
+    });
+    if (!isConfirmed) return;
+    reinstatement.mutate(user.id, {
+      onSuccess: () => showToast('Account reinstated'),
+      onError: showErrorToast,
+    });
+  }
+
+  return (
+    <RowGroup>
+      {user.recruiter?.status === 'verified' && (
+        <ReasonRow
+          icon="shield-off"
+          label="Revoke verification"
+          title={`Revoke ${name}'s verification?`}
+          message="They can still browse, but can't message players or see recruiters-only profiles."
+          submitLabel="Revoke"
+          presets={REVOCATION_PRESETS}
+          successMessage="Verification revoked"
+          onSubmit={(reason) => revocation.mutateAsync({ recruiterId: user.id, reason })}
+        />
+      )}
+      {user.status === 'suspended' ? (
+        <ListRow icon="account-check" title="Reinstate account" onPress={reinstate} />
+      ) : (
+        <ReasonRow
+          icon="account-cancel"
+          label="Suspend account"
+          title={`Suspend ${name}?`}
+          message="They are signed out, hidden from everyone and removed from their tournaments."
+          submitLabel="Suspend"
+          presets={SUSPENSION_PRESETS}
+          successMessage="Account suspended"
+          onSubmit={(reason) => suspension.mutateAsync({ userId: user.id, reason })}
+        />
+      )}
+    </RowGroup>
+  );
+}

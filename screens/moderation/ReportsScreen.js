@@ -1,0 +1,45 @@
+import { useState } from 'react';
+
+import { Screen } from '../../components/layout';
+import { ReportCard } from '../../components/moderation/ReportCard';
+import { EmptyState, PagedList, SegmentedTabs, SkeletonCards } from '../../components/ui';
+import { useReportsQuery } from '../../hooks/moderation/useModeration';
+
+const STATUS_OPTIONS = [
+  { value: 'open', label: 'Open' },
+  { value: 'resolved', label: 'Resolved' },
+];
+
+/** The queue, or with the `userId` param every report about that user. */
+export default function ReportsScreen({ navigation, route }) {
+  const userId = route.params?.userId;
+  const [status, setStatus] = useState('open');
+  const query = useReportsQuery(userId ? { reported_user_id: userId } : { status });
+
+  return (
+    <Screen title="Reports" scroll={false} updatedAt={query.dataUpdatedAt}>
+      <PagedList
+        query={query}
+        gap="md"
+        skeleton={<SkeletonCards />}
+        header={
+          !userId && <SegmentedTabs options={STATUS_OPTIONS} value={status} onChange={setStatus} />
+        }
+        empty={
+          <EmptyState
+            icon="shield-check"
+            tone="success"
+            title={userId || status === 'resolved' ? 'No reports here' : 'No reports waiting'}
+            message="You get a notification whenever someone sends one."
+          />
+        }
+        renderItem={({ item }) => (
+          <ReportCard
+            report={item}
+            onPress={() => navigation.push('ReportDetail', { reportId: item.id })}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
