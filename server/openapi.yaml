@@ -6084,7 +6084,6 @@ components:
           - match
           - clip
           - saved_search
-          - recruiting
           type: string
           readOnly: true
         title:
@@ -6136,8 +6135,6 @@ components:
         clip:
           type: boolean
         saved_search:
-          type: boolean
-        recruiting:
           type: boolean
         message:
           type: boolean
@@ -6333,8 +6330,6 @@ components:
         clip:
           type: boolean
         saved_search:
-          type: boolean
-        recruiting:
           type: boolean
         message:
           type: boolean

@@ -6,6 +6,7 @@ from demo.clips import load_clips
 from demo.messages import load_messages
 from demo.people import load_people
 from demo.ranks import load_ranks
+from demo.reports import load_reports
 from demo.schools import load_schools
 from demo.tournaments import load_tournaments
 from demo.world import World
@@ -18,6 +19,7 @@ LOADERS = [
     load_tournaments,
     load_ranks,
     load_messages,
+    load_reports,
 ]
 
 

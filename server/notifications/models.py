@@ -11,7 +11,6 @@ class NotificationKind(models.TextChoices):
     MATCH = "match"
     CLIP = "clip"
     SAVED_SEARCH = "saved_search"
-    RECRUITING = "recruiting"
 
 
 class Notification(UuidModel):
@@ -46,7 +45,6 @@ class NotificationSettings(models.Model):
     match = models.BooleanField(default=True)
     clip = models.BooleanField(default=True)
     saved_search = models.BooleanField(default=True)
-    recruiting = models.BooleanField(default=True)
     # The notice for a new message, and the email about one that stays unread.
     message = models.BooleanField(default=True)
     message_email = models.BooleanField(default=True)

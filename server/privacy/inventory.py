@@ -126,7 +126,7 @@ EXPORTED_RELATIONS: Sequence[UserRelation] = [
         "user",
         delete_rows,
         "notification_settings",
-        "tournament match clip saved_search recruiting message message_email",
+        "tournament match clip saved_search message message_email",
     ),
     UserRelation(
         Report, "reporter", keep_rows, "filed_reports", "target_type reason status created_at"

@@ -23,7 +23,10 @@ export function createState() {
       match: true,
       clip: true,
       saved_search: true,
+<<<<<<< Updated upstream
       recruiting: true,
+=======
+>>>>>>> Stashed changes
       message: true,
       message_email: true,
     },
