@@ -24,20 +24,11 @@ const TOGGLES = {
     title: 'Saved searches',
     subtitle: 'New players who match',
   },
-<<<<<<< Updated upstream
-  recruiting: { icon: 'school', title: 'Recruiting', subtitle: 'Interest and commitments' },
-};
-
-const TOGGLE_NAMES_BY_ROLE = {
-  player: ['message', 'message_email', 'tournament', 'match', 'clip', 'recruiting'],
-  recruiter: ['message', 'message_email', 'saved_search', 'recruiting'],
-=======
 };
 
 const TOGGLE_NAMES_BY_ROLE = {
   player: ['message', 'message_email', 'tournament', 'match', 'clip'],
   recruiter: ['message', 'message_email', 'saved_search'],
->>>>>>> Stashed changes
   organizer: ['match'],
 };
 

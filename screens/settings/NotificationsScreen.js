@@ -22,10 +22,6 @@ const ICON_PROPS_BY_KIND = {
   match: { icon: 'sword-cross', tone: 'danger' },
   clip: { icon: 'movie-open-play', tone: 'accent' },
   saved_search: { icon: 'account-search', tone: 'accent' },
-<<<<<<< Updated upstream
-  recruiting: { icon: 'school', tone: 'success' },
-=======
->>>>>>> Stashed changes
 };
 
 function NotificationCard({ notification }) {
@@ -79,11 +75,7 @@ export default function NotificationsScreen({ navigation }) {
           <EmptyState
             icon="bell-check"
             title="You're all caught up"
-<<<<<<< Updated upstream
-            message="Updates about tournaments, recruiting and your account will show here."
-=======
             message="Updates about your account and what you follow will show here."
->>>>>>> Stashed changes
             action={{ label: 'Choose what you get', onPress: openSettings }}
           />
         }

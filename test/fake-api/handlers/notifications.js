@@ -23,10 +23,6 @@ export function createState() {
       match: true,
       clip: true,
       saved_search: true,
-<<<<<<< Updated upstream
-      recruiting: true,
-=======
->>>>>>> Stashed changes
       message: true,
       message_email: true,
     },
