@@ -16,7 +16,7 @@ export function parseDecimal(text) {
 
 /** Like parseDecimal, and also reads "1,450" as 1450 and "28%" as 28. */
 export function parseNumber(text) {
-  const digits = text.replace(/\s|%$/g, '');
+  const digits = text.replace(/\s|%\s*$/g, '');
   return parseDecimal(GROUPED_NUMBER_PATTERN.test(digits) ? digits.replaceAll(',', '') : digits);
 }
 
