@@ -63,7 +63,7 @@ class PlayerProfile(models.Model):
             models.CheckConstraint(condition=Q(gpa__range=(0, 4)), name="player_gpa_range"),
         ]
         indexes = [
-            models.Index(fields=SEARCH_INDEX_FIELDS, name="player_by_score"),
+            models.Index(fields=[*SEARCH_INDEX_FIELDS, "state"], name="player_by_score"),
             models.Index(fields=["state", *SEARCH_INDEX_FIELDS], name="player_by_state_and_score"),
             # Partial, or SQLite would choose it for search's `committed_school IS NULL`.
             models.Index(
@@ -172,13 +172,21 @@ class RankSnapshot(models.Model):
 
 
 class RankEntry(models.Model):
-    """A ranked player as of one snapshot."""
+    """A ranked player as of one snapshot.
+
+    Rows are written in rank order, so every index only appends. An index or a constraint on player
+    would make those writes random and several times slower; RankLookupShard takes its place.
+    """
 
     snapshot = models.ForeignKey(
         RankSnapshot, models.CASCADE, related_name="entries", db_index=False
     )
     player = models.ForeignKey(
-        PlayerProfile, models.CASCADE, related_name="rank_entries", db_index=False
+        PlayerProfile,
+        models.CASCADE,
+        related_name="rank_entries",
+        db_index=False,
+        db_constraint=False,
     )
     national_rank = models.PositiveIntegerField()
     varsity_score = models.PositiveIntegerField()
@@ -186,12 +194,24 @@ class RankEntry(models.Model):
     state = models.CharField(max_length=2)
 
     class Meta:
-        constraints = [
-            models.UniqueConstraint(fields=["snapshot", "player"], name="one_rank_per_player"),
-        ]
         indexes = [
             models.Index(fields=["snapshot", "national_rank", "grad_year"], name="rank_in_order"),
             models.Index(
                 fields=["snapshot", "state", "national_rank", "grad_year"], name="rank_by_state"
             ),
+        ]
+
+
+class RankLookupShard(models.Model):
+    """Maps the hexadecimal ids of one shard of players to their ranks in one snapshot."""
+
+    snapshot = models.ForeignKey(
+        RankSnapshot, models.CASCADE, related_name="lookup_shards", db_index=False
+    )
+    shard = models.PositiveSmallIntegerField()
+    rank_by_player_id = models.JSONField()
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(fields=["snapshot", "shard"], name="one_lookup_per_shard"),
         ]

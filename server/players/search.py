@@ -1,5 +1,6 @@
 """The one implementation of player filters. Search, saved searches and openings all use it."""
 
+import math
 from collections.abc import Mapping
 from typing import Any
 
@@ -17,9 +18,8 @@ from schools.permissions import is_verified_recruiter
 SEARCH_ORDERING = ["-varsity_score", "user_id"]
 MAX_QUERY_WORD_COUNT = 4
 MAX_SCORE_FILTER = 1_000_000
-# Up to this many related rows, sorting their players is faster than scanning the score index
-# until a page is full. The two costs are equal near sqrt(page size * player count).
-MAX_SORTED_ROW_COUNT = 2500
+# Tunes the choice of query plan only. It limits nothing.
+EXPECTED_PLAYER_COUNT = 250_000
 
 LOOKUP_BY_PROFILE_CRITERION = {
     "min_gpa": "gpa__gte",
@@ -94,27 +94,30 @@ def list_required_rows(viewer: User, criteria: Mapping[str, Any]) -> list[QueryS
     return required_rows
 
 
-def build_row_condition(rows: QuerySet[Any], *, is_ordered_by_score: bool) -> Q:
-    """Return the condition "has one of rows", in the form that gives SQLite the faster plan."""
-    if is_ordered_by_score and not rows[MAX_SORTED_ROW_COUNT:].exists():
+def build_row_condition(rows: QuerySet[Any], row_limit: int | None) -> Q:
+    """Return the condition "has one of rows", in the form that gives SQLite the faster plan.
+
+    IN visits the player of every row. EXISTS visits players in index order until row_limit match.
+    Their costs are equal at about sqrt(row_limit * player count) rows.
+    """
+    if row_limit and not rows[math.isqrt(row_limit * EXPECTED_PLAYER_COUNT) :].exists():
         return Q(user_id__in=rows.values("player_id"))
     return Q(Exists(rows.filter(player_id=OuterRef("pk"))))
 
 
 def filter_players(
-    viewer: User, criteria: Mapping[str, Any], *, is_ordered_by_score: bool = False
+    viewer: User, criteria: Mapping[str, Any], *, row_limit: int | None = None
 ) -> QuerySet[PlayerProfile]:
     """Return the players whom viewer may see and who meet criteria.
 
-    criteria is the validated data of a SearchCriteriaSerializer, or its JSON form. Set
-    is_ordered_by_score when reading the top of the result by SEARCH_ORDERING: one more query for
-    each related table then chooses the plan. The players are the same either way.
+    criteria is the validated data of a SearchCriteriaSerializer, or its JSON form. A caller that
+    reads only the first row_limit players says so: one more query for each related table then
+    chooses the plan. The players are the same either way.
     """
     lookups = build_lookups(criteria, LOOKUP_BY_PROFILE_CRITERION)
     if not criteria.get("include_committed"):
         lookups["committed_school"] = None
     conditions = [
-        build_row_condition(rows, is_ordered_by_score=is_ordered_by_score)
-        for rows in list_required_rows(viewer, criteria)
+        build_row_condition(rows, row_limit) for rows in list_required_rows(viewer, criteria)
     ]
     return get_visible_players(viewer).filter(*conditions, **lookups)

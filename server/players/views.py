@@ -53,7 +53,7 @@ class PlayerListView(SignedInView):
     )
     def get(self, request: Request) -> Response:
         query = validate_query(SearchQuerySerializer, request)
-        players = filter_players(self.viewer, query, is_ordered_by_score=True)
+        players = filter_players(self.viewer, query, row_limit=query["limit"])
         page = paginate(select_card_columns(players), SEARCH_ORDERING, query)
         cards = complete_cards(self.viewer, page.rows)
         return Response({"results": cards, "next": page.next_cursor})
@@ -95,7 +95,7 @@ class PlayerCountView(SignedInView):
     @extend_schema(parameters=[SearchCriteriaSerializer], responses=SearchCountSerializer)
     def get(self, request: Request) -> Response:
         criteria = validate_query(SearchCriteriaSerializer, request)
-        players = filter_players(self.viewer, criteria, is_ordered_by_score=True)
+        players = filter_players(self.viewer, criteria, row_limit=MAX_SEARCH_COUNT)
         count = players.values("pk")[: MAX_SEARCH_COUNT + 1].count()
         return Response(
             {"count": min(count, MAX_SEARCH_COUNT), "is_capped": count > MAX_SEARCH_COUNT}

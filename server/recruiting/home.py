@@ -29,7 +29,7 @@ PREVIEW_SIZE = 3
 def summarize_interested_players(viewer: User) -> dict[str, Any]:
     if not is_verified_recruiter(viewer):
         return {"interested_player_count": 0, "interested_players": []}
-    players = filter_players(viewer, {"interested": True}, is_ordered_by_score=True)
+    players = filter_players(viewer, {"interested": True}, row_limit=MAX_COUNTED_PLAYERS)
     rows = list(select_card_columns(players.order_by(*SEARCH_ORDERING))[:MAX_COUNTED_PLAYERS])
     return {
         "interested_player_count": len(rows),

@@ -5,48 +5,58 @@ half-written ranking, and no writer waits for more than one batch.
 """
 
 from collections.abc import Sequence
-from uuid import UUID
 
-from django.db.models import Max
+from django.db import connection, transaction
+from django.db.models import CharField, Max, Value
+from django.db.models.functions import Cast, Replace
 
-from players.models import PlayerProfile, RankEntry, RankSnapshot
+from players.models import PlayerProfile, RankEntry, RankLookupShard, RankSnapshot
 from players.ranks import get_published_snapshots
 from scores.batches import iterate_batches
-from scores.rank_history import delete_expired_ranks, record_ranks
+from scores.rank_history import (
+    SHARD_BATCH_SIZE,
+    RanksByShard,
+    delete_expired_ranks,
+    group_ranks_by_shard,
+    record_ranks,
+)
 
 RANK_ORDERING = ["-varsity_score", "score_reached_at", "user_id"]
-ENTRY_BATCH_SIZE = 2500
+ENTRY_BATCH_SIZE = 4000
+# bulk_create spends over four times as long building SQL as the database spends storing the rows.
+INSERT_ENTRY_SQL = f"""
+    INSERT INTO {RankEntry._meta.db_table}
+        (snapshot_id, national_rank, player_id, varsity_score, grad_year, state)
+    VALUES (%s, %s, %s, %s, %s, %s)
+"""
 
-# user_id, varsity_score, grad_year, state
-RankedPlayer = tuple[UUID, int, int, str]
+# The hexadecimal user_id, varsity_score, grad_year and state.
+RankedPlayer = tuple[str, int, int, str]
 
 
 def list_ranked_players() -> list[RankedPlayer]:
     """Read every ranked player, best first, in one query and therefore at one moment."""
     players = PlayerProfile.objects.filter(is_active=True, completed_match_count__gt=0)
+    user_id_hex = Replace(Cast("user_id", CharField()), Value("-"))
     rows = players.order_by(*RANK_ORDERING).values_list(
-        "user_id", "varsity_score", "grad_year", "state"
+        user_id_hex, "varsity_score", "grad_year", "state"
     )
     return list(rows.iterator())
 
 
 def write_entries(snapshot: RankSnapshot, ranked_players: Sequence[RankedPlayer]) -> None:
     for indexes in iterate_batches(range(len(ranked_players)), ENTRY_BATCH_SIZE):
-        RankEntry.objects.bulk_create(
-            build_entry(snapshot, index + 1, ranked_players[index]) for index in indexes
+        rows = [(snapshot.id, index + 1, *ranked_players[index]) for index in indexes]
+        with transaction.atomic(), connection.cursor() as cursor:
+            cursor.executemany(INSERT_ENTRY_SQL, rows)
+
+
+def write_lookup_shards(snapshot: RankSnapshot, ranks_by_shard: RanksByShard) -> None:
+    for shards in iterate_batches(sorted(ranks_by_shard), SHARD_BATCH_SIZE):
+        RankLookupShard.objects.bulk_create(
+            RankLookupShard(snapshot=snapshot, shard=shard, rank_by_player_id=ranks_by_shard[shard])
+            for shard in shards
         )
-
-
-def build_entry(snapshot: RankSnapshot, national_rank: int, player: RankedPlayer) -> RankEntry:
-    player_id, varsity_score, grad_year, state = player
-    return RankEntry(
-        snapshot_id=snapshot.id,
-        player_id=player_id,
-        national_rank=national_rank,
-        varsity_score=varsity_score,
-        grad_year=grad_year,
-        state=state,
-    )
 
 
 def delete_old_snapshots() -> None:
@@ -71,10 +81,12 @@ def recompute_national_ranks() -> int:
     delete_old_snapshots()
     snapshot = RankSnapshot.objects.create()
     ranked_players = list_ranked_players()
+    ranks_by_shard = group_ranks_by_shard(player[0] for player in ranked_players)
     write_entries(snapshot, ranked_players)
+    write_lookup_shards(snapshot, ranks_by_shard)
     RankSnapshot.objects.filter(id=snapshot.id).update(is_published=True)
 
     today = snapshot.computed_at.date()
-    record_ranks(today, (player[0] for player in ranked_players))
+    record_ranks(today, ranks_by_shard)
     delete_expired_ranks(today)
     return len(ranked_players)

@@ -7,7 +7,7 @@ from django.utils import timezone
 
 from players.ledger import POINTS_BY_REASON
 from players.models import STARTING_SCORE, PlayerProfile, ScoreReason
-from players.ranks import get_current_rank_entries
+from players.ranks import get_current_rank_entry
 from scores.rank_history import HISTORY_WINDOW, get_baseline_rank
 
 
@@ -25,7 +25,7 @@ def list_score_points(player: PlayerProfile) -> list[dict[str, Any]]:
 
 
 def get_ranking(player: PlayerProfile) -> dict[str, Any] | None:
-    entry = get_current_rank_entries().filter(player=player).first()
+    entry = get_current_rank_entry(player.pk)
     if entry is None:
         return None
     baseline_rank = get_baseline_rank(player.pk) or entry.national_rank

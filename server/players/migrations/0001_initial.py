@@ -1,7 +1,6 @@
-import uuid
-
 import django.db.models.deletion
 import django.utils.timezone
+import uuid
 from django.conf import settings
 from django.db import migrations, models
 
@@ -178,6 +177,28 @@ class Migration(migrations.Migration):
             ],
         ),
         migrations.CreateModel(
+            name="RankLookupShard",
+            fields=[
+                (
+                    "id",
+                    models.BigAutoField(
+                        auto_created=True, primary_key=True, serialize=False, verbose_name="ID"
+                    ),
+                ),
+                ("shard", models.PositiveSmallIntegerField()),
+                ("rank_by_player_id", models.JSONField()),
+                (
+                    "snapshot",
+                    models.ForeignKey(
+                        db_index=False,
+                        on_delete=django.db.models.deletion.CASCADE,
+                        related_name="lookup_shards",
+                        to="players.ranksnapshot",
+                    ),
+                ),
+            ],
+        ),
+        migrations.CreateModel(
             name="RankEntry",
             fields=[
                 (
@@ -193,6 +214,7 @@ class Migration(migrations.Migration):
                 (
                     "player",
                     models.ForeignKey(
+                        db_constraint=False,
                         db_index=False,
                         on_delete=django.db.models.deletion.CASCADE,
                         related_name="rank_entries",
@@ -319,6 +341,7 @@ class Migration(migrations.Migration):
                     "visibility",
                     "is_active",
                     "committed_school",
+                    "state",
                 ],
                 name="player_by_score",
             ),
@@ -371,6 +394,12 @@ class Migration(migrations.Migration):
                 condition=models.Q(("rank_tier__range", (1, 10))), name="entry_rank_tier_range"
             ),
         ),
+        migrations.AddConstraint(
+            model_name="ranklookupshard",
+            constraint=models.UniqueConstraint(
+                fields=("snapshot", "shard"), name="one_lookup_per_shard"
+            ),
+        ),
         migrations.AddIndex(
             model_name="rankentry",
             index=models.Index(
@@ -381,12 +410,6 @@ class Migration(migrations.Migration):
             model_name="rankentry",
             index=models.Index(
                 fields=["snapshot", "state", "national_rank", "grad_year"], name="rank_by_state"
-            ),
-        ),
-        migrations.AddConstraint(
-            model_name="rankentry",
-            constraint=models.UniqueConstraint(
-                fields=("snapshot", "player"), name="one_rank_per_player"
             ),
         ),
         migrations.AddConstraint(

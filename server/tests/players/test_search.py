@@ -17,10 +17,10 @@ def recruiter():
     return RecruiterFactory()
 
 
-@pytest.fixture(params=[0, search.MAX_SORTED_ROW_COUNT], ids=["index_scan", "sort"])
+@pytest.fixture(params=[0, search.EXPECTED_PLAYER_COUNT], ids=["index_scan", "sort"])
 def search_tags(request, monkeypatch, recruiter):
     """Searches as recruiter, once with each query plan, and returns the gamer tags found."""
-    monkeypatch.setattr(search, "MAX_SORTED_ROW_COUNT", request.param)
+    monkeypatch.setattr(search, "EXPECTED_PLAYER_COUNT", request.param)
     client = create_client(recruiter)
     return lambda **query: [
         card["gamer_tag"] for card in client.get("/players", query).data["results"]

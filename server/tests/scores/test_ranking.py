@@ -7,7 +7,7 @@ from django.utils import timezone
 
 from config.celery import app
 from players.models import PlayerProfile, RankEntry
-from players.ranks import get_current_rank_entries
+from players.ranks import get_published_snapshots
 from scores import ranking
 from scores.models import RankHistoryShard
 from scores.ranking import recompute_national_ranks
@@ -18,7 +18,7 @@ pytestmark = pytest.mark.django_db
 
 
 def list_ranked_ids():
-    entries = get_current_rank_entries().order_by("national_rank")
+    entries = get_published_snapshots()[0].entries.order_by("national_rank")
     return list(entries.values_list("player_id", flat=True))
 
 
