@@ -9,11 +9,13 @@ import { listStats } from '../../utils/profileForm';
 import { AppText, Badge, Card, Divider, GameGlyph, Row, StatColumns } from '../ui';
 
 const STATS_PER_ROW = 3;
+const MILLION = 1_000_000;
 
 /** ["Headshot %", 28] → { label: "Headshot", value: "28%" } */
 function formatStat([name, value]) {
-  if (!name.endsWith(' %')) return { label: name, value: formatNumber(value) };
-  return { label: name.slice(0, -2), value: `${formatNumber(value)}%` };
+  const text = Math.abs(value) < MILLION ? formatNumber(value) : `${formatNumber(value / MILLION)}M`;
+  if (!name.endsWith(' %')) return { label: name, value: text };
+  return { label: name.slice(0, -2), value: `${text}%` };
 }
 
 function splitIntoRows(stats) {
@@ -27,20 +29,27 @@ export function GameEntryCard({ entry }) {
   const game = useGamesQuery().data?.find(({ id }) => id === entry.game_id);
   const stats = listStats(entry.stats, game?.suggested_stats).map(formatStat);
   const exactRank = entry.rank_label !== entry.tier_name && entry.rank_label;
-  const details = [exactRank, entry.role, `Updated ${formatTimeAgo(entry.updated_at)}`];
+  const details = [exactRank, entry.role].filter(Boolean).join(' · ');
 
   return (
     <Card>
       <Row gap="md">
         <GameGlyph gameName={entry.game_name} size={44} />
         <View style={styles.text}>
-          <Row spread wrap style={styles.title}>
+          <Row spread wrap style={styles.line}>
             <AppText variant="bodyStrong">{entry.game_name}</AppText>
             <Badge label={entry.tier_name} tone={getTierTone(entry.rank_tier)} />
           </Row>
-          <AppText variant="caption" color="dim">
-            {details.filter(Boolean).join(' · ')}
-          </AppText>
+          <Row spread wrap style={styles.line}>
+            {Boolean(details) && (
+              <AppText variant="caption" color="muted">
+                {details}
+              </AppText>
+            )}
+            <AppText variant="small" color="dim">
+              Updated {formatTimeAgo(entry.updated_at)}
+            </AppText>
+          </Row>
         </View>
       </Row>
       {stats.length > 0 && <Divider />}
@@ -53,5 +62,5 @@ export function GameEntryCard({ entry }) {
 
 const styles = StyleSheet.create({
   text: { flex: 1, gap: spacing.xxs },
-  title: { rowGap: spacing.xxs },
+  line: { rowGap: spacing.xxs },
 });

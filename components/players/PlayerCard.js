@@ -22,7 +22,7 @@ export function PlayerCard({ player, gameId, onPress, action, children, ...cardP
         <Row gap="md" style={action && styles.besideAction}>
           <Avatar name={player.display_name} size={44} />
           <View style={styles.fill}>
-            <AppText variant="bodyStrong" numberOfLines={2}>
+            <AppText variant="bodyStrong">
               {player.display_name}{' '}
               <AppText variant="caption" color="dim">
                 {player.gamer_tag}

@@ -27,7 +27,7 @@ export function BonusChecklist({ bonus, points }) {
         </Row>
         <ProgressBar progress={doneCount / STEPS.length} label={progressText} />
         <AppText variant="caption" color="dim">
-          {progressText}. Finish all three for a one-time {points}-point bonus.
+          {progressText}. Finish all three for a one-time bonus.
         </AppText>
       </Column>
       {STEPS.map(({ key, title, route }) => (

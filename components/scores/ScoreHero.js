@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import { format } from 'date-fns';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../styles';
-import { formatDate, formatDay } from '../../utils/dates';
+import { formatDay } from '../../utils/dates';
 import { formatNumber } from '../../utils/numbers';
 import { formatNationalRank, formatRankChange } from '../../utils/players';
 import { sampleDailyScores } from '../../utils/scores';
@@ -68,7 +69,7 @@ export function ScoreHero({ summary }) {
       />
       <Row spread wrap>
         <AppText variant="caption" color="dim">
-          {formatDate(points[0].date)}
+          {format(points[0].date, 'MMM d')}
         </AppText>
         <TextLink label="How you earned it" onPress={() => navigation.navigate('ScoreHistory')} />
         <AppText variant="caption" color="dim">

@@ -27,14 +27,14 @@ const ROW_PROPS_BY_REASON = {
   correction: { title: 'Result corrected', icon: 'undo-variant', iconColor: 'accent' },
 };
 
-function PointsRow({ reason, points, ...rowProps }) {
+function PointsRow({ reason, points, date, ...rowProps }) {
   return (
     <ListRow
       {...ROW_PROPS_BY_REASON[reason]}
       trailing={
-        <AppText variant="subheading" color={points < 0 ? 'error' : 'success'}>
+<View><AppText variant="subheading" color={points < 0 ? 'error' : 'success'} align="right">
           {formatSignedNumber(points)}
-        </AppText>
+        </AppText>{date && <AppText variant="small" color="dim" align="right">{formatDay(date)}</AppText>}</View>
       }
       {...rowProps}
     />
@@ -49,7 +49,7 @@ function ScoreEventRow({ event }) {
       <PointsRow
         reason={event.reason}
         points={event.delta}
-        subtitle={[event.description, formatDay(event.created_at)].filter(Boolean).join(' · ')}
+        date={event.created_at} subtitle={event.description}
         onPress={tournamentId ? () => openScreen('TournamentDetail', { tournamentId }) : undefined}
       />
     </RowGroup>
@@ -92,7 +92,7 @@ function ScoreTotal({ summary }) {
         </AppText>
         <AppText variant="display">{formatNumber(summary.varsity_score)}</AppText>
         <AppText variant="caption" color="muted">
-          Everyone starts at {formatNumber(summary.starting_score)}. Every change since is below.
+          Every player starts at {formatNumber(summary.starting_score)}.
         </AppText>
       </View>
     </HeroCard>

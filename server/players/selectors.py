@@ -28,7 +28,7 @@ def get_visible_players(viewer: User) -> QuerySet[PlayerProfile]:
 def get_player_or_refuse(players: QuerySet[PlayerProfile], player_id: UUID) -> PlayerProfile:
     player = players.filter(user_id=player_id).first()
     if player is None:
-        raise NotFoundError("This profile isn't available.")
+        raise NotFoundError("This profile is private, or the player has left FirstPick.")
     return player
 
 
