@@ -129,7 +129,8 @@ test.describe('npm run dev explains in one line', () => {
   test('an unknown option', async () => {
     expect(await runUntilExit({ args: ['--restart'] })).toEqual({
       exitCode: 1,
-      output: "Unknown option '--restart'. The options are --reset, --no-demo, --localhost.\n",
+      output:
+        "Unknown option '--restart'. The options are --reset, --no-demo, --localhost, --replay.\n",
     });
   });
 });
