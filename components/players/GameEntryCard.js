@@ -13,7 +13,8 @@ const MILLION = 1_000_000;
 
 /** ["Headshot %", 28] → { label: "Headshot", value: "28%" } */
 function formatStat([name, value]) {
-  const text = Math.abs(value) < MILLION ? formatNumber(value) : `${formatNumber(value / MILLION)}M`;
+  const text =
+    Math.abs(value) < MILLION ? formatNumber(value) : `${formatNumber(value / MILLION)}M`;
   if (!name.endsWith(' %')) return { label: name, value: text };
   return { label: name.slice(0, -2), value: `${text}%` };
 }

@@ -5,6 +5,7 @@ import { usePlayerCountQuery, usePlayerSearchQuery } from '../../hooks/players/u
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useGamesQuery } from '../../hooks/useGamesQuery';
+import { useRefetchActiveQueries } from '../../hooks/useRefetchActiveQueries';
 import { spacing } from '../../styles';
 import {
   describeFilters,
@@ -20,6 +21,7 @@ import {
   EmptyState,
   Notice,
   PagedList,
+  PullToRefresh,
   RemovableChip,
   Row,
   SearchField,
@@ -101,6 +103,7 @@ export function PlayerSearch({ tabs, criteria, onChange }) {
   const nameQuery = useDebouncedValue(criteria.q?.trim());
   const appliedCriteria = pickCriteria({ ...criteria, q: nameQuery });
   const query = usePlayerSearchQuery(appliedCriteria);
+  const refetchActiveQueries = useRefetchActiveQueries();
 
   return (
     <Screen scroll={false} updatedAt={query.dataUpdatedAt}>
@@ -112,6 +115,7 @@ export function PlayerSearch({ tabs, criteria, onChange }) {
         // A new search starts at the top.
         key={JSON.stringify(appliedCriteria)}
         query={query}
+        refreshControl={<PullToRefresh onRefresh={refetchActiveQueries} />}
         header={<ResultsHeader criteria={appliedCriteria} />}
         empty={
           <NoResults

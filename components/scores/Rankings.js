@@ -12,12 +12,13 @@ import {
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useGamesQuery } from '../../hooks/useGamesQuery';
 import { getPagedResults } from '../../hooks/usePagedQuery';
+import { useRefetchActiveQueries } from '../../hooks/useRefetchActiveQueries';
 import { openScreen } from '../../navigation/navigationRef';
 import { spacing } from '../../styles';
 import { formatDateTime, formatTime } from '../../utils/dates';
 import { getGameOptions, getGradYearOptions } from '../../utils/players';
 import { Screen, ScreenTitle } from '../layout';
-import { AppText, ChipRow, Column, EmptyState, FilterChip, PagedList } from '../ui';
+import { AppText, ChipRow, Column, EmptyState, FilterChip, PagedList, PullToRefresh } from '../ui';
 import { OwnRankingRow } from './OwnRankingRow';
 import { Podium, PODIUM_SIZE } from './Podium';
 import { RankingRow } from './RankingRow';
@@ -89,6 +90,7 @@ export function Rankings({ tabs }) {
   const user = useCurrentUser();
   const [filters, setFilters] = useState(NO_RANKING_FILTERS);
   const query = useRankingsQuery(filters);
+  const refetchActiveQueries = useRefetchActiveQueries();
   const rows = getPagedResults(query.data);
   const hasPodium = rows.length >= PODIUM_SIZE;
   const updatedTime = <UpdatedTime computedAt={query.data?.pages[0].computed_at} />;
@@ -105,6 +107,7 @@ export function Rankings({ tabs }) {
         // New filters start at the top.
         key={JSON.stringify(filters)}
         query={query}
+        refreshControl={<PullToRefresh onRefresh={refetchActiveQueries} />}
         items={hasPodium ? rows.slice(PODIUM_SIZE) : rows}
         header={hasPodium && <Podium rows={rows} viewerId={user.id} onPressRow={openProfile} />}
         empty={

@@ -7,6 +7,7 @@ import { MessageButton } from '../../components/messages/MessageButton';
 import { GpaVerificationButton } from '../../components/players/GpaVerificationButton';
 import { PlayerHeader } from '../../components/players/PlayerHeader';
 import { ProfileSections } from '../../components/players/ProfileSections';
+import { ProfileSkeleton } from '../../components/players/ProfileSkeleton';
 import {
   ActionSheet,
   Button,
@@ -15,7 +16,6 @@ import {
   Notice,
   QueryView,
   Row,
-  SkeletonCards,
 } from '../../components/ui';
 import { usePlayerQuery } from '../../hooks/players/usePlayerQuery';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
@@ -89,7 +89,7 @@ export default function PlayerProfileScreen({ navigation, route }) {
       onRefresh={refetchActiveQueries}
       updatedAt={query.dataUpdatedAt}
     >
-      <QueryView query={query} skeleton={<SkeletonCards count={4} height={112} />}>
+      <QueryView query={query} skeleton={<ProfileSkeleton />}>
         {() => (
           <>
             {isOwnProfile && player.visibility === 'recruiters' && (

@@ -32,9 +32,16 @@ function PointsRow({ reason, points, date, ...rowProps }) {
     <ListRow
       {...ROW_PROPS_BY_REASON[reason]}
       trailing={
-<View><AppText variant="subheading" color={points < 0 ? 'error' : 'success'} align="right">
-          {formatSignedNumber(points)}
-        </AppText>{date && <AppText variant="small" color="dim" align="right">{formatDay(date)}</AppText>}</View>
+        <View>
+          <AppText variant="subheading" color={points < 0 ? 'error' : 'success'} align="right">
+            {formatSignedNumber(points)}
+          </AppText>
+          {date && (
+            <AppText variant="small" color="dim" align="right">
+              {formatDay(date)}
+            </AppText>
+          )}
+        </View>
       }
       {...rowProps}
     />
@@ -49,7 +56,8 @@ function ScoreEventRow({ event }) {
       <PointsRow
         reason={event.reason}
         points={event.delta}
-        date={event.created_at} subtitle={event.description}
+        date={event.created_at}
+        subtitle={event.description}
         onPress={tournamentId ? () => openScreen('TournamentDetail', { tournamentId }) : undefined}
       />
     </RowGroup>

@@ -9,7 +9,7 @@ from accounts.models import Role, User
 from accounts.services import complete_onboarding
 from accounts.sessions import end_all_sessions
 from audit.services import record_organizer_action
-from core.errors import ConflictError, ForbiddenError, InvalidFieldError
+from core.errors import ConflictError, ForbiddenError, InvalidFieldError, NotFoundError
 from games.models import Game
 from notifications.models import NotificationKind
 from notifications.services import NotificationDraft, send_notifications
@@ -77,6 +77,9 @@ def create_player(
 @transaction.atomic
 def update_profile(player_id: UUID, changes: dict[str, Any]) -> None:
     player = lock_player(player_id)
+    if not player.is_active:
+        # Deleted since the request began. Saving would reserve the freed gamer tag again.
+        raise NotFoundError
     if changes.get("gpa", player.gpa) != player.gpa:
         player.gpa_verified = False
     for field_name, value in changes.items():

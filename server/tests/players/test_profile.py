@@ -1,7 +1,9 @@
 import pytest
 
 from audit.models import AuditLogEntry
+from core.errors import NotFoundError
 from notifications.models import Notification
+from players.services import update_profile
 from tests.client import create_client
 from tests.factories.accounts import OrganizerFactory
 from tests.factories.games import GameFactory
@@ -75,6 +77,13 @@ def test_taken_tag_changes_nothing():
 
     player.refresh_from_db()
     assert (response.data["code"], player.bio) == ("gamer_tag_taken", "Before")
+
+
+def test_update_of_a_deleted_player_is_refused():
+    player = PlayerFactory(is_active=False, gamer_tag_key=None)
+
+    with pytest.raises(NotFoundError):
+        update_profile(player.pk, {"bio": "After"})
 
 
 def test_second_entry_for_a_game_replaces_the_first():
