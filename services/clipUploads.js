@@ -11,11 +11,12 @@ import { cacheAddedClip } from './clipCache';
 
 /**
  * Uploads a clip, whichever screen is open, and reports through the upload store. Removing the
- * upload from the store cancels it, as sign-out does.
+ * upload from the store cancels it, as sign-out does. A failure shows a toast unless `isOnScreen()`.
  */
 export async function startClipUpload(
   fileUploader,
   { client_id, title, game_id, game_name, file },
+  { isOnScreen = () => false } = {},
 ) {
   const details = { client_id, title, game_id };
   addClipUpload({ ...details, game_name, file, status: 'uploading', progress: 0 });
@@ -36,7 +37,7 @@ export async function startClipUpload(
   } catch (error) {
     if (abortController.signal.aborted) return;
     updateClipUpload(client_id, { status: 'failed', failure_reason: getErrorMessage(error) });
-    showToast(`“${title}” didn't upload.`, { tone: 'danger' });
+    if (!isOnScreen()) showToast(`“${title}” didn't upload.`, { tone: 'danger' });
   } finally {
     unsubscribe();
   }

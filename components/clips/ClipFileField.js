@@ -33,7 +33,7 @@ function EmptyPicker({ isPicking, isInvalid, onPress }) {
       style={[styles.emptyPicker, isInvalid && styles.invalid]}
     >
       <VideoIcon name="tray-arrow-up" isBusy={isPicking} />
-      <AppText variant="subheading" align="center">
+      <AppText variant="subheading" align="center" style={styles.emptyTitle}>
         {isPicking ? 'Getting your video…' : 'Choose a video'}
       </AppText>
       <AppText variant="caption" color="muted" align="center">
@@ -127,6 +127,7 @@ const styles = StyleSheet.create({
     borderStyle: 'dashed',
     borderWidth: 1,
   },
+  emptyTitle: { marginTop: spacing.sm },
   invalid: { borderColor: colors.error },
   icon: {
     width: 52,

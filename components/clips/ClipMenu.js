@@ -38,6 +38,8 @@ export function ClipMenu({ clip, isOwner, visible, onClose, onDeleted }) {
       showErrorToast(error);
       return;
     }
+    // An upload whose reply was lost would otherwise reappear as failed.
+    removeClipUpload(clip.client_id);
     uncacheClip(clip);
     showToast('Clip deleted');
     onDeleted?.();

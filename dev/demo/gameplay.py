@@ -76,8 +76,8 @@ def draw_overlay(draw: ImageDraw.ImageDraw, palette: Palette) -> None:
     x, y = WIDTH / 2, HEIGHT / 2
     for dx, dy in ((1, 0), (-1, 0), (0, 1), (0, -1)):
         draw.line([x + 6 * dx, y + 6 * dy, x + 16 * dx, y + 16 * dy], "#FFFFFF", 2)
-    draw.rounded_rectangle([24, 322, 184, 334], 6, "#FFFFFF30")
-    draw.rounded_rectangle([24, 322, 140, 334], 6, palette.accent)
+    draw.regular_polygon((40, 326, 16), 6, 30, "#00000080", palette.accent, 2)
+    draw.text((64, 326), "100", "#FFFFFF", anchor="lm", font_size=26)
     draw.rounded_rectangle([268, 12, 372, 42], 8, "#00000080")
     draw.text((x, 27), "12 : 11", "#FFFFFF", anchor="mm", font_size=18)
 

@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { checkClipDetails, createLinkClip } from '../../services/api/clips';
 import { cacheAddedClip } from '../../services/clipCache';
 import { startClipUpload } from '../../services/clipUploads';
@@ -7,6 +9,7 @@ import { useServices } from '../useServices';
 
 /** Returns the clip form's submit function. For a file it resolves once the upload has started. */
 export function useClipSubmit(clientId) {
+  const navigation = useNavigation();
   const { fileUploader } = useServices();
   const { data: games } = useGamesQuery();
 
@@ -19,6 +22,6 @@ export function useClipSubmit(clientId) {
     }
     await checkClipDetails(details);
     const gameName = games?.find((game) => game.id === game_id)?.name;
-    startClipUpload(fileUploader, { ...details, game_name: gameName, file });
+    startClipUpload(fileUploader, { ...details, game_name: gameName, file }, { isOnScreen: () => navigation.isFocused() });
   };
 }

@@ -219,6 +219,18 @@ describe('uploading', () => {
     expect(fakeApi.state.clips).toHaveLength(1);
   });
 
+  it('announces a failure after the player leaves the screen', async () => {
+    await openUpload();
+    const releaseUpload = fakeApi.hold('POST /clips');
+    await submitVideo();
+    await press('Back');
+    fakeApi.state.games = [];
+
+    await runAction(releaseUpload);
+
+    expect(await screen.findByText("“Ace on Haven” didn't upload.")).toBeOnTheScreen();
+  });
+
   it('is aborted by sign-out', async () => {
     const { fileUploader } = await openUpload();
     const upload = jest.spyOn(fileUploader, 'upload');
