@@ -65,11 +65,7 @@ export function ClipForm({ form, failedClip, onSubmit }) {
           message={failedClip.failure_reason}
         />
       )}
-      <SegmentedTabs
-        options={SOURCE_OPTIONS}
-        value={source}
-        onChange={selectSource}
-      />
+      <SegmentedTabs options={SOURCE_OPTIONS} value={source} onChange={selectSource} />
       {source === 'link' ? (
         <ClipLinkField form={form} />
       ) : (

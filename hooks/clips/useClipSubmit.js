@@ -22,6 +22,10 @@ export function useClipSubmit(clientId) {
     }
     await checkClipDetails(details);
     const gameName = games?.find((game) => game.id === game_id)?.name;
-    startClipUpload(fileUploader, { ...details, game_name: gameName, file }, { isOnScreen: () => navigation.isFocused() });
+    startClipUpload(
+      fileUploader,
+      { ...details, game_name: gameName, file },
+      { isOnScreen: () => navigation.isFocused() },
+    );
   };
 }

@@ -6,6 +6,7 @@ import { ClipForm } from '../../components/clips/ClipForm';
 import { ClipProgress } from '../../components/clips/ClipProgress';
 import { useClipSubmit } from '../../hooks/clips/useClipSubmit';
 import { usePlayerClips } from '../../hooks/clips/usePlayerClips';
+import { useOwnProfileQuery } from '../../hooks/players/usePlayerQuery';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 
 /** The params `clientId`, `title` and `gameId` make it the retry of a failed clip. */
@@ -16,13 +17,15 @@ export default function ClipUploadScreen({ route: { params = {} } }) {
   const [clientId] = useState(() => params.clientId ?? randomUUID());
   const submitClip = useClipSubmit(clientId);
   const clip = usePlayerClips(user.id).clips.find(({ client_id }) => client_id === clientId);
+  const gameEntries = useOwnProfileQuery().data?.game_entries;
+  const onlyGameId = gameEntries?.length === 1 ? gameEntries[0].game_id : null;
   const form = useForm({
     defaultValues: {
       source: 'upload',
       file: null,
       url: '',
       title: params.title ?? '',
-      game_id: params.gameId ?? null,
+      game_id: params.gameId ?? onlyGameId,
     },
   });
 

@@ -32,7 +32,7 @@ def select_video_stream(container: InputContainer) -> VideoStream:
     streams = [
         stream
         for stream in container.streams.video
-        if Disposition.attached_pic not in stream.disposition
+        if Disposition.attached_pic not in stream.disposition and len(stream.index_entries) > 0
     ]
     if not streams:
         raise UnusableVideoError(NO_VIDEO_MESSAGE)
@@ -49,9 +49,11 @@ def select_audio_stream(container: InputContainer) -> AudioStream | None:
     return next((stream for stream in container.streams.audio if stream.cctx is not None), None)
 
 
-def require_complete(container: InputContainer, stream: Stream) -> None:
-    end_offsets = [entry.pos + entry.size for entry in stream.index_entries]
-    if not end_offsets or max(end_offsets) > (container.size or 0):
+def require_complete(container: InputContainer) -> None:
+    end_offsets = [
+        entry.pos + entry.size for stream in container.streams for entry in stream.index_entries
+    ]
+    if max(end_offsets) > (container.size or 0):
         raise UnusableVideoError(TRUNCATED_MESSAGE)
 
 
@@ -63,7 +65,7 @@ def remux_video(original: IO[bytes], video_path: Path) -> int:
         av.open(video_path, "w", format="mp4", options={"movflags": "+faststart"}) as output,
     ):
         video_stream = select_video_stream(source)
-        require_complete(source, video_stream)
+        require_complete(source)
         tracks: dict[Stream, CopiedTrack | EncodedAudioTrack] = {
             video_stream: VideoTrack(output, video_stream)
         }

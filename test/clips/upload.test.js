@@ -5,6 +5,7 @@ import { Linking } from 'react-native';
 import { queryClient } from '../../services/queryClient';
 import { signOut } from '../../services/session';
 import { buildClip } from '../fake-api/handlers/clips';
+import { buildGameEntry, buildPlayer } from '../fake-api/handlers/players';
 import { buildPickedVideo } from '../fakes/mediaPicker';
 import {
   buildPlayerUser,
@@ -45,6 +46,19 @@ async function finishProcessing(changes) {
   const clip = Object.assign(fakeApi.state.clips[0], changes);
   await emitSocketFrame({ type: 'clip.updated', clip });
 }
+
+it("opens from the profile with the player's only game selected", async () => {
+  const user = buildPlayerUser();
+  fakeApi.state.players = [buildPlayer({ id: user.id, game_entries: [buildGameEntry()] })];
+  await renderApp({ user, route: 'PlayerProfile', params: { playerId: user.id } });
+  await press('Add a clip');
+
+  await press('Choose a video');
+  await fillField('Title', 'Ace on Haven');
+  await press('Upload clip');
+
+  expect(fakeApi.state.clips).toMatchObject([{ game_name: 'Valorant' }]);
+});
 
 describe('picking a video', () => {
   it('opens the library only when the player asks', async () => {

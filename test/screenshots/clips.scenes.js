@@ -19,6 +19,12 @@ test('highlights', async ({ captureStates, demo }) => {
   });
 });
 
+test('profile section', async ({ demo, openApp }) => {
+  const page = await openApp(demo.player, `/players/${demo.player.id}`);
+  await page.getByRole('button', { name: 'Add a clip' }).scrollIntoViewIfNeeded();
+  await capture(page, 'profile-section');
+});
+
 test('tiles and menus', async ({ demo, openApp }) => {
   const [first, second, third] = await listClips(demo.player);
   const unfinished = { thumbnail_url: null, url: null, duration_s: null };

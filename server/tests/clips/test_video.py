@@ -132,6 +132,10 @@ def test_duration_is_measured_from_the_content(convert, video_options):
     assert convert(duration_s=7, audio_codecs=[], **video_options) == 7
 
 
+def test_frames_trimmed_by_an_edit_list_do_not_count(convert):
+    assert convert(duration_s=10, start_s=-3, audio_codecs=[]) == 7
+
+
 def test_three_minutes_are_accepted(convert):
     assert convert(duration_s=180, audio_codecs=[]) == 180
 
@@ -187,4 +191,14 @@ def test_sample_with_a_wrong_unit_length_is_refused(convert, source_path):
     content[content.index(b"mdat") + 4] = 0x7F
 
     with pytest.raises(UnusableVideoError, match=video.UNREADABLE_MESSAGE):
+        convert(bytes(content))
+
+
+def test_video_track_without_frames_is_refused(convert, source_path):
+    content = bytearray(write_video(source_path).read_bytes())
+    # The video track comes last, and its "stsz" box holds the number of frames.
+    count_offset = content.rindex(b"stsz") + 12
+    content[count_offset : count_offset + 4] = bytes(4)
+
+    with pytest.raises(UnusableVideoError, match=video.NO_VIDEO_MESSAGE):
         convert(bytes(content))
