@@ -2,6 +2,7 @@ from django.db import transaction
 from django.test import override_settings
 
 from accounts.models import User
+from demo.applications import load_applications
 from demo.clips import load_clips
 from demo.messages import load_messages
 from demo.people import load_people
@@ -20,6 +21,7 @@ LOADERS = [
     load_ranks,
     load_messages,
     load_reports,
+    load_applications,
 ]
 
 
