@@ -1,11 +1,13 @@
 import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Button } from '../ui';
+import { spacing } from '../../styles';
+import { AppText, Button } from '../ui';
 
 const COOLDOWN_S = 30;
 const MS_PER_SECOND = 1000;
 
-/** Stays disabled for 30 seconds after `sentAt`, in epoch milliseconds. */
+/** Shows a countdown instead for 30 seconds after `sentAt`, in epoch milliseconds. */
 export function ResendCodeButton({ sentAt, onPress }) {
   const [now, setNow] = useState(Date.now);
   const elapsedSeconds = Math.floor(Math.max(now - sentAt, 0) / MS_PER_SECOND);
@@ -18,12 +20,14 @@ export function ResendCodeButton({ sentAt, onPress }) {
     return () => clearInterval(interval);
   }, [isCoolingDown]);
 
+  if (!isCoolingDown) return <Button variant="text" label="Send a new code" onPress={onPress} />;
   return (
-    <Button
-      variant="text"
-      label={isCoolingDown ? `New code in ${COOLDOWN_S - elapsedSeconds} s` : 'Send a new code'}
-      disabled={isCoolingDown}
-      onPress={onPress}
-    />
+    <AppText color="dim" align="center" style={styles.countdown}>
+      Ask for a new code in {COOLDOWN_S - elapsedSeconds} s
+    </AppText>
   );
 }
+
+const styles = StyleSheet.create({
+  countdown: { paddingVertical: spacing.md },
+});

@@ -5,61 +5,69 @@ import { useGamesQuery } from '../../hooks/useGamesQuery';
 import { spacing } from '../../styles';
 import { playSelectionHaptic } from '../../utils/haptics';
 import { getGameEntryValues } from '../../utils/profileForm';
-import { GameEntryFields } from '../players/GameEntryFields';
-import { Card, Column, GameGlyph, Icon, ListRow, QueryView } from '../ui';
+import { AppText, Card, GameGlyph, Icon, QueryView, Row } from '../ui';
 
-function GameChoice({ game, isSelected, onToggle, children }) {
+function GameTile({ game, isSelected, onPress }) {
   return (
-    <Card padded={false} tone={isSelected ? 'accent' : undefined}>
-      <ListRow
-        role="checkbox"
-        aria-label={game.name}
-        aria-checked={isSelected}
-        leading={<GameGlyph gameName={game.name} />}
-        title={game.name}
-        trailing={
-          <Icon
-            name={isSelected ? 'check-circle' : 'plus-circle-outline'}
-            size={26}
-            color={isSelected ? 'accent' : 'dim'}
-          />
-        }
-        onPress={onToggle}
-      />
-      {isSelected && <Column style={styles.fields}>{children}</Column>}
+    <Card
+      role="checkbox"
+      aria-label={game.name}
+      aria-checked={isSelected}
+      padded={false}
+      highlighted={isSelected}
+      onPress={onPress}
+      style={styles.tile}
+    >
+      <GameGlyph gameName={game.name} size={48} />
+      <AppText variant="label" align="center">
+        {game.name}
+      </AppText>
+      {isSelected && <Icon name="check-circle" color="accent" style={styles.check} />}
     </Card>
   );
 }
 
-/** Lists every game, and opens the fields of an entry of `game_entries` under each picked one. */
+/** A grid of every game. Picking one adds an empty entry to `game_entries`. */
 export function GameChoiceFields({ control }) {
   const gamesQuery = useGamesQuery();
   const { fields: entries, append, remove } = useFieldArray({ control, name: 'game_entries' });
+  const findEntryIndex = (game) => entries.findIndex((entry) => entry.game_id === game.id);
 
-  function renderGame(game) {
-    const index = entries.findIndex((entry) => entry.game_id === game.id);
-    const isSelected = index !== -1;
-
-    function toggle() {
-      playSelectionHaptic();
-      if (isSelected) remove(index);
-      else append(getGameEntryValues(game), { shouldFocus: false });
-    }
-
-    return (
-      <GameChoice key={game.id} game={game} isSelected={isSelected} onToggle={toggle}>
-        <GameEntryFields control={control} name={`game_entries.${index}`} game={game} />
-      </GameChoice>
-    );
+  function toggleGame(game) {
+    playSelectionHaptic();
+    const entryIndex = findEntryIndex(game);
+    if (entryIndex === -1) append(getGameEntryValues(game), { shouldFocus: false });
+    else remove(entryIndex);
   }
 
   return (
     <QueryView query={gamesQuery}>
-      {(games) => <Column gap="sm">{games.map(renderGame)}</Column>}
+      {(games) => (
+        <Row wrap style={styles.grid}>
+          {games.map((game) => (
+            <GameTile
+              key={game.id}
+              game={game}
+              isSelected={findEntryIndex(game) !== -1}
+              onPress={() => toggleGame(game)}
+            />
+          ))}
+        </Row>
+      )}
     </QueryView>
   );
 }
 
 const styles = StyleSheet.create({
-  fields: { padding: spacing.md, paddingTop: spacing.xs },
+  grid: { alignItems: 'stretch', justifyContent: 'center' },
+  tile: {
+    width: '31.4%',
+    minHeight: 116,
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xs,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.sm,
+  },
+  check: { position: 'absolute', top: spacing.xs, right: spacing.xs },
 });

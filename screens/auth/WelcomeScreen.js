@@ -10,22 +10,6 @@ import { useSessionStore } from '../../stores/session';
 import { gradients, spacing } from '../../styles';
 
 const MAX_ART_HEIGHT_FRACTION = 0.31;
-const SIGN_OUT_TITLES = new Map([
-  ['account_suspended', 'Account suspended'],
-  ['under_age', "We couldn't create your account"],
-]);
-
-function SignOutNotice({ reason }) {
-  return (
-    <Notice
-      accessible
-      role="alert"
-      tone={SIGN_OUT_TITLES.has(reason.code) ? 'warning' : 'info'}
-      title={SIGN_OUT_TITLES.get(reason.code)}
-      message={reason.message}
-    />
-  );
-}
 
 export default function WelcomeScreen({ navigation }) {
   const { SignInButton: AppleButton } = useServices().appleSignIn;
@@ -47,7 +31,9 @@ export default function WelcomeScreen({ navigation }) {
     >
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <Wordmark />
-        {signOutReason && <SignOutNotice reason={signOutReason} />}
+        {signOutReason && (
+          <Notice accessible role="alert" tone="warning" message={signOutReason.message} />
+        )}
         <View style={styles.hero}>
           <BracketArt width={artWidth} />
           <Column gap="sm">

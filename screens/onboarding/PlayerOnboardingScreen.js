@@ -6,6 +6,7 @@ import { FormScreen } from '../../components/forms';
 import { ScreenTitle } from '../../components/layout';
 import { BirthDateFields } from '../../components/onboarding/BirthDateFields';
 import { GameChoiceFields } from '../../components/onboarding/GameChoiceFields';
+import { GameRankFields } from '../../components/onboarding/GameRankFields';
 import { StepHeader } from '../../components/onboarding/StepHeader';
 import { TermsField } from '../../components/onboarding/TermsField';
 import { ProfileFields } from '../../components/players/ProfileFields';
@@ -25,7 +26,7 @@ function PrivacyFields({ control }) {
   );
 }
 
-/** Each step has a form of its own. `buildBody` gives its part of the request, which `check` tests. */
+/** A step's `buildBody` gives its part of the request, and `check` has the server test that part. */
 function useSteps() {
   const birthForm = useForm({ defaultValues: { birth_month: null, birth_year: '' } });
   const profileForm = useForm({ defaultValues: getProfileValues() });
@@ -52,15 +53,22 @@ function useSteps() {
     },
     {
       title: 'What do you play?',
-      subtitle: 'Coaches search by game and rank, and tournaments need one too.',
+      subtitle: 'Pick the games you compete in.',
       form: gamesForm,
       Fields: GameChoiceFields,
-      buildBody: (values) => ({ game_entries: values.game_entries.map(buildGameEntryBody) }),
       buttonProps: !hasGames && { submitLabel: 'Skip for now', submitVariant: 'secondary' },
     },
     {
+      title: "What's your rank?",
+      subtitle: 'Coaches search by rank and role.',
+      form: gamesForm,
+      Fields: GameRankFields,
+      buildBody: (values) => ({ game_entries: values.game_entries.map(buildGameEntryBody) }),
+      isSkipped: !hasGames,
+    },
+    {
       title: "You're in control",
-      subtitle: 'Your email is never shown. You can change this any time in Settings.',
+      subtitle: 'You can change who sees your profile any time. Your email is never shown.',
       form: privacyForm,
       Fields: PrivacyFields,
       buildBody: (values) => values,
@@ -69,24 +77,29 @@ function useSteps() {
   ];
 }
 
-const getStepBody = (step) => step.buildBody(step.form.getValues());
+const getStepBody = (step) => step.buildBody?.(step.form.getValues());
 
-/** Returns the index of the first step that has a field in `error`, or -1. */
+/** Returns the index of the first step that sent a field of `error`, or -1. */
 function findRefusedStepIndex(steps, error) {
   const fieldNames = Object.keys(error.fields ?? {}).map((path) => path.split('.')[0]);
-  return steps.findIndex(({ form }) => fieldNames.some((name) => name in form.getValues()));
+  return steps.findIndex((step) => fieldNames.some((name) => name in (getStepBody(step) ?? {})));
 }
 
 export default function PlayerOnboardingScreen() {
   const steps = useSteps();
   const [stepIndex, setStepIndex] = useState(0);
   const step = steps[stepIndex];
-  usePreventRemove(stepIndex > 0, () => setStepIndex(stepIndex - 1));
+
+  function moveBy(offset) {
+    setStepIndex(stepIndex + (steps[stepIndex + offset].isSkipped ? 2 * offset : offset));
+  }
+
+  usePreventRemove(stepIndex > 0, () => moveBy(-1));
 
   async function advance() {
     if (stepIndex < steps.length - 1) {
       await step.check?.(getStepBody(step));
-      setStepIndex(stepIndex + 1);
+      moveBy(1);
     } else {
       await completeOnboarding(() => createPlayer(Object.assign({}, ...steps.map(getStepBody))));
     }

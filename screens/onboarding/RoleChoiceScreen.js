@@ -20,7 +20,7 @@ export default function RoleChoiceScreen({ navigation }) {
         </ScreenHeader>
       }
     >
-      <ScreenTitle title="What brings you here?" subtitle="An account keeps the role you pick." />
+      <ScreenTitle title="What brings you here?" subtitle="You can't switch roles later." />
       <RoleCard
         title="I'm a player"
         description="A student who wants to play in college"

@@ -75,6 +75,8 @@ test('a coach signs up, is approved, finds a new player and gets an answer', asy
     await expect(player.getByRole('tab', { name: 'Inbox, 1 unread' })).toBeVisible();
     await player.getByText('Would you like to try out?', { exact: true }).first().click();
     await sendMessage(player, 'Yes, I would love to.');
-    await expect(coach.getByTestId('message-list').getByText('Yes, I would love to.')).toBeVisible();
+    await expect(
+      coach.getByTestId('message-list').getByText('Yes, I would love to.'),
+    ).toBeVisible();
   });
 });

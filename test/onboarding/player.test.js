@@ -37,6 +37,7 @@ async function completeProfileStep() {
 
 async function pickValorant() {
   await press('Valorant', 'checkbox');
+  await press('Continue');
   await selectOption('Valorant rank', 'Diamond');
   await fillField('Exact Valorant rank', 'Diamond 2');
 }
@@ -108,6 +109,17 @@ it('returns to the gamer tag when it was taken during the later steps', async ()
   expect(screen.getByLabelText('Display name')).toHaveDisplayValue('Theo P.');
 });
 
+it('returns to the ranks when the server refuses one', async () => {
+  const message = 'Remove the phone number.';
+  fakeApi.refuse('POST /players', { message, fields: { 'game_entries.0.rank_label': message } });
+  await fillAllSteps();
+
+  await press('Create my profile');
+
+  expect(screen.getByText(message)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Exact Valorant rank')).toHaveDisplayValue('Diamond 2');
+});
+
 it('keeps the answers of later steps after going back', async () => {
   await completeProfileStep();
   await pickValorant();
@@ -130,6 +142,7 @@ it('asks before Back discards the answers', async () => {
 it('needs a rank for a picked game', async () => {
   await completeProfileStep();
   await press('Valorant', 'checkbox');
+  await press('Continue');
 
   await press('Continue');
 
@@ -140,7 +153,10 @@ it("keeps one game's answers when an earlier pick is undone", async () => {
   await completeProfileStep();
   await press('Rocket League', 'checkbox');
   await pickValorant();
+  await press('Continue');
+  await press('Back');
   await press('Rocket League', 'checkbox');
+  await press('Continue');
   await press('Continue');
   await fillPrivacyStep();
 

@@ -31,7 +31,7 @@ test('suspended', async ({ openApp, demo }) => {
   const page = await openApp(demo.player, '/', {
     beforeLoad: (newPage) => stubApi(newPage, '/me', refusal, 401),
   });
-  await expect(page.getByText('Account suspended')).toBeVisible();
+  await expect(page.getByText(/Your account is suspended/)).toBeVisible();
   await capture(page, 'welcome-suspended');
 });
 
@@ -51,12 +51,13 @@ test('player onboarding', async ({ openApp, signIn, demo }) => {
 
   await page.getByLabel('Gamer tag').fill(generateName('tag'));
   await entry.clickContinue(page);
-  await expect(page.getByText('What do you play?')).toBeVisible();
+  await entry.pickGame(page, 'Valorant');
   await capture(page, 'player-games');
 
-  await entry.fillGamesStep(page);
+  await entry.clickContinue(page);
+  await entry.fillRankStep(page);
   await page.getByRole('radio', { name: 'Duelist' }).click();
-  await capture(page, 'player-game-picked');
+  await capture(page, 'player-ranks');
 
   await entry.clickContinue(page);
   await entry.fillPrivacyStep(page);

@@ -1,6 +1,6 @@
 // Steps of sign-in and onboarding, done through the screens.
 
-export const TERMS_LABEL = /I accept the terms/;
+const TERMS_LABEL = /I accept the terms/;
 
 export async function requestCode(page, email) {
   await page.getByRole('button', { name: 'Continue with email' }).click();
@@ -32,8 +32,9 @@ export async function fillProfileStep(page, { name, gamerTag }) {
   await page.getByLabel('GPA').fill('3.6');
 }
 
-export async function fillGamesStep(page) {
-  await page.getByRole('checkbox', { name: 'Valorant' }).click();
+export const pickGame = (page, name) => page.getByRole('checkbox', { name }).click();
+
+export async function fillRankStep(page) {
   await page.getByRole('combobox', { name: 'Valorant rank' }).selectOption({ label: 'Ascendant' });
   await page.getByLabel('Exact Valorant rank').fill('Ascendant 2');
 }
@@ -49,7 +50,9 @@ export async function onboardPlayer(page, profile) {
   await clickContinue(page);
   await fillProfileStep(page, profile);
   await clickContinue(page);
-  await fillGamesStep(page);
+  await pickGame(page, 'Valorant');
+  await clickContinue(page);
+  await fillRankStep(page);
   await clickContinue(page);
   await fillPrivacyStep(page);
   await page.getByRole('button', { name: 'Create my profile' }).click();
