@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { useSocketEvent } from '../../hooks/realtime/useSocketEvent';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { refreshCurrentUser } from '../../services/session';
 import { Button, Notice } from '../ui';
 
 /** Explains a pending or rejected application. It renders nothing for a verified recruiter. */
@@ -8,6 +10,11 @@ export function RecruiterStatusSection() {
   const navigation = useNavigation();
   const { status, school, rejection_reason: rejectionReason } = useCurrentUser().recruiter;
   const openEditor = () => navigation.navigate('EditRecruiter');
+
+  // No event announces a decision that was made before the socket was ready.
+  useSocketEvent('ready', () => {
+    if (status === 'pending') refreshCurrentUser();
+  });
 
   if (status === 'pending') {
     return (

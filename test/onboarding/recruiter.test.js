@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import {
   buildNewUser,
   buildRecruiterUser,
+  emitSocketFrame,
   fakeApi,
   fillField,
   getCurrentRoute,
@@ -137,6 +138,16 @@ describe('after applying', () => {
     await press('Submit for verification');
 
     expect(await screen.findByText(PENDING_TITLE)).toBeOnTheScreen();
+  });
+
+  it.each(['account.updated', 'ready'])('shows a decision after the frame %s', async (type) => {
+    const user = buildRecruiterUser({ recruiter: { status: 'pending' } });
+    await renderApp({ user });
+    Object.assign(user.recruiter, { status: 'rejected', rejection_reason: 'Not on staff.' });
+
+    await emitSocketFrame({ type });
+
+    expect(await screen.findByText('Not on staff.')).toBeOnTheScreen();
   });
 
   it('shows no notice to a verified recruiter', async () => {
