@@ -5,7 +5,7 @@ import { subHours } from 'date-fns/subHours';
 
 export const CAPACITY_OPTIONS = [4, 8, 16, 32, 64, 128, 256].map((capacity) => ({
   value: capacity,
-  label: String(capacity),
+  label: `${capacity} players`,
 }));
 
 const DEFAULT_LEAD_DAYS = 7;

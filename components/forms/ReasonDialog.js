@@ -6,7 +6,15 @@ import { FormError } from './FormError';
 import { TextField } from './TextField';
 
 /** Mount it to show it. `presets` are `{ label, reason }`, and `onSubmit(reason)` is awaited. */
-export function ReasonDialog({ title, message, submitLabel, presets, onSubmit, onClose }) {
+export function ReasonDialog({
+  title,
+  message,
+  submitLabel,
+  cancelLabel = 'Cancel',
+  presets,
+  onSubmit,
+  onClose,
+}) {
   const form = useForm({ defaultValues: { reason: '' } });
   const submit = useFormSubmit(form, ({ reason }) => onSubmit(reason));
 
@@ -20,7 +28,7 @@ export function ReasonDialog({ title, message, submitLabel, presets, onSubmit, o
         <>
           <FormError control={form.control} />
           <Button variant="danger" label={submitLabel} onPress={submit} />
-          <Button variant="secondary" label="Cancel" onPress={onClose} />
+          <Button variant="secondary" label={cancelLabel} onPress={onClose} />
         </>
       }
     >

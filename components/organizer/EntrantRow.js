@@ -1,15 +1,16 @@
 import { formatNumber } from '../../utils/numbers';
-import { Avatar, Badge, Card, ListRow } from '../ui';
+import { Avatar, Card, Icon, ListRow } from '../ui';
 
-function getBadge(entrant) {
-  if (entrant.is_disqualified) return { label: 'Disqualified', tone: 'danger' };
+function getStatus(entrant) {
+  if (entrant.is_disqualified) return { label: 'Disqualified', icon: 'cancel', color: 'error' };
   const isAwaitingSeed = entrant.seed === null && entrant.status === 'checked_in';
-  return isAwaitingSeed ? { label: 'Checked in', tone: 'success', icon: 'check' } : null;
+  return isAwaitingSeed ? { label: 'Checked in', icon: 'check-circle', color: 'success' } : null;
 }
 
 export function EntrantRow({ entrant, onPress }) {
-  const badge = getBadge(entrant);
+  const status = getStatus(entrant);
   const details = [
+    status?.label,
     entrant.seed !== null && `Seed ${entrant.seed}`,
     entrant.varsity_score !== null && `Score ${formatNumber(entrant.varsity_score)}`,
   ];
@@ -20,7 +21,7 @@ export function EntrantRow({ entrant, onPress }) {
         leading={<Avatar name={entrant.gamer_tag} />}
         title={entrant.gamer_tag}
         subtitle={details.filter(Boolean).join(' · ')}
-        trailing={badge ? <Badge {...badge} /> : undefined}
+        trailing={status ? <Icon name={status.icon} size={22} color={status.color} /> : undefined}
         onPress={onPress}
       />
     </Card>

@@ -12,8 +12,14 @@ import {
   removeEntrant,
 } from '../../services/api/organizerTournaments';
 import { showToast } from '../../stores/toast';
+import { ReasonDialog } from '../forms';
 import { ActionSheet } from '../ui';
-import { ReasonDialog } from './ReasonDialog';
+
+const DISQUALIFICATION_PRESETS = [
+  { label: 'Cheating', reason: 'Cheating is against the tournament rules.' },
+  { label: 'Conduct', reason: 'Your conduct broke the community rules.' },
+  { label: 'Dropped out', reason: 'You left the tournament.' },
+];
 
 /** The actions on an entrant. `sheet` is a `useSheetTarget` whose target is the entrant. */
 export function EntrantSheet({ tournament, sheet }) {
@@ -39,6 +45,7 @@ export function EntrantSheet({ tournament, sheet }) {
 
   async function disqualifyWithReason(reason) {
     await sendDisqualification({ ...target, reason });
+    setIsDisqualifying(false);
     showToast(`${gamerTag} was disqualified`);
   }
 
@@ -81,11 +88,10 @@ export function EntrantSheet({ tournament, sheet }) {
       {isDisqualifying && (
         <ReasonDialog
           title={`Disqualify ${gamerTag}?`}
-          message="They forfeit their current or next match. Earlier results stand."
-          hint="The player sees this."
-          confirmLabel="Disqualify player"
-          cancelLabel="Cancel"
-          onConfirm={disqualifyWithReason}
+          message="They forfeit their current or next match. Earlier results stand. They see your reason."
+          submitLabel="Disqualify player"
+          presets={DISQUALIFICATION_PRESETS}
+          onSubmit={disqualifyWithReason}
           onClose={() => setIsDisqualifying(false)}
         />
       )}

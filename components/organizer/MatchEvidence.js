@@ -4,22 +4,31 @@ import { Notice } from '../ui';
 
 const REPORT_NOTICES = {
   partial: { tone: 'neutral', title: 'One player has reported' },
-  agreed: { tone: 'success', title: 'Both players report the same score' },
-  conflicting: { tone: 'danger', title: 'The players report different scores' },
+  conflicting: { tone: 'danger', title: 'The players disagree' },
 };
 
-/** What each player says the score was, one line each. */
-function describeReports(match) {
-  const reports = match.score_reports;
-  if (match.report_status === 'agreed') return describeScore(match, reports[0]);
-  return reports
-    .map((report) => `${getGamerTag(match, report.player_id)} says ${describeScore(match, report)}`)
-    .join('\n');
+/** "voltage says they won 2–1" */
+function describeReport(match, { player_id, score_a, score_b }) {
+  const [ownScore, otherScore] =
+    player_id === match.player_a ? [score_a, score_b] : [score_b, score_a];
+  const verb = ownScore > otherScore ? 'won' : 'lost';
+  return `${getGamerTag(match, player_id)} says they ${verb} ${ownScore}–${otherScore}`;
 }
 
 export function ScoreReports({ match }) {
-  if (match.score_reports.length === 0) return null;
-  return <Notice {...REPORT_NOTICES[match.report_status]} message={describeReports(match)} />;
+  const reports = match.score_reports;
+  if (reports.length === 0) return null;
+  if (match.report_status === 'agreed') {
+    return (
+      <Notice
+        tone="success"
+        title={describeScore(match, reports[0])}
+        message="Both players report this score."
+      />
+    );
+  }
+  const message = reports.map((report) => describeReport(match, report)).join('\n');
+  return <Notice {...REPORT_NOTICES[match.report_status]} message={message} />;
 }
 
 export function OpenDispute({ match }) {

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { formatDateTime } from '../../utils/dates';
 import { describePosition, getQueueBadge } from '../../utils/organizerLabels';
 import { AppText, Badge, Card, Column, Row } from '../ui';
 import { MatchupRows } from './MatchupRows';
@@ -18,6 +19,11 @@ export function MatchSummary({ match, showsTournament = true, trailing }) {
           <AppText variant="caption" color="muted">
             {describePosition(match)}
           </AppText>
+          {match.state === 'ready' && (
+            <AppText variant="caption" color="dim">
+              {formatDateTime(match.scheduled_at)}
+            </AppText>
+          )}
         </Column>
         <Badge {...getQueueBadge(match)} />
         {trailing}

@@ -1,7 +1,7 @@
 import { useGamesQuery } from '../../hooks/useGamesQuery';
 import { getGameOptions } from '../../utils/players';
 import { CAPACITY_OPTIONS, SCHEDULE_RULES } from '../../utils/tournamentForm';
-import { ChoiceField, DateTimeField, FormScreen, SelectField, TextField } from '../forms';
+import { DateTimeField, FormScreen, SelectField, TextField } from '../forms';
 import { AppText, QueryView, SectionHeading, SkeletonCards } from '../ui';
 
 const FIELD_HEIGHT = 76;
@@ -33,11 +33,12 @@ function SetupFields({ control, state, hasEntrants }) {
   return (
     <>
       <GameField control={control} isLocked={hasEntrants} />
-      <ChoiceField
+      <SelectField
         control={control}
         name="capacity"
         label="Capacity"
         options={CAPACITY_OPTIONS}
+        rules={{ required: 'Pick a capacity.' }}
         hint="Single elimination. The bracket shrinks to fit the players who enter."
       />
       <SectionHeading title="Schedule" />

@@ -8,7 +8,9 @@ import { AppText, Badge, Card, Column, GameBanner, Row, StatColumns } from '../u
 export function TournamentSummaryCard({ tournament }) {
   const stats = [
     { label: 'Entrants', value: `${tournament.registered_count}/${tournament.capacity}` },
-    { label: 'Checked in', value: tournament.checked_in_count },
+    tournament.round_count > 0
+      ? { label: 'Rounds', value: tournament.round_count }
+      : { label: 'Checked in', value: tournament.checked_in_count },
     { label: 'Scouting', value: tournament.scouting_count },
   ];
 

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { ReasonDialog } from '../../components/forms';
 import { Screen } from '../../components/layout';
 import { QueueTiles } from '../../components/organizer/QueueTiles';
-import { ReasonDialog } from '../../components/organizer/ReasonDialog';
 import { TournamentSummaryCard } from '../../components/organizer/TournamentSummaryCard';
 import {
   Button,
@@ -26,10 +26,15 @@ import { showToast } from '../../stores/toast';
 import { formatDateTime } from '../../utils/dates';
 import { formatCount } from '../../utils/numbers';
 
+const CANCELLATION_PRESETS = [
+  { label: 'Too few players', reason: 'Not enough players entered.' },
+  { label: 'Game outage', reason: "The game's servers are down." },
+];
+
 const isFinished = ({ state }) => state === 'complete' || state === 'cancelled';
 
 function getStatusNotice(tournament) {
-  const checkInText = `Check-in: ${formatDateTime(tournament.check_in_opens)}.`;
+  const checkInText = `Check-in opens: ${formatDateTime(tournament.check_in_opens)}.`;
   return {
     draft: {
       icon: 'eye-off-outline',
@@ -91,6 +96,7 @@ function CancelRow({ tournament }) {
 
   async function cancelWithReason(reason) {
     await sendCancellation({ tournamentId: tournament.id, reason });
+    setIsConfirming(false);
     showToast('Tournament cancelled');
   }
 
@@ -107,11 +113,11 @@ function CancelRow({ tournament }) {
       {isConfirming && (
         <ReasonDialog
           title={`Cancel ${tournament.name}?`}
-          message="This can't be undone. Players keep their match points, and no awards are paid."
-          hint="Everyone who opens the tournament sees this."
-          confirmLabel="Yes, cancel it"
+          message="This can't be undone. Players keep their match points, and no awards are paid. Everyone sees your reason."
+          presets={CANCELLATION_PRESETS}
+          submitLabel="Yes, cancel it"
           cancelLabel="Keep tournament"
-          onConfirm={cancelWithReason}
+          onSubmit={cancelWithReason}
           onClose={() => setIsConfirming(false)}
         />
       )}

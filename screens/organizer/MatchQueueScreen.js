@@ -67,7 +67,7 @@ function MatchQueue({ tournamentId, initialQueue, counts }) {
   const resultSheet = useSheetTarget();
   const queueOptions = QUEUE_NAMES.map((name) => ({
     value: name,
-    label: `${MATCH_QUEUES[name].label} ${counts[name]}`,
+    label: `${MATCH_QUEUES[name].label} · ${counts[name]}`,
   }));
   const canStartAll = tournamentId && filters.queue === 'ready' && counts.ready > 1;
 

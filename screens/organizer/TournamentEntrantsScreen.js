@@ -21,7 +21,7 @@ function EntrantList({ tournament, onBack }) {
   const summary = [
     tournament.name,
     formatCount(tournament.registered_count, 'entrant'),
-    `${tournament.checked_in_count} checked in`,
+    tournament.round_count === 0 && `${tournament.checked_in_count} checked in`,
   ];
   const emptyProps = searchText
     ? {
@@ -49,7 +49,7 @@ function EntrantList({ tournament, onBack }) {
               maxLength={40}
             />
             <AppText variant="caption" color="dim">
-              {summary.join(' · ')}
+              {summary.filter(Boolean).join(' · ')}
             </AppText>
           </>
         }

@@ -107,9 +107,10 @@ describe('Entrants', () => {
 
     await press(/kestrel/);
     await press(/Disqualify/);
+    await press('Cheating');
     await press('Disqualify player');
 
-    expect(await screen.findByText('Disqualified')).toBeOnTheScreen();
+    expect(await screen.findByText(/^Disqualified · /)).toBeOnTheScreen();
   });
 
   it('lifts a disqualification', async () => {

@@ -48,7 +48,7 @@ it('shows both sides of conflicting reports, with nothing to confirm', async () 
   await renderAsOrganizer('MatchQueue');
 
   expect(
-    await screen.findByText('voltage says voltage won 2–0 kestrel says kestrel won 2–1'),
+    await screen.findByText('voltage says they won 2–0 kestrel says they won 2–1'),
   ).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Confirm' })).toBeNull();
 });
@@ -71,7 +71,7 @@ it('starts all ready matches of one tournament', async () => {
   await press('Start all 2 matches');
   await press('Start matches');
 
-  expect(await screen.findByRole('radio', { name: 'Live 2' })).toBeOnTheScreen();
+  expect(await screen.findByRole('radio', { name: 'Live · 2' })).toBeOnTheScreen();
 });
 
 it("finds a player's match in any state", async () => {

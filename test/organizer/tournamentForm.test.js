@@ -19,7 +19,7 @@ async function fillNewTournament() {
 
 it('creates a tournament and opens it for managing', async () => {
   await fillNewTournament();
-  await press('64', 'radio');
+  await selectOption('Capacity', '64 players');
   await pickTime('Starts', '2099-03-14T19:00:42-04:00');
 
   await press('Create tournament');
@@ -72,11 +72,11 @@ it('shows a refusal beside its field and keeps the input', async () => {
   fakeApi.refuse(UPDATE_ROUTE, { message, fields: { capacity: message } });
   await renderAsOrganizer('EditTournament', { tournamentId: addTournament().id });
 
-  await press('4', 'radio');
+  await selectOption('Capacity', '4 players');
   await press('Save');
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
-  expect(screen.getByRole('radio', { name: '4' })).toBeChecked();
+  expect(screen.getByText('4 players', { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
 it('offers no schedule for a live tournament', async () => {
