@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from core.events import get_tournament_group, publish_frame
+from core.events import get_tournament_group, publish_frame, publish_frames
 from tournaments.models import Match
 from tournaments.selectors.match_rows import list_public_matches
 
@@ -20,6 +20,8 @@ def publish_match_updates(tournament_id: UUID, match_ids: Sequence[UUID]) -> Non
     if len(match_ids) > MAX_MATCH_EVENT_COUNT:
         publish_bracket_changed(tournament_id)
         return
-    for match in list_public_matches(Match.objects.filter(id__in=match_ids)):
-        frame = {"type": "match.updated", "tournament_id": tournament_id, "match": match}
-        publish_frame(get_tournament_group(tournament_id), frame)
+    group = get_tournament_group(tournament_id)
+    publish_frames(
+        (group, {"type": "match.updated", "tournament_id": tournament_id, "match": match})
+        for match in list_public_matches(Match.objects.filter(id__in=match_ids))
+    )
