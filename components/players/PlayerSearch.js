@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { usePlayerCountQuery, usePlayerSearchQuery } from '../../hooks/players/usePlayerSearch';
@@ -14,6 +13,8 @@ import {
   removeCriteria,
 } from '../../utils/searchCriteria';
 import { Screen } from '../layout';
+import { BookmarkablePlayerCard } from '../recruiting/BookmarkablePlayerCard';
+import { SaveSearchButton } from '../recruiting/SaveSearchButton';
 import {
   AppText,
   ChipRow,
@@ -26,7 +27,6 @@ import {
   Row,
   SearchField,
 } from '../ui';
-import { PlayerCard } from './PlayerCard';
 import { SearchFilterButton } from './SearchFilterButton';
 
 function SearchControls({ criteria, onChange }) {
@@ -72,6 +72,7 @@ function ResultsHeader({ criteria }) {
         <AppText variant="caption" color="dim" aria-live="polite">
           {count ? `${formatPlayerCount(count)} · by Varsity Score` : 'By Varsity Score'}
         </AppText>
+        <SaveSearchButton criteria={criteria} />
       </Row>
     </>
   );
@@ -99,7 +100,6 @@ function NoResults({ hasCriteria, onClear }) {
 
 /** The search screen's body. `tabs` go above the search field. */
 export function PlayerSearch({ tabs, criteria, onChange }) {
-  const navigation = useNavigation();
   const nameQuery = useDebouncedValue(criteria.q?.trim());
   const appliedCriteria = pickCriteria({ ...criteria, q: nameQuery });
   const query = usePlayerSearchQuery(appliedCriteria);
@@ -124,11 +124,7 @@ export function PlayerSearch({ tabs, criteria, onChange }) {
           />
         }
         renderItem={({ item }) => (
-          <PlayerCard
-            player={item}
-            gameId={appliedCriteria.game_id}
-            onPress={() => navigation.navigate('PlayerProfile', { playerId: item.id })}
-          />
+          <BookmarkablePlayerCard player={item} gameId={appliedCriteria.game_id} />
         )}
       />
     </Screen>

@@ -7,6 +7,7 @@ from demo.clips import load_clips
 from demo.messages import load_messages
 from demo.people import load_people
 from demo.ranks import load_ranks
+from demo.recruiting import load_recruiting
 from demo.reports import load_reports
 from demo.schools import load_schools
 from demo.tournaments import load_tournaments
@@ -22,6 +23,7 @@ LOADERS = [
     load_messages,
     load_reports,
     load_applications,
+    load_recruiting,
 ]
 
 

@@ -1,3 +1,5 @@
+import { ALL_ROLES } from '../audiences';
+
 export const schoolsRoutes = [
   {
     // The other roles have Schools as a tab.
@@ -6,5 +8,29 @@ export const schoolsRoutes = [
     path: 'schools',
     options: { headerShown: true },
     getComponent: () => require('../../screens/schools/SchoolsScreen').default,
+  },
+  {
+    name: 'SchoolProfile',
+    roles: ALL_ROLES,
+    path: 'schools/:schoolId',
+    getComponent: () => require('../../screens/schools/SchoolProfileScreen').default,
+  },
+  {
+    name: 'EditSchool',
+    roles: ['recruiter'],
+    path: 'my-school/edit',
+    getComponent: () => require('../../screens/schools/EditSchoolScreen').default,
+  },
+  {
+    name: 'EditOpening',
+    roles: ['recruiter'],
+    path: 'my-school/opening',
+    getComponent: () => require('../../screens/schools/EditOpeningScreen').default,
+  },
+  {
+    name: 'SchoolActivity',
+    roles: ['player'],
+    path: 'school-activity',
+    getComponent: () => require('../../screens/schools/SchoolActivityScreen').default,
   },
 ];

@@ -1,4 +1,5 @@
 import { Screen } from '../../components/layout';
+import { SchoolActivitySection } from '../../components/schools/SchoolActivitySection';
 import { ScoreSection } from '../../components/scores/ScoreSection';
 import { ListRow, RowGroup } from '../../components/ui';
 import { useUnreadMessageCount } from '../../hooks/messages/useUnreadMessageCount';
@@ -18,6 +19,7 @@ export default function PlayerHomeScreen({ navigation }) {
   return (
     <Screen onRefresh={refetchActiveQueries} updatedAt={dataUpdatedAt}>
       <ScoreSection />
+      <SchoolActivitySection />
       <RowGroup>
         <ListRow
           icon="message-text"

@@ -1,11 +1,38 @@
-import { Screen, ScreenTitle } from '../../components/layout';
+import { Screen } from '../../components/layout';
 import { RecruiterStatusSection } from '../../components/recruiters/RecruiterStatusSection';
+import {
+  InterestedPlayersSection,
+  NewPlayersSection,
+  SavedPlayersSection,
+} from '../../components/recruiting/HomeSections';
+import { PipelineSummary } from '../../components/recruiting/PipelineSummary';
+import { hasDisplayableData, QueryView, SkeletonCards } from '../../components/ui';
+import { useRecruiterHomeQuery } from '../../hooks/recruiting/useRecruitingQueries';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useRefetchActiveQueries } from '../../hooks/useRefetchActiveQueries';
 
 export default function RecruiterHomeScreen() {
+  const { school } = useCurrentUser().recruiter;
+  const query = useRecruiterHomeQuery();
+  const refetchActiveQueries = useRefetchActiveQueries();
+
   return (
-    <Screen>
-      <ScreenTitle title="Home" />
+    <Screen onRefresh={refetchActiveQueries} updatedAt={query.dataUpdatedAt}>
       <RecruiterStatusSection />
+      <QueryView compact query={query} skeleton={<SkeletonCards count={3} height={150} />}>
+        {(home) => (
+          <>
+            <PipelineSummary schoolName={school.name} stageCounts={home.stage_counts} />
+            <NewPlayersSection home={home} />
+          </>
+        )}
+      </QueryView>
+      {hasDisplayableData(query) && (
+        <>
+          <InterestedPlayersSection home={query.data} />
+          <SavedPlayersSection home={query.data} />
+        </>
+      )}
     </Screen>
   );
 }

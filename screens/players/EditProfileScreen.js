@@ -6,6 +6,7 @@ import { FormScreen, TextField } from '../../components/forms';
 import { Screen } from '../../components/layout';
 import { ProfileFields } from '../../components/players/ProfileFields';
 import { VisibilityField } from '../../components/players/VisibilityField';
+import { CommitmentSection } from '../../components/schools/CommitmentSection';
 import {
   GameGlyph,
   ListRow,
@@ -105,6 +106,9 @@ function ProfileForm({ profile }) {
         <GameEntryRows entries={profile.game_entries} />
       </Section>
       <HighlightsSection playerId={profile.id} />
+      {profile.committed_school && (
+        <CommitmentSection school={profile.committed_school} isCommitted />
+      )}
     </FormScreen>
   );
 }

@@ -8,6 +8,7 @@ import { GpaVerificationButton } from '../../components/players/GpaVerificationB
 import { PlayerHeader } from '../../components/players/PlayerHeader';
 import { ProfileSections } from '../../components/players/ProfileSections';
 import { ProfileSkeleton } from '../../components/players/ProfileSkeleton';
+import { SavePlayerButton } from '../../components/recruiting/SavePlayerButton';
 import {
   ActionSheet,
   Button,
@@ -18,6 +19,7 @@ import {
   Row,
 } from '../../components/ui';
 import { usePlayerQuery } from '../../hooks/players/usePlayerQuery';
+import { useRecordProfileView } from '../../hooks/recruiting/useRecordProfileView';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useRefetchActiveQueries } from '../../hooks/useRefetchActiveQueries';
 import { gradients } from '../../styles';
@@ -46,8 +48,10 @@ function ProfileMenu({ player }) {
 }
 
 function RecruiterActions({ player }) {
+  useRecordProfileView(player.id);
   return (
     <Row style={styles.actions}>
+      <SavePlayerButton player={player} />
       <MessageButton playerId={player.id} style={styles.mainAction} />
     </Row>
   );

@@ -1,0 +1,17 @@
+import { useSavePlayer } from '../../hooks/recruiting/useSavePlayer';
+import { openScreen } from '../../navigation/navigationRef';
+import { Button } from '../ui';
+
+/** The button of a player's profile. Once saved, it opens the stage and note. */
+export function SavePlayerButton({ player }) {
+  const { isSaved, save } = useSavePlayer(player);
+  return (
+    <Button
+      variant={isSaved ? 'selected' : 'secondary'}
+      icon={isSaved ? 'bookmark' : 'bookmark-outline'}
+      label={isSaved ? 'Saved' : 'Save'}
+      aria-label={isSaved ? 'Saved. Edit stage and note' : 'Save'}
+      onPress={isSaved ? () => openScreen('SavedPlayer', { playerId: player.id }) : save}
+    />
+  );
+}

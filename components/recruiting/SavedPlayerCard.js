@@ -1,0 +1,44 @@
+import { StyleSheet } from 'react-native';
+
+import { openScreen } from '../../navigation/navigationRef';
+import { PlayerCard } from '../players/PlayerCard';
+import { AppText, Divider, IconButton, Row } from '../ui';
+import { StageBadge } from './StageBadge';
+
+/** A saved player with stage and note. Other props override those of the PlayerCard. */
+export function SavedPlayerCard({ savedPlayer, ...cardProps }) {
+  const { player, stage, note } = savedPlayer;
+  const params = { playerId: player.id };
+  return (
+    <PlayerCard
+      player={player}
+      onPress={() => openScreen('PlayerProfile', params)}
+      action={
+        <IconButton
+          icon="note-edit-outline"
+          color="accent"
+          label={`Edit stage and note for ${player.display_name}`}
+          onPress={() => openScreen('SavedPlayer', params)}
+        />
+      }
+      {...cardProps}
+    >
+      <Divider />
+      <Row>
+        <StageBadge stage={stage} />
+        <AppText
+          variant="caption"
+          color={note ? 'muted' : 'dim'}
+          numberOfLines={2}
+          style={styles.note}
+        >
+          {note || 'No note yet'}
+        </AppText>
+      </Row>
+    </PlayerCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { flex: 1 },
+});

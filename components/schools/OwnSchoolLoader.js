@@ -1,0 +1,29 @@
+import { useSchoolQuery } from '../../hooks/schools/useSchoolQueries';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useGamesQuery } from '../../hooks/useGamesQuery';
+import { Screen } from '../layout';
+import { EmptyState, hasDisplayableData, QueryFallback } from '../ui';
+
+/** Renders `children({ school, games })` once the viewer's school is loaded and editable. */
+export function OwnSchoolLoader({ title, children }) {
+  const schoolQuery = useSchoolQuery(useCurrentUser().recruiter.school.id);
+  const gamesQuery = useGamesQuery();
+  const missingQuery = [schoolQuery, gamesQuery].find((query) => !hasDisplayableData(query));
+
+  if (!missingQuery && schoolQuery.data.can_edit) {
+    return children({ school: schoolQuery.data, games: gamesQuery.data });
+  }
+  return (
+    <Screen title={title}>
+      {missingQuery ? (
+        <QueryFallback query={missingQuery} />
+      ) : (
+        <EmptyState
+          icon="shield-lock-outline"
+          title="Verification needed"
+          message="You can edit your school once FirstPick has verified you."
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,23 @@
+import { openScreen } from '../../navigation/navigationRef';
+import { formatTimeAgo } from '../../utils/dates';
+import { Avatar, ListRow } from '../ui';
+import { FitBadge } from './FitBadge';
+import { isFullFit } from './schoolText';
+
+/** `activity` is a row of GET /me/profile-views or of GET /me/scouting-schools. */
+export function SchoolActivityRow({ activity }) {
+  const { school } = activity;
+  return (
+    <ListRow
+      leading={<Avatar square name={school.name} imageUrl={school.logo_url} />}
+      title={school.name}
+      subtitle={
+        activity.viewed_at
+          ? `Viewed your profile · ${formatTimeAgo(activity.viewed_at)}`
+          : `Scouting ${activity.tournament_name}`
+      }
+      trailing={isFullFit(school.fit) ? <FitBadge fit={school.fit} /> : undefined}
+      onPress={() => openScreen('SchoolProfile', { schoolId: school.id })}
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native';
+
+import { openScreen } from '../../navigation/navigationRef';
+import { formatCount } from '../../utils/numbers';
+import { AppText, Avatar, Badge, Card, Icon, Row } from '../ui';
+import { FitBadge } from './FitBadge';
+import { formatSchoolLocation } from './schoolText';
+
+export function SchoolCard({ school }) {
+  const hasBadges = school.is_committed || school.offers_scholarship || school.opening_count > 0;
+  return (
+    <Card onPress={() => openScreen('SchoolProfile', { schoolId: school.id })}>
+      <Row gap="md">
+        <Avatar square size={48} name={school.name} imageUrl={school.logo_url} />
+        <View style={styles.text}>
+          <AppText variant="bodyStrong">{school.name}</AppText>
+          <AppText variant="caption" color="dim">
+            {formatSchoolLocation(school)}
+          </AppText>
+        </View>
+        {school.is_followed && <Icon name="heart" color="error" label="Following" />}
+        <Icon name="chevron-right" size={22} color="dim" />
+      </Row>
+      {school.game_names.length > 0 && (
+        <AppText variant="caption" color="muted" numberOfLines={2}>
+          {school.game_names.join(' · ')}
+        </AppText>
+      )}
+      {hasBadges && (
+        <Row wrap>
+          {school.is_committed && <Badge tone="warning" icon="handshake" label="Committed" />}
+          {school.fit && <FitBadge fit={school.fit} />}
+          {school.offers_scholarship && (
+            <Badge tone="info" icon="cash-multiple" label="Scholarships" />
+          )}
+          {school.opening_count > 0 && (
+            <Badge tone="accent" label={formatCount(school.opening_count, 'opening')} />
+          )}
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flex: 1 },
+});

@@ -1,0 +1,110 @@
+import { capture, test } from './support';
+
+function clickButton(page, name) {
+  return page.getByRole('button', { name }).first().click();
+}
+
+async function captureFrom(page, heading, name) {
+  const element = page.getByRole('heading', { name: heading }).first();
+  await element.evaluate((node) => node.scrollIntoView());
+  await capture(page, name);
+}
+
+function getSchoolPath(user) {
+  return `/schools/${user.recruiter.school.id}`;
+}
+
+test('schools', async ({ captureStates, demo }) => {
+  await captureStates('schools', {
+    user: demo.player,
+    path: '/schools',
+    api: '/schools',
+    empty: true,
+  });
+});
+
+test('school profile', async ({ captureStates, demo, openApp }) => {
+  const path = getSchoolPath(demo.recruiter);
+  await captureStates('school', { user: demo.player, path, api: path });
+
+  const page = await openApp(demo.player, path);
+  await captureFrom(page, 'Recruiters', 'school-end');
+  await clickButton(page, 'Message');
+  await capture(page, 'school-recruiter-chooser');
+});
+
+test('school without recruiters', async ({ demo, openApp }) => {
+  const { results } = await demo.player.api.get('/schools');
+  const schools = await Promise.all(results.map(({ id }) => demo.player.api.get(`/schools/${id}`)));
+  const school = schools.find(({ recruiters }) => recruiters.length === 0);
+  await capture(await openApp(demo.player, `/schools/${school.id}`), 'school-no-recruiters');
+});
+
+test('my school', async ({ demo, openApp }) => {
+  const page = await openApp(demo.recruiter, getSchoolPath(demo.recruiter));
+  await captureFrom(page, 'Openings', 'my-school');
+  await clickButton(page, 'Edit the Valorant opening');
+  await capture(page, 'opening-editor');
+  await capture(await openApp(demo.recruiter, '/my-school/edit'), 'school-editor');
+  await capture(
+    await openApp(demo.newRecruiter, getSchoolPath(demo.newRecruiter)),
+    'my-school-new',
+  );
+});
+
+test('school activity', async ({ captureStates, demo, openApp }) => {
+  await captureFrom(await openApp(demo.player, '/'), 'School activity', 'activity-section');
+  await captureStates('activity', {
+    user: demo.player,
+    path: '/school-activity',
+    api: '/me/profile-views',
+    empty: true,
+  });
+});
+
+test('recruiter home', async ({ captureStates, demo, openApp }) => {
+  await captureStates('home', { user: demo.recruiter, path: '/', api: '/recruiter-home' });
+  await captureFrom(await openApp(demo.recruiter, '/'), 'Interested in you', 'home-interested');
+  await capture(await openApp(demo.newRecruiter, '/'), 'home-new');
+});
+
+test('new players', async ({ captureStates, demo }) => {
+  await captureStates('new-players', {
+    user: demo.recruiter,
+    path: '/new-matches',
+    api: '/new-matches',
+    empty: true,
+  });
+});
+
+test('pipeline', async ({ captureStates, demo, openApp }) => {
+  await captureStates('saved', { user: demo.recruiter, path: '/saved', api: '/saved-players' });
+  await capture(await openApp(demo.newRecruiter, '/saved'), 'saved-empty');
+  await capture(await openApp(demo.recruiter, `/saved/${demo.player.id}`), 'stage-and-note');
+});
+
+test('compare', async ({ demo, openApp }) => {
+  const page = await openApp(demo.recruiter, '/saved');
+  await clickButton(page, 'Compare');
+  await page.getByRole('checkbox').first().click();
+  await page.getByRole('checkbox').nth(1).click();
+  await capture(page, 'compare-picker');
+  await page.getByRole('checkbox').nth(2).click();
+  await clickButton(page, 'Compare 3 players');
+  await capture(page, 'compare');
+  await captureFrom(page, 'Head to head', 'compare-games');
+});
+
+test('saved searches', async ({ demo, openApp }) => {
+  const page = await openApp(demo.recruiter, '/saved?view=searches');
+  await capture(page, 'searches');
+  await clickButton(page, 'Edit Rocket League seniors');
+  await capture(page, 'search-editor');
+  await capture(await openApp(demo.newRecruiter, '/saved?view=searches'), 'searches-empty');
+
+  const schoolPage = await openApp(demo.recruiter, getSchoolPath(demo.recruiter));
+  await clickButton(schoolPage, 'Find players for the Valorant opening');
+  await capture(schoolPage, 'opening-search');
+  await clickButton(schoolPage, 'Save search');
+  await capture(schoolPage, 'save-search');
+});
