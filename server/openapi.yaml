@@ -6169,9 +6169,9 @@ components:
           items:
             $ref: '#/components/schemas/Requirement'
         criteria:
-          allOf:
-          - $ref: '#/components/schemas/SearchCriteria'
-          description: The search for players who meet all of them.
+          type: object
+          additionalProperties: {}
+          description: Parameters of GET /players for a full fit.
       required:
       - criteria
       - game_id
@@ -8040,109 +8040,6 @@ components:
       required:
       - count
       - is_capped
-    SearchCriteria:
-      type: object
-      description: Every criterion is optional, and a player must meet all that are
-        given.
-      properties:
-        q:
-          type: string
-          maxLength: 80
-        game_id:
-          type: string
-          format: uuid
-        min_rank_tier:
-          type: integer
-          maximum: 10
-          minimum: 1
-        role:
-          type: string
-          maxLength: 40
-        min_gpa:
-          type: number
-          format: double
-          maximum: 10
-          minimum: -10
-          exclusiveMaximum: true
-          exclusiveMinimum: true
-        grad_year:
-          type: array
-          items:
-            type: integer
-            maximum: 2999
-            minimum: 1900
-          maxItems: 12
-        state:
-          enum:
-          - AL
-          - AK
-          - AZ
-          - AR
-          - CA
-          - CO
-          - CT
-          - DE
-          - DC
-          - FL
-          - GA
-          - HI
-          - ID
-          - IL
-          - IN
-          - IA
-          - KS
-          - KY
-          - LA
-          - ME
-          - MD
-          - MA
-          - MI
-          - MN
-          - MS
-          - MO
-          - MT
-          - NE
-          - NV
-          - NH
-          - NJ
-          - NM
-          - NY
-          - NC
-          - ND
-          - OH
-          - OK
-          - OR
-          - PA
-          - RI
-          - SC
-          - SD
-          - TN
-          - TX
-          - UT
-          - VT
-          - VA
-          - WA
-          - WV
-          - WI
-          - WY
-          - AS
-          - GU
-          - MP
-          - PR
-          - VI
-          type: string
-        min_score:
-          type: integer
-          maximum: 1000000
-          minimum: 0
-        max_score:
-          type: integer
-          maximum: 1000000
-          minimum: 0
-        interested:
-          type: boolean
-        include_committed:
-          type: boolean
     SearchCriteriaRequest:
       type: object
       description: Every criterion is optional, and a player must meet all that are

@@ -9,6 +9,7 @@ from notifications.services import NotificationDraft, send_notifications
 from players.selectors import get_visible_players
 from recruiting.access import lock_recruiter
 from recruiting.models import NewMatch, NotifiedPlayer
+from schools.permissions import is_verified_recruiter
 
 MAX_NAMED_PLAYERS = 3
 
@@ -37,13 +38,14 @@ def send_new_match_notice(viewer: User) -> None:
     NotifiedPlayer.objects.bulk_create(
         NotifiedPlayer(recruiter_id=viewer.id, player_id=player_id) for player_id, _ in players
     )
-    named_players = dict(players[:MAX_NAMED_PLAYERS])
+    # A notification outlives a profile's visibility, and only verified recruiters see them all.
+    named_players = dict(players[:MAX_NAMED_PLAYERS]) if is_verified_recruiter(viewer) else {}
     subject = "1 new player matches" if len(players) == 1 else f"{len(players):,} new players match"
     draft = NotificationDraft(
         recipient_id=viewer.id,
         kind=NotificationKind.SAVED_SEARCH,
         title=f"{subject} your saved searches",
-        body=format_names(list(named_players.values()), len(players)),
+        body=format_names(list(named_players.values()), len(players)) if named_players else "",
         path="/new-matches",
         named_user_ids=list(named_players),
     )

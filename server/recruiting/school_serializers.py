@@ -5,7 +5,6 @@ from rest_framework import serializers
 from core.pagination import PageQuerySerializer
 from games.models import Game
 from players.fields import GpaField, ProfileTextField, RankTierField, validate_grad_year
-from players.search import SearchCriteriaSerializer
 from schools.models import SCHOOL_STATE_NAMES
 
 MAX_OPENING_YEARS = 10
@@ -70,7 +69,7 @@ class OpeningSerializer(serializers.Serializer[Any]):
     min_rank_tier = serializers.IntegerField(allow_null=True)
     min_gpa = serializers.FloatField(allow_null=True)
     requirements = RequirementSerializer(many=True)
-    criteria = SearchCriteriaSerializer(help_text="The search for players who meet all of them.")
+    criteria = serializers.DictField(help_text="Parameters of GET /players for a full fit.")
 
 
 class SchoolRecruiterSerializer(serializers.Serializer[Any]):

@@ -216,3 +216,12 @@ def test_filter_without_notify_sends_no_notice(recruiter):
     send_saved_filter_notices()
 
     assert not Notification.objects.exists()
+
+
+def test_notice_to_a_pending_recruiter_names_nobody():
+    create_filter(RecruiterFactory(status=RecruiterStatus.PENDING))
+    PlayerFactory()
+
+    send_saved_filter_notices()
+
+    assert Notification.objects.get().body == ""
