@@ -1,0 +1,65 @@
+import { capture, test } from './support';
+
+const pressButton = (page, name) => page.getByRole('button', { name }).first().click();
+
+async function getReportPath(organizer, targetType) {
+  const { results } = await organizer.api.get('/reports', { status: 'open' });
+  return `/reports/${results.find((report) => report.target_type === targetType).id}`;
+}
+
+test('console', async ({ captureStates, organizer }) => {
+  await captureStates('console', { user: organizer, path: '/', api: '/console' });
+});
+
+test('file a report', async ({ demo, openApp }) => {
+  const page = await openApp(demo.recruiter, `/players/${demo.player.id}`);
+  await pressButton(page, /More/);
+  await pressButton(page, /Report/);
+  await page.getByRole('radio', { name: 'Fake profile or stats' }).click();
+  await capture(page, 'file-report');
+});
+
+test('reports', async ({ captureStates, organizer }) => {
+  await captureStates('reports', {
+    user: organizer,
+    path: '/reports',
+    api: '/reports',
+    empty: true,
+  });
+});
+
+test('report', async ({ captureStates, openApp, organizer }) => {
+  const path = await getReportPath(organizer, 'message');
+  await captureStates('report', { user: organizer, path, api: path });
+  const page = await openApp(organizer, await getReportPath(organizer, 'clip'));
+  await capture(page, 'report-clip');
+  await pressButton(page, 'Take action');
+  await capture(page, 'report-action');
+});
+
+test('users', async ({ captureStates, openApp, organizer }) => {
+  await captureStates('users', { user: organizer, path: '/users', api: '/users', empty: true });
+  const page = await openApp(organizer, '/users');
+  await page.getByRole('searchbox').fill('ma');
+  await page.getByText('Results').waitFor();
+  await capture(page, 'users-search');
+});
+
+test('user', async ({ captureStates, demo, openApp, organizer }) => {
+  const { results } = await organizer.api.get('/users', { status: 'suspended' });
+  const path = `/users/${results[0].id}`;
+  await captureStates('user', { user: organizer, path, api: path });
+  const page = await openApp(organizer, `/users/${demo.recruiter.id}`);
+  await capture(page, 'user-recruiter');
+  await pressButton(page, 'Suspend account');
+  await capture(page, 'user-suspend');
+});
+
+test('audit log', async ({ captureStates, organizer }) => {
+  await captureStates('audit-log', {
+    user: organizer,
+    path: '/audit-log',
+    api: '/audit-log',
+    empty: true,
+  });
+});
