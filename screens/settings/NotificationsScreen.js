@@ -19,7 +19,7 @@ import { formatTimeAgo } from '../../utils/dates';
 const ICON_PROPS_BY_KIND = {
   account: { icon: 'shield-account', tone: 'info' },
   tournament: { icon: 'tournament', tone: 'warning' },
-  match: { icon: 'sword-cross', tone: 'danger' },
+  match: { icon: 'sword-cross', tone: 'accent' },
   clip: { icon: 'movie-open-play', tone: 'accent' },
   saved_search: { icon: 'account-search', tone: 'accent' },
 };

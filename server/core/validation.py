@@ -13,7 +13,11 @@ def validate_data(
 
 
 def validate_query(serializer_class: type[BaseSerializer[Any]], request: Request) -> dict[str, Any]:
-    """Validate the query string. An empty parameter counts as absent."""
+    """Validate the query string. An empty parameter is absent, and a repeated one is a list."""
     # Given a QueryDict, DRF would read an absent boolean as False, like an unchecked checkbox.
-    parameters = {name: value for name, value in request.query_params.items() if value != ""}
+    parameters = {
+        name: values if len(values) > 1 else values[0]
+        for name, values in request.query_params.lists()
+        if values != [""]
+    }
     return validate_data(serializer_class, parameters)
