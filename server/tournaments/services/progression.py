@@ -1,7 +1,7 @@
 """Settles a bracket after a change and stores all that follows: matches, points and notices."""
 
 from collections.abc import Sequence
-from dataclasses import asdict, dataclass, fields
+from dataclasses import dataclass, fields
 from datetime import datetime
 
 from django.db.models import Q
@@ -94,7 +94,7 @@ def clear_pairing_records(change: MatchChange) -> None:
 
 def save_change(change: MatchChange, now: datetime) -> None:
     match = change.match
-    for name, value in asdict(change.after).items():
+    for name, value in vars(change.after).items():
         setattr(match, name, value)
     clear_pairing_records(change)
     set_match_times(match, change.before, change.after, now)

@@ -1,4 +1,3 @@
-from dataclasses import asdict
 from uuid import UUID
 
 from django.db import transaction
@@ -48,7 +47,7 @@ def create_matches(tournament: Tournament, player_ids: list[UUID]) -> None:
     now = timezone.now()
     matches, drafts = [], []
     for bracket_match in settle_bracket(build_bracket(player_ids)):
-        match = Match(tournament=tournament, **asdict(bracket_match))
+        match = Match(tournament=tournament, **vars(bracket_match))
         empty_match = BracketMatch(match.round, match.slot)
         set_match_times(match, empty_match, bracket_match, now)
         matches.append(match)
