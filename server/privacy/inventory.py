@@ -162,6 +162,7 @@ DERIVED_RELATIONS: Sequence[UserRelation] = [
     UserRelation(SearchTerm, "player", delete_rows),
     UserRelation(Match, "winner", keep_rows),
     UserRelation(NewMatch, "player", delete_rows),
+    UserRelation(NewMatch, "recruiter", delete_rows),
     UserRelation(NotifiedPlayer, "player", delete_rows),
     UserRelation(NotifiedPlayer, "recruiter", delete_rows),
     UserRelation(PendingPurge, "user", delete_rows),
