@@ -105,3 +105,12 @@ export function buildHeadToHeadPairs(players, results) {
     })),
   );
 }
+
+/** "Ana leads 2–1", for a pair of buildHeadToHeadPairs. */
+export function describeHeadToHead({ first, second, firstWinCount, secondWinCount }) {
+  if (firstWinCount + secondWinCount === 0) return "They haven't played each other";
+  if (firstWinCount === secondWinCount) return `Tied ${firstWinCount}–${secondWinCount}`;
+  return firstWinCount > secondWinCount
+    ? `${first.display_name} leads ${firstWinCount}–${secondWinCount}`
+    : `${second.display_name} leads ${secondWinCount}–${firstWinCount}`;
+}

@@ -13,12 +13,11 @@ import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { openScreen } from '../../navigation/navigationRef';
 import { showToast } from '../../stores/toast';
 import { formatNumber } from '../../utils/numbers';
+import { ChoiceChips } from '../forms';
 import { Screen } from '../layout';
 import {
   AppText,
   Button,
-  Chip,
-  ChipRow,
   EmptyState,
   IconButton,
   PagedList,
@@ -34,22 +33,13 @@ const MAX_COMPARED_PLAYERS = 3;
 
 function StageChips({ pipeline, stage, onChange }) {
   const options = [
-    { value: null, label: 'All', count: pipeline.player_ids.length },
-    ...STAGES.map((each) => ({ ...each, count: pipeline.stage_counts[each.value] })),
+    { value: null, label: `All ${formatNumber(pipeline.player_ids.length)}` },
+    ...STAGES.map(({ value, label }) => ({
+      value,
+      label: `${label} ${formatNumber(pipeline.stage_counts[value])}`,
+    })),
   ];
-  return (
-    <ChipRow role="radiogroup" aria-label="Stage">
-      {options.map(({ value, label, count }) => (
-        <Chip
-          key={label}
-          role="radio"
-          label={`${label} ${formatNumber(count)}`}
-          selected={value === stage}
-          onPress={() => onChange(value)}
-        />
-      ))}
-    </ChipRow>
-  );
+  return <ChoiceChips label="Stage" options={options} value={stage} onChange={onChange} />;
 }
 
 function PipelineActions({ playerCount, onCompare }) {

@@ -41,7 +41,7 @@ export function SavedFilterSheet({ title, summary, values, onSubmit, footer, ...
           <RowGroup>
             <SwitchRow
               title="Notify me"
-              subtitle="When players newly match. At most once an hour."
+              subtitle="About new matches, at most hourly"
               value={field.value}
               onChange={field.onChange}
             />

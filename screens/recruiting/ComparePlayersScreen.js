@@ -19,7 +19,12 @@ import { useComparisonQuery } from '../../hooks/recruiting/useRecruitingQueries'
 import { useGamesQuery } from '../../hooks/useGamesQuery';
 import { openScreen } from '../../navigation/navigationRef';
 import { colors, spacing } from '../../styles';
-import { buildGameTables, buildHeadToHeadPairs, buildOverviewRows } from '../../utils/comparison';
+import {
+  buildGameTables,
+  buildHeadToHeadPairs,
+  buildOverviewRows,
+  describeHeadToHead,
+} from '../../utils/comparison';
 
 function PlayerColumns({ players }) {
   return (
@@ -48,12 +53,9 @@ function HeadToHeadSection({ players, results }) {
         {buildHeadToHeadPairs(players, results).map((pair) => (
           <ListRow
             key={`${pair.first.id}-${pair.second.id}`}
+            icon="sword-cross"
             title={`${pair.first.display_name} vs ${pair.second.display_name}`}
-            value={
-              pair.firstWinCount + pair.secondWinCount > 0
-                ? `${pair.firstWinCount}–${pair.secondWinCount}`
-                : "Haven't met"
-            }
+            subtitle={describeHeadToHead(pair)}
           />
         ))}
       </RowGroup>

@@ -53,8 +53,7 @@ it('shows match records and the head-to-head score', async () => {
   await openComparison();
 
   expect(screen.getByLabelText('Bo, Match record: 2–0, 100% won, best')).toBeOnTheScreen();
-  expect(screen.getByText('Ana vs Bo')).toBeOnTheScreen();
-  expect(screen.getAllByText('0–2')).toHaveLength(2);
+  expect(screen.getByText('Bo leads 2–0')).toBeOnTheScreen();
 });
 
 it('leaves a dash for a game that one player does not play', async () => {

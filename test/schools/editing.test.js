@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { VALORANT } from '../fake-api/handlers/games';
+import { ROCKET_LEAGUE, VALORANT } from '../fake-api/handlers/games';
 import { buildOpening, buildSchool } from '../fake-api/handlers/schools';
 import { buildPickedImage } from '../fakes/mediaPicker';
 import {
@@ -40,6 +40,17 @@ describe('the editor', () => {
     expect(fakeApi.getRequests('PATCH /schools/{id}')[0].body).toEqual({
       looking_for: 'Shot callers',
     });
+  });
+
+  it('saves a game that was picked before a logo upload', async () => {
+    const { school } = await openEditor();
+    await press('Rocket League', 'checkbox');
+    await press('Add logo');
+    await screen.findByRole('button', { name: 'Change logo' });
+
+    await press('Save');
+
+    expect(school.games).toEqual([VALORANT.id, ROCKET_LEAGUE.id]);
   });
 
   it('shows a refusal beside its field and keeps the text', async () => {

@@ -1,4 +1,4 @@
-import { capture, test } from './support';
+import { capture, stubApi, test } from './support';
 
 function clickButton(page, name) {
   return page.getByRole('button', { name }).first().click();
@@ -34,10 +34,10 @@ test('school profile', async ({ captureStates, demo, openApp }) => {
 });
 
 test('school without recruiters', async ({ demo, openApp }) => {
-  const { results } = await demo.player.api.get('/schools');
-  const schools = await Promise.all(results.map(({ id }) => demo.player.api.get(`/schools/${id}`)));
-  const school = schools.find(({ recruiters }) => recruiters.length === 0);
-  await capture(await openApp(demo.player, `/schools/${school.id}`), 'school-no-recruiters');
+  const path = getSchoolPath(demo.newRecruiter);
+  const school = { ...(await demo.player.api.get(path)), recruiters: [] };
+  const beforeLoad = (page) => stubApi(page, path, school);
+  await capture(await openApp(demo.player, path, { beforeLoad }), 'school-no-recruiters');
 });
 
 test('my school', async ({ demo, openApp }) => {
