@@ -34,6 +34,8 @@ export async function goOffline(page) {
       body: Buffer.from(await reply.arrayBuffer()),
     });
   });
+  // Chromium treats a page served this way as public, and it needs permission to call loopback.
+  await context.grantPermissions(['local-network-access']);
   await context.setOffline(true);
   await dropSockets(page);
 }
