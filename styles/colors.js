@@ -13,6 +13,7 @@ export const colors = {
   heroBorder: 'rgba(123, 97, 255, 0.28)',
   focus: '#7B61FF',
   track: 'rgba(255, 255, 255, 0.1)',
+  connector: '#3A4468',
 
   text: '#FFFFFF',
   muted: '#B8C5D9',

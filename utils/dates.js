@@ -1,5 +1,6 @@
 // Every function takes a Date, an ISO string or epoch milliseconds, and formats in local time.
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { format } from 'date-fns/format';
 import { isThisYear } from 'date-fns/isThisYear';
 import { isToday } from 'date-fns/isToday';
@@ -8,6 +9,7 @@ import { isYesterday } from 'date-fns/isYesterday';
 
 import { formatCount } from './numbers';
 
+const SECONDS_PER_MINUTE = 60;
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 const MINUTES_PER_WEEK = 7 * MINUTES_PER_DAY;
@@ -43,4 +45,25 @@ export function formatTimeAgo(date) {
   if (minutes < MINUTES_PER_DAY) return `${Math.floor(minutes / MINUTES_PER_HOUR)}h ago`;
   if (minutes >= MINUTES_PER_WEEK) return formatDate(date);
   return `${formatCount(Math.floor(minutes / MINUTES_PER_DAY), 'day')} ago`;
+}
+
+/** "25 min", "3h" or "2 days" from `now` until `date`. It is at least "1 min". */
+export function formatTimeUntil(date, now = Date.now()) {
+  const minutes = Math.max(differenceInMinutes(date, now, { roundingMethod: 'ceil' }), 1);
+  if (minutes < MINUTES_PER_HOUR) return `${minutes} min`;
+  if (minutes < MINUTES_PER_DAY) return `${Math.floor(minutes / MINUTES_PER_HOUR)}h`;
+  return formatCount(Math.floor(minutes / MINUTES_PER_DAY), 'day');
+}
+
+/** The `{ days, hours, minutes, seconds }` from `now` until `date`, or null once it has passed. */
+export function getCountdown(date, now) {
+  const totalSeconds = differenceInSeconds(date, now, { roundingMethod: 'ceil' });
+  if (totalSeconds <= 0) return null;
+  const totalMinutes = Math.floor(totalSeconds / SECONDS_PER_MINUTE);
+  return {
+    days: Math.floor(totalMinutes / MINUTES_PER_DAY),
+    hours: Math.floor((totalMinutes % MINUTES_PER_DAY) / MINUTES_PER_HOUR),
+    minutes: totalMinutes % MINUTES_PER_HOUR,
+    seconds: totalSeconds % SECONDS_PER_MINUTE,
+  };
 }

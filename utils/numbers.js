@@ -1,5 +1,6 @@
 const numberFormat = new Intl.NumberFormat('en-US', { maximumFractionDigits: 2 });
 const MAX_BADGE_COUNT = 99;
+const ORDINAL_SUFFIXES = { 1: 'st', 2: 'nd', 3: 'rd' };
 
 /** 1385 → "1,385" */
 export function formatNumber(value) {
@@ -20,4 +21,10 @@ export function formatCount(count, singular, plural = `${singular}s`) {
 /** 120 → "99+" */
 export function formatBadgeCount(count) {
   return count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(count);
+}
+
+/** 1 → "1st", 33 → "33rd", 11 → "11th" */
+export function formatOrdinal(value) {
+  const isTeen = Math.floor(value / 10) % 10 === 1;
+  return `${value}${(!isTeen && ORDINAL_SUFFIXES[value % 10]) || 'th'}`;
 }

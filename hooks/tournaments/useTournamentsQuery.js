@@ -7,5 +7,7 @@ export function useTournamentsQuery(filters) {
   return usePagedQuery({
     queryKey: tournamentKeys.list(filters),
     fetchPage: (cursor) => fetchTournaments({ ...filters, cursor }),
+    // Home shows the player's own registrations offline.
+    meta: { persist: filters.registered === true },
   });
 }

@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useUpcomingMatchesQuery } from '../../hooks/tournaments/useMatchQuery';
+import { useTournamentActions } from '../../hooks/tournaments/useTournamentActions';
+import { useTournamentsQuery } from '../../hooks/tournaments/useTournamentsQuery';
+import { getPagedResults } from '../../hooks/usePagedQuery';
+import { formatDateTime } from '../../utils/dates';
+import { NextMatchCard } from '../matches/NextMatchCard';
+import { Badge, Button, EmptyState, QueryView, RowGroup, Section, SkeletonCards } from '../ui';
+import { TournamentRow } from './TournamentRow';
+
+function RegistrationRow({ tournament }) {
+  const { checkIn } = useTournamentActions(tournament);
+  const props = { tournament, subtitle: formatDateTime(tournament.starts_at) };
+
+  if (tournament.can_check_in) {
+    const button = (
+      <Button
+        compact
+        variant="register"
+        label="Check in"
+        aria-label={`Check in: ${tournament.name}`}
+        onPress={checkIn}
+      />
+    );
+    return <TournamentRow {...props} trailing={null} action={button} />;
+  }
+  if (tournament.registration.status === 'checked_in') {
+    return <TournamentRow {...props} trailing={<Badge label="Checked in" tone="success" />} />;
+  }
+  return <TournamentRow {...props} />;
+}
+
+function NothingScheduled() {
+  const navigation = useNavigation();
+
+  return (
+    <EmptyState
+      compact
+      icon="tournament"
+      title="No matches coming up"
+      message="Enter a tournament to raise your Varsity Score and play in front of coaches."
+      action={{
+        label: 'Find a tournament',
+        onPress: () => navigation.navigate('Tournaments', { phase: 'upcoming' }),
+      }}
+    />
+  );
+}
+
+/** The signed-in player's unfinished matches, and the tournaments that they have registered for. */
+export function PlayerScheduleSections() {
+  const matchesQuery = useUpcomingMatchesQuery();
+  const registrationsQuery = useTournamentsQuery({ phase: 'upcoming', registered: true });
+  const registrations = getPagedResults(registrationsQuery.data);
+  const matchCount = matchesQuery.data?.length;
+  const hasOnlyRegistrations = matchCount === 0 && registrations.length > 0;
+
+  return (
+    <>
+      {!hasOnlyRegistrations && (
+        <Section title={matchCount > 1 ? 'Your next matches' : 'Your next match'}>
+          <QueryView compact query={matchesQuery} skeleton={<SkeletonCards count={1} height={98} />}>
+            {(matches) =>
+              matches.length === 0 ? (
+                <QueryView compact query={registrationsQuery}>
+                  {() => <NothingScheduled />}
+                </QueryView>
+              ) : (
+                matches.map((match) => <NextMatchCard key={match.id} match={match} />)
+              )
+            }
+          </QueryView>
+        </Section>
+      )}
+      {registrations.length > 0 && (
+        <Section title="Your tournaments">
+          <QueryView compact query={registrationsQuery}>
+            {() => (
+              <RowGroup>
+                {registrations.map((tournament) => (
+                  <RegistrationRow key={tournament.id} tournament={tournament} />
+                ))}
+              </RowGroup>
+            )}
+          </QueryView>
+        </Section>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { GameGlyph, ListRow } from '../ui';
+
+/** A tournament as a ListRow, whose props it takes. It opens the screen named `routeName`. */
+export function TournamentRow({ tournament, routeName = 'TournamentDetail', ...props }) {
+  const navigation = useNavigation();
+
+  return (
+    <ListRow
+      leading={<GameGlyph gameName={tournament.game_name} />}
+      title={tournament.name}
+      onPress={() => navigation.navigate(routeName, { tournamentId: tournament.id })}
+      {...props}
+    />
+  );
+}
