@@ -38,6 +38,12 @@ export const persistOptions = {
   },
 };
 
+/** Unlike `invalidateQueries` alone, this also restarts a first fetch, whose reply may be stale. */
+export async function restartQueries(queryKey) {
+  await queryClient.cancelQueries({ queryKey });
+  await queryClient.invalidateQueries({ queryKey });
+}
+
 export async function clearQueryCache() {
   queryClient.clear();
   await persistOptions.persister.removeClient();

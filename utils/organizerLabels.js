@@ -1,3 +1,5 @@
+import { OUTCOME_LABELS } from './matches';
+
 /** Badge props for each tournament state, as Organizers see it. */
 export const MANAGED_STATE_BADGES = {
   draft: { label: 'Draft', tone: 'neutral' },
@@ -28,19 +30,6 @@ export const MATCH_QUEUES = {
   done: { label: 'Done', icon: 'flag-checkered', tone: 'neutral', emptyTitle: 'No results yet' },
 };
 
-const OUTCOME_LABELS = {
-  played: 'Final score',
-  forfeit: 'Forfeit',
-  double_forfeit: 'Both forfeited',
-  bye: 'Bye',
-  walkover: 'Walkover',
-  no_contest: 'No contest',
-};
-
-export const isPlayable = (match) => match.state === 'ready' || match.state === 'live';
-
-export const hasBothPlayers = (match) => match.player_a !== null && match.player_b !== null;
-
 /** Badge props for what the match needs from an Organizer, or else for its state. */
 export function getQueueBadge(match) {
   if (match.state === 'disputed') return { label: 'Disputed', tone: 'warning', icon: 'alert' };
@@ -52,26 +41,6 @@ export function getQueueBadge(match) {
   const { label, tone, icon } = MATCH_QUEUES[match.state];
   return { label, tone, icon };
 }
-
-export function getGamerTag(match, playerId) {
-  return playerId === match.player_a ? match.gamer_tag_a : match.gamer_tag_b;
-}
-
-/** "voltage won 2–1", for any object with `score_a` and `score_b`. */
-export function describeScore(match, { score_a, score_b }) {
-  const winnerTag = score_a > score_b ? match.gamer_tag_a : match.gamer_tag_b;
-  return `${winnerTag} won ${Math.max(score_a, score_b)}–${Math.min(score_a, score_b)}`;
-}
-
-/** "voltage won 2–1", "voltage won by forfeit" or "Both forfeited", for a finished match. */
-export function describeResult(match) {
-  if (match.outcome === 'played') return describeScore(match, match);
-  const outcomeLabel = OUTCOME_LABELS[match.outcome];
-  if (!match.winner) return outcomeLabel;
-  return `${getGamerTag(match, match.winner)} won by ${outcomeLabel.toLowerCase()}`;
-}
-
-export const describePosition = (match) => `Match ${match.number} · ${match.round_name}`;
 
 /** The choices of who forfeits, by the API's `forfeit` value. */
 export function getForfeitOptions(match) {

@@ -11,6 +11,7 @@ export function ReasonDialog({
   message,
   submitLabel,
   cancelLabel = 'Cancel',
+  requiredMessage = 'Say why. They will see it.',
   presets,
   onSubmit,
   onClose,
@@ -45,7 +46,7 @@ export function ReasonDialog({
         control={form.control}
         name="reason"
         label="Reason"
-        rules={{ required: 'Say why. They will see it.' }}
+        rules={{ required: requiredMessage }}
         maxLength={500}
         multiline
       />

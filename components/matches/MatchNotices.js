@@ -21,7 +21,9 @@ export function MatchNotices({ match, viewerId }) {
 
   return (
     <>
-      {match.state === 'disputed' && <Notice tone="warning" {...describeDispute(match, viewerId)} />}
+      {match.state === 'disputed' && (
+        <Notice tone="warning" {...describeDispute(match, viewerId)} />
+      )}
       {match.is_on_hold && (
         <Notice
           tone="neutral"

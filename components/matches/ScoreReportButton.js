@@ -6,7 +6,7 @@ import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { reportScore } from '../../services/api/matches';
 import { showToast } from '../../stores/toast';
 import { FormError } from '../forms';
-import { getScoreValues, parseScoreValues, ScoreFields } from '../organizer/ScoreFields';
+import { getScoreValues, parseScoreValues, ScoreFields } from './ScoreFields';
 import { AppText, Button, Column, Sheet } from '../ui';
 
 function ScoreReportForm({ match, ownReport, onClose }) {

@@ -52,7 +52,8 @@ function Score({ first, second }) {
 export function Scoreboard({ match }) {
   const first = getContestant(match, 'a');
   const second = getContestant(match, 'b');
-  const status = match.state === 'ready' ? { label: 'Ready', tone: 'success' } : getMatchStatus(match);
+  const status =
+    match.state === 'ready' ? { label: 'Ready', tone: 'success' } : getMatchStatus(match);
 
   return (
     <HeroCard style={styles.card}>

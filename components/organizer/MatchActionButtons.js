@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { useMatchActions } from '../../hooks/organizer/useMatchActions';
-import { isPlayable } from '../../utils/organizerLabels';
+import { isPlayable } from '../../utils/matches';
 import { Button, Row } from '../ui';
 
 /** The next steps for a match that waits for an Organizer. It renders nothing for any other. */

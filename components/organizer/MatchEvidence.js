@@ -1,5 +1,5 @@
 import { formatTimeAgo } from '../../utils/dates';
-import { describeScore, getGamerTag } from '../../utils/organizerLabels';
+import { describeScore, getGamerTag } from '../../utils/matches';
 import { Notice } from '../ui';
 
 const REPORT_NOTICES = {

@@ -1,7 +1,8 @@
 import { StyleSheet } from 'react-native';
 
 import { formatDateTime } from '../../utils/dates';
-import { describePosition, getQueueBadge } from '../../utils/organizerLabels';
+import { describePosition } from '../../utils/matches';
+import { getQueueBadge } from '../../utils/organizerLabels';
 import { AppText, Badge, Card, Column, Row } from '../ui';
 import { MatchupRows } from './MatchupRows';
 

@@ -3,7 +3,8 @@ import { useState } from 'react';
 
 import { useMatchActions } from '../../hooks/organizer/useMatchActions';
 import { useSheetTarget } from '../../hooks/organizer/useSheetTarget';
-import { getForfeitOptions, hasBothPlayers, isPlayable } from '../../utils/organizerLabels';
+import { hasBothPlayers, isPlayable } from '../../utils/matches';
+import { getForfeitOptions } from '../../utils/organizerLabels';
 import { ActionSheet, ListRow, RowGroup, Section } from '../ui';
 import { MatchActionButtons } from './MatchActionButtons';
 import { OpenDispute, ScoreReports } from './MatchEvidence';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { isPlayable } from '../../utils/organizerLabels';
+import { isPlayable } from '../../utils/matches';
 import { Card, Icon, Touchable } from '../ui';
 import { MatchActionButtons } from './MatchActionButtons';
 import { OpenDispute, ScoreReports } from './MatchEvidence';

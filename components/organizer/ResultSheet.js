@@ -5,11 +5,11 @@ import { usePinnedMatch } from '../../hooks/organizer/usePinnedMatch';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { postRunningScore, recordResult } from '../../services/api/organizerMatches';
 import { showToast } from '../../stores/toast';
-import { describePosition, describeScore } from '../../utils/organizerLabels';
+import { describePosition, describeScore } from '../../utils/matches';
 import { FormError } from '../forms';
 import { Button, Column, Sheet } from '../ui';
 import { ScoreReports } from './MatchEvidence';
-import { getScoreValues, parseScoreValues, ScoreFields } from './ScoreFields';
+import { getScoreValues, parseScoreValues, ScoreFields } from '../matches/ScoreFields';
 
 function ResultForm({ openedMatch, onClose }) {
   const { match, sendChange } = usePinnedMatch(openedMatch);

@@ -5,6 +5,7 @@ import { spacing } from '../../styles';
 import { formatNumber } from '../../utils/numbers';
 import { formatGpa, formatNationalRank, getGpaStatus } from '../../utils/players';
 import { HighlightsSection } from '../clips/HighlightsSection';
+import { TournamentHistorySection } from '../tournaments/TournamentHistory';
 import { AppText, Card, EmptyState, Section, StatColumns } from '../ui';
 import { GameEntryCard } from './GameEntryCard';
 
@@ -58,6 +59,7 @@ export function ProfileSections({ player, isEditable = false }) {
       {Boolean(player.bio) && <AppText color="muted">{player.bio}</AppText>}
       <GamesSection entries={player.game_entries} isEditable={isEditable} />
       <HighlightsSection playerId={player.id} preview={!isEditable} />
+      <TournamentHistorySection playerId={player.id} />
     </>
   );
 }

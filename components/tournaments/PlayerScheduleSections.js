@@ -60,7 +60,11 @@ export function PlayerScheduleSections() {
     <>
       {!hasOnlyRegistrations && (
         <Section title={matchCount > 1 ? 'Your next matches' : 'Your next match'}>
-          <QueryView compact query={matchesQuery} skeleton={<SkeletonCards count={1} height={98} />}>
+          <QueryView
+            compact
+            query={matchesQuery}
+            skeleton={<SkeletonCards count={1} height={98} />}
+          >
             {(matches) =>
               matches.length === 0 ? (
                 <QueryView compact query={registrationsQuery}>

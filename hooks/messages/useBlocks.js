@@ -1,7 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { blockUser, fetchBlocks, unblockUser } from '../../services/api/messages';
-import { messagingKeys, restartQueries } from '../../services/realtime/messageCache';
+import { restartQueries } from '../../services/queryClient';
+import { messagingKeys } from '../../services/realtime/messageCache';
 import { showErrorToast, showToast } from '../../stores/toast';
 import { useConfirm } from '../useConfirm';
 import { usePagedQuery } from '../usePagedQuery';

@@ -1,5 +1,5 @@
 import { recordForfeit, recordResult, startMatch } from '../../services/api/organizerMatches';
-import { describeScore } from '../../utils/organizerLabels';
+import { describeScore } from '../../utils/matches';
 import { useConfirm } from '../useConfirm';
 import { useOrganizerAction } from './useOrganizerMutation';
 

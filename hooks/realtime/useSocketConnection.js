@@ -1,8 +1,8 @@
 import { useEffect, useRef } from 'react';
 import { AppState } from 'react-native';
 
-import { queryClient } from '../../services/queryClient';
-import { messagingKeys, restartQueries } from '../../services/realtime/messageCache';
+import { queryClient, restartQueries } from '../../services/queryClient';
+import { messagingKeys } from '../../services/realtime/messageCache';
 import { SESSION_ENDED_CLOSE_CODE, socketClient } from '../../services/realtime/socketClient';
 import { refreshCurrentUser } from '../../services/session';
 import { useSessionStore } from '../../stores/session';

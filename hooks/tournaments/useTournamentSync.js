@@ -66,7 +66,8 @@ export function useTournamentSync() {
   });
 
   useSocketEvent('notification.new', ({ notification }) => {
-    if (user.role !== 'player' || !TOURNAMENT_NOTIFICATION_KINDS.includes(notification.kind)) return;
+    if (user.role !== 'player' || !TOURNAMENT_NOTIFICATION_KINDS.includes(notification.kind))
+      return;
     restartQueries(tournamentKeys.lists);
     refetchOwnProgress();
   });

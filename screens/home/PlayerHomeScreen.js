@@ -1,6 +1,7 @@
 import { Screen } from '../../components/layout';
 import { SchoolActivitySection } from '../../components/schools/SchoolActivitySection';
 import { ScoreSection } from '../../components/scores/ScoreSection';
+import { PlayerScheduleSections } from '../../components/tournaments/PlayerScheduleSections';
 import { ListRow, RowGroup } from '../../components/ui';
 import { useUnreadMessageCount } from '../../hooks/messages/useUnreadMessageCount';
 import { useOwnProfileQuery } from '../../hooks/players/usePlayerQuery';
@@ -19,6 +20,7 @@ export default function PlayerHomeScreen({ navigation }) {
   return (
     <Screen onRefresh={refetchActiveQueries} updatedAt={dataUpdatedAt}>
       <ScoreSection />
+      <PlayerScheduleSections />
       <SchoolActivitySection />
       <RowGroup>
         <ListRow

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { QueryScreen } from '../../components/organizer/QueryScreen';
+import { QueryScreen } from '../../components/layout';
 import { TournamentForm } from '../../components/organizer/TournamentForm';
 import { useOrganizerMutation } from '../../hooks/organizer/useOrganizerMutation';
 import { useTournamentQuery } from '../../hooks/tournaments/useTournamentQuery';

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 
 import { ChoiceChips } from '../../components/forms';
-import { Screen } from '../../components/layout';
-import { QueryScreen } from '../../components/organizer/QueryScreen';
+import { QueryScreen, Screen } from '../../components/layout';
 import { QueueMatchCard } from '../../components/organizer/QueueMatchCard';
 import { ResultSheet } from '../../components/organizer/ResultSheet';
 import { Button, EmptyState, PagedList, SearchField, SkeletonCards } from '../../components/ui';

@@ -3,19 +3,20 @@ import { useForm, useWatch } from 'react-hook-form';
 import { ChoiceField, FormScreen, TextField } from '../../components/forms';
 import { OpenDispute, ScoreReports } from '../../components/organizer/MatchEvidence';
 import { MatchSummaryCard } from '../../components/organizer/MatchSummaryCard';
-import { QueryScreen } from '../../components/organizer/QueryScreen';
+import { QueryScreen } from '../../components/layout';
 import {
   getScoreValues,
   parseScoreValues,
   ScoreFields,
-} from '../../components/organizer/ScoreFields';
+} from '../../components/matches/ScoreFields';
 import { useOrganizerMutation } from '../../hooks/organizer/useOrganizerMutation';
 import { useFreshMatchQuery, usePinnedMatch } from '../../hooks/organizer/usePinnedMatch';
 import { useConfirm } from '../../hooks/useConfirm';
 import { previewRuling, resolveMatch } from '../../services/api/organizerMatches';
 import { showToast } from '../../stores/toast';
 import { formatCount } from '../../utils/numbers';
-import { describePosition, describeResult, getForfeitOptions } from '../../utils/organizerLabels';
+import { describePosition, describeResult } from '../../utils/matches';
+import { getForfeitOptions } from '../../utils/organizerLabels';
 
 const DECISIONS = {
   uphold: {

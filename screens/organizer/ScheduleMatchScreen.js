@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 
 import { DateTimeField, FormScreen, TextField } from '../../components/forms';
 import { MatchSummaryCard } from '../../components/organizer/MatchSummaryCard';
-import { QueryScreen } from '../../components/organizer/QueryScreen';
+import { QueryScreen } from '../../components/layout';
 import { useOrganizerMutation } from '../../hooks/organizer/useOrganizerMutation';
 import { useFreshMatchQuery } from '../../hooks/organizer/usePinnedMatch';
 import { updateMatch } from '../../services/api/organizerMatches';

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 
-import { Screen } from '../../components/layout';
+import { QueryScreen, Screen } from '../../components/layout';
 import { EntrantRow } from '../../components/organizer/EntrantRow';
 import { EntrantSheet } from '../../components/organizer/EntrantSheet';
-import { QueryScreen } from '../../components/organizer/QueryScreen';
 import { AppText, EmptyState, PagedList, SearchField } from '../../components/ui';
 import { useEntrantsQuery } from '../../hooks/organizer/useEntrants';
 import { useSheetTarget } from '../../hooks/organizer/useSheetTarget';

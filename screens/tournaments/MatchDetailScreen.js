@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { Screen, ScreenHeader } from '../../components/layout';
+import { QueryScreen, Screen, ScreenHeader } from '../../components/layout';
 import { DisputeButton, DisputeDialog } from '../../components/matches/Dispute';
 import { LobbySection } from '../../components/matches/LobbySection';
 import { MatchNotices, ScoreReportNotice } from '../../components/matches/MatchNotices';
 import { Scoreboard } from '../../components/matches/Scoreboard';
 import { ScoreReportButton } from '../../components/matches/ScoreReportButton';
 import { OrganizerMatchPanel } from '../../components/organizer/OrganizerMatchPanel';
-import { QueryScreen } from '../../components/organizer/QueryScreen';
 import {
   GameGlyph,
   IconButton,

@@ -1,8 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { StyleSheet } from 'react-native';
 
-import { Screen } from '../../components/layout';
-import { QueryScreen } from '../../components/organizer/QueryScreen';
+import { QueryScreen, Screen } from '../../components/layout';
 import { ChampionCard } from '../../components/tournaments/ChampionCard';
 import { ParticipantsSection } from '../../components/tournaments/Participants';
 import { RegistrationNotice } from '../../components/tournaments/RegistrationNotice';

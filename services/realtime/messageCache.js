@@ -1,5 +1,5 @@
 // Applies socket events to the cached conversations and messages.
-import { queryClient } from '../queryClient';
+import { queryClient, restartQueries } from '../queryClient';
 
 // Android's AsyncStorage cannot read a value over 2 MB, and the whole cache is one value.
 const MAX_CACHED_CONVERSATION_COUNT = 15;
@@ -14,12 +14,6 @@ export const messagingKeys = {
   allMessages: ['messaging', 'messages'],
   messages: (conversationId) => ['messaging', 'messages', conversationId],
 };
-
-/** Unlike `invalidateQueries` alone, this also restarts a first fetch, whose reply may be stale. */
-export async function restartQueries(queryKey) {
-  await queryClient.cancelQueries({ queryKey });
-  await queryClient.invalidateQueries({ queryKey });
-}
 
 function updateMessagePages(conversationId, updateMessages) {
   const queryKey = messagingKeys.messages(conversationId);

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { findOrRefuse, paginate } from '../replies';
+import { findOrRefuse, paginate, Refusal } from '../replies';
 import { VALORANT } from './games';
 
 const HOUR_MS = 60 * 60 * 1000;
@@ -109,14 +109,118 @@ function listTournaments({ state, query }) {
   return paginate(tournaments.map(buildCard), query);
 }
 
-/** `matches` holds match details. */
+/** The public fields of a match detail. */
+export function pickPublicFields(match) {
+  return Object.fromEntries(Object.keys(buildMatch()).map((name) => [name, match[name]]));
+}
+
+function listParticipants({ state, query }) {
+  const rows = state.participants.filter((row) => row.gamer_tag.includes(query.q ?? ''));
+  return paginate(rows, query);
+}
+
+function listUpcomingMatches({ state, user, query }) {
+  const matches = state.matches.filter(
+    (match) => match.outcome === null && [match.player_a, match.player_b].includes(user.id),
+  );
+  return paginate(matches, query);
+}
+
+/** Creates a handler that assigns `getChanges(tournament)` to the tournament and returns it. */
+function createTournamentHandler(getChanges) {
+  return ({ state, params }) => {
+    const tournament = findOrRefuse(state.tournaments, params.tournament_id);
+    return Object.assign(tournament, getChanges(tournament));
+  };
+}
+
+export function buildRegistration(overrides) {
+  return {
+    status: 'registered',
+    seed: null,
+    final_place: null,
+    is_disqualified: false,
+    ...overrides,
+  };
+}
+
+function registerViewer(tournament) {
+  if (!tournament.can_register) {
+    throw new Refusal({ status: 409, code: 'tournament_full', message: 'Every spot is taken.' });
+  }
+  return {
+    registration: buildRegistration(),
+    registered_count: tournament.registered_count + 1,
+    can_register: false,
+    can_withdraw: true,
+  };
+}
+
+function storeScoreReport({ state, user, params, body }) {
+  const match = findOrRefuse(state.matches, params.match_id);
+  const otherReport = match.score_reports.find((report) => report.player_id !== user.id);
+  const isAgreed = otherReport?.score_a === body.score_a && otherReport.score_b === body.score_b;
+  const comparedStatus = isAgreed ? 'agreed' : 'conflicting';
+  return Object.assign(match, {
+    score_reports: [otherReport, { player_id: user.id, ...body }].filter(Boolean),
+    report_status: otherReport ? comparedStatus : 'partial',
+  });
+}
+
+function storeDispute({ state, user, params, body }) {
+  const match = findOrRefuse(state.matches, params.match_id);
+  return Object.assign(match, {
+    state: 'disputed',
+    version: match.version + 1,
+    dispute_deadline: null,
+    disputes: [{ player_id: user.id, status: 'open', created_at: getTimeInHours(0), ...body }],
+  });
+}
+
+/** `matches` holds match details. The last three lists answer for every tournament and player. */
 export function createState() {
-  return { tournaments: [], matches: [] };
+  return {
+    tournaments: [],
+    matches: [],
+    participants: [],
+    scoutingSchools: [],
+    tournamentHistory: [],
+  };
 }
 
 export const handlers = {
   'GET /tournaments': listTournaments,
   'GET /tournaments/{tournament_id}': ({ state, params }) =>
     findOrRefuse(state.tournaments, params.tournament_id),
+  'GET /tournaments/{tournament_id}/bracket': ({ state, params }) => ({
+    matches: state.matches
+      .filter((match) => match.tournament_id === params.tournament_id)
+      .map(pickPublicFields),
+  }),
+  'GET /tournaments/{tournament_id}/participants': listParticipants,
+  'GET /tournaments/{tournament_id}/scouting': ({ state, query }) =>
+    paginate(state.scoutingSchools, query),
+  'POST /tournaments/{tournament_id}/scouting': createTournamentHandler(() => ({
+    is_scouting: true,
+  })),
+  'DELETE /tournaments/{tournament_id}/scouting': createTournamentHandler(() => ({
+    is_scouting: false,
+  })),
+  'POST /tournaments/{tournament_id}/registration': createTournamentHandler(registerViewer),
+  'DELETE /tournaments/{tournament_id}/registration': createTournamentHandler((tournament) => ({
+    registration: null,
+    registered_count: tournament.registered_count - 1,
+    can_register: true,
+    can_withdraw: false,
+  })),
+  'POST /tournaments/{tournament_id}/check-in': createTournamentHandler(() => ({
+    registration: buildRegistration({ status: 'checked_in' }),
+    can_check_in: false,
+  })),
+  'GET /players/{player_id}/tournaments': ({ state, query }) =>
+    paginate(state.tournamentHistory, query),
+  'GET /me/matches': listUpcomingMatches,
   'GET /matches/{match_id}': ({ state, params }) => findOrRefuse(state.matches, params.match_id),
+  'POST /matches/{match_id}/score-report': storeScoreReport,
+  'POST /matches/{match_id}/dispute': storeDispute,
 };

@@ -1,5 +1,5 @@
-import { Screen } from '../layout';
 import { hasDisplayableData, QueryFallback } from '../ui';
+import { Screen } from './Screen';
 
 /** Shows the state of `query` until `children(data)`, which is a whole screen, can replace it. */
 export function QueryScreen({ title, query, skeleton, children }) {
