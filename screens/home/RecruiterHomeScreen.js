@@ -6,6 +6,7 @@ import {
   SavedPlayersSection,
 } from '../../components/recruiting/HomeSections';
 import { PipelineSummary } from '../../components/recruiting/PipelineSummary';
+import { LiveTournamentsSection } from '../../components/tournaments/LiveTournamentsSection';
 import { hasDisplayableData, QueryView, SkeletonCards } from '../../components/ui';
 import { useRecruiterHomeQuery } from '../../hooks/recruiting/useRecruitingQueries';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
@@ -27,6 +28,7 @@ export default function RecruiterHomeScreen() {
           </>
         )}
       </QueryView>
+      <LiveTournamentsSection />
       {hasDisplayableData(query) && (
         <>
           <InterestedPlayersSection home={query.data} />

@@ -1,4 +1,8 @@
-import { createLiveTournament, createTournament, registerPlayers } from '../e2e/support/tournaments';
+import {
+  createLiveTournament,
+  createTournament,
+  registerPlayers,
+} from '../e2e/support/tournaments';
 import { capture, expect, test } from './support';
 
 const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
@@ -15,7 +19,10 @@ async function getMatchPath(demo, tournamentName, isExpectedMatch) {
 }
 
 async function scrollToText(page, text) {
-  await page.getByText(text).last().evaluate((element) => element.scrollIntoView());
+  await page
+    .getByText(text)
+    .last()
+    .evaluate((element) => element.scrollIntoView());
 }
 
 async function showRound(page, name) {
@@ -77,7 +84,10 @@ test('bracket states', async ({ captureStates, demo }) => {
 });
 
 test('bracket rounds', async ({ demo, openApp }) => {
-  const page = await openApp(demo.player, `${await getTournamentPath(demo, 'Winter Open')}/bracket`);
+  const page = await openApp(
+    demo.player,
+    `${await getTournamentPath(demo, 'Winter Open')}/bracket`,
+  );
   await showRound(page, 'Semifinals');
   await capture(page, 'bracket-on-hold');
   await showRound(page, 'Round of 16');
@@ -137,7 +147,11 @@ test('home and profile', async ({ demo, openApp }) => {
 test('last spot', async ({ createPlayer, organizer, openApp }) => {
   const name = 'Northeast Regional High School Invitational, Winter Division';
   const tournament = await createTournament(organizer, { name, capacity: 4 });
-  await registerPlayers(tournament, [await createPlayer(), await createPlayer(), await createPlayer()]);
+  await registerPlayers(tournament, [
+    await createPlayer(),
+    await createPlayer(),
+    await createPlayer(),
+  ]);
   const page = await openApp(await createPlayer(), `/tournaments/${tournament.id}`);
   await capture(page, 'detail-long-name');
   await pressButton(page, 'Register');
