@@ -108,9 +108,9 @@ def test_repeated_final_result_changes_nothing(bracket):
     assert dump_tables() == tables
 
 
-@pytest.mark.parametrize("path", [f"/matches/{uuid4()}/start", f"/tournaments/{uuid4()}/close"])
+@pytest.mark.parametrize("path", ["/matches/{}/start", "/tournaments/{}/close"])
 def test_change_to_a_missing_row_returns_404(organizer_client, path):
-    assert organizer_client.post(path).status_code == 404
+    assert organizer_client.post(path.format(uuid4())).status_code == 404
 
 
 def test_result_publishes_both_changed_matches_as_the_bracket_shows_them(bracket, published_frames):
