@@ -3,18 +3,17 @@ import { MemberAvatar } from '../../components/messages/MemberAvatar';
 import { AppText, Button, EmptyState, ListRow, PagedList, RowGroup } from '../../components/ui';
 import { useBlocksQuery, useUnblockUser } from '../../hooks/messages/useBlocks';
 import { getPagedResults } from '../../hooks/usePagedQuery';
-import { formatTimeAgo } from '../../utils/dates';
+import { formatDate } from '../../utils/dates';
 
 function BlockRow({ block: { user, created_at: blockedAt } }) {
   const unblockUser = useUnblockUser();
-  const details = [user.recruiter?.school_name, `Blocked ${formatTimeAgo(blockedAt)}`];
 
   return (
     <RowGroup>
       <ListRow
         leading={<MemberAvatar member={user} />}
         title={user.display_name}
-        subtitle={details.filter(Boolean).join('\n')}
+        subtitle={user.recruiter?.school_name ?? `Blocked ${formatDate(blockedAt)}`}
         action={
           <Button
             variant="text"

@@ -23,6 +23,9 @@ from realtime.operations import find_ended_session_ids
 PROBE_INTERVAL_SECONDS = 0.5
 PROBE_OVERDUE_SECONDS = 5
 SESSION_SWEEP_INTERVAL_SECONDS = 10
+# A result publishes several frames. Those dispatched together cost one write per socket.
+BURST_WAIT_SECONDS = 0.01
+LARGE_GROUP_SIZE = 100
 LAYER_TIMEOUT_SECONDS = 2
 LAYER_ERRORS = (RedisError, OSError)
 
@@ -42,6 +45,7 @@ class Hub:
         self.layer: Any = get_channel_layer()
         self.channel_name: str | None = None
         self.subscribers_by_group: dict[str, set[Subscriber]] = {}
+        self.events: asyncio.Queue[dict[str, Any]] = asyncio.Queue()
         self.probe_group = f"probe.{uuid4()}"
         # Groups that Redis has not accepted yet. The probe loop retries them.
         self.pending_groups = {self.probe_group}
@@ -68,6 +72,7 @@ class Hub:
                 return
             await self.send_probe(1)
             self.last_probe_time = time.monotonic()
+            self.start_task(self.run_dispatch_loop())
             self.start_task(self.run_probe_loop())
             self.start_task(self.run_session_sweep_loop())
 
@@ -99,17 +104,28 @@ class Hub:
 
     async def run_receive_loop(self) -> None:
         while True:
-            event = await self.layer.receive(self.channel_name)
-            subscribers = tuple(self.subscribers_by_group.get(event["group"], ()))
-            match event["type"]:
-                case "socket.frame":
-                    for subscriber in subscribers:
-                        await subscriber.send_text(event["text"])
-                case "session.ended":
-                    for subscriber in subscribers:
-                        self.start_task(subscriber.verify_session())
-                case "probe":
-                    self.record_probe(event["number"])
+            self.events.put_nowait(await self.layer.receive(self.channel_name))
+
+    async def run_dispatch_loop(self) -> None:
+        while True:
+            event = await self.events.get()
+            if len(self.subscribers_by_group.get(event["group"], ())) >= LARGE_GROUP_SIZE:
+                await asyncio.sleep(BURST_WAIT_SECONDS)
+            await self.dispatch_event(event)
+            while not self.events.empty():
+                await self.dispatch_event(self.events.get_nowait())
+
+    async def dispatch_event(self, event: dict[str, Any]) -> None:
+        subscribers = tuple(self.subscribers_by_group.get(event["group"], ()))
+        match event["type"]:
+            case "socket.frame":
+                for subscriber in subscribers:
+                    await subscriber.send_text(event["text"])
+            case "session.ended":
+                for subscriber in subscribers:
+                    self.start_task(subscriber.verify_session())
+            case "probe":
+                self.record_probe(event["number"])
 
     async def run_probe_loop(self) -> None:
         """Publish numbered probes to this process. A missing number means lost events.

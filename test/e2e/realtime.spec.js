@@ -14,6 +14,7 @@ import { createUnreliableWebSocket, SimulatedPhone } from './support/simulatedPh
 
 const test = base.extend({
   /** A stack whose processes the test may stop. */
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires the destructuring.
   ownStack: async ({}, provide, testInfo) => {
     const stack = await startStack({ logDirectory: testInfo.outputPath('server-logs') });
     await provide(stack);

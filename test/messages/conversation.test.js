@@ -174,6 +174,28 @@ it('copies a message', async () => {
   expect(Clipboard.setStringAsync).toHaveBeenCalledWith('Room 204');
 });
 
+it('reports a received message', async () => {
+  const message = createMessage(conversation, { body: 'Rude' });
+  await openConversation(conversation);
+
+  await press('Coach Bell: Rude');
+  await press(/Report message/);
+
+  expect(getCurrentRoute().params).toEqual({ targetType: 'message', targetId: message.id });
+});
+
+it('reports the other member', async () => {
+  await openConversation(conversation);
+
+  await press('More options');
+  await press(/^Report/);
+
+  expect(getCurrentRoute().params).toEqual({
+    targetType: 'user',
+    targetId: conversation.member.id,
+  });
+});
+
 it('offers Retry when the conversation does not load', async () => {
   const restore = fakeApi.refuse('GET /conversations/{id}');
   await openConversation(conversation);

@@ -1,10 +1,12 @@
 import asyncio
+from datetime import timedelta
 
 import pytest
 from channels.db import database_sync_to_async
 from channels.layers import get_channel_layer
+from django.utils import timezone
 
-from core.events import get_tournament_group, get_user_group, publish_frame
+from core.events import get_tournament_group, get_user_group, publish_frame, publish_frames
 from realtime import consumer, hub
 from tests.factories.accounts import UserFactory
 from tests.factories.players import PlayerFactory
@@ -69,6 +71,19 @@ async def test_spectators_share_one_subscription(connect, player, tournament):
     assert len(get_channel_layer().groups[group]) == 1
 
 
+async def test_burst_reaches_a_large_group_in_order(connect, player, tournament, monkeypatch):
+    monkeypatch.setattr(hub, "LARGE_GROUP_SIZE", 1)
+    spectator = await connect(player)
+    await subscribe(spectator, tournament)
+    frames = [{"type": "match.updated", "number": number} for number in range(3)]
+
+    await database_sync_to_async(publish_frames)(
+        [(get_tournament_group(tournament.id), frame) for frame in frames]
+    )
+
+    assert [await spectator.receive_frame() for _ in frames] == frames
+
+
 async def test_unsubscribing_affects_only_that_socket(connect, player, tournament):
     leaver, spectator = await connect(player), await connect(player)
     for socket in [leaver, spectator]:
@@ -93,7 +108,8 @@ async def test_last_disconnect_leaves_the_groups(connect, player, tournament):
 
 
 async def test_draft_is_not_found(connect, player):
-    draft = await database_sync_to_async(TournamentFactory)(state="draft")
+    reg_opens = timezone.now() + timedelta(days=1)
+    draft = await database_sync_to_async(TournamentFactory)(state="draft", reg_opens=reg_opens)
 
     reply = await subscribe(await connect(player), draft)
 
