@@ -1,11 +1,12 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, ZoomIn } from 'react-native-reanimated';
 import Svg, { Circle, Defs, Path, RadialGradient, Stop } from 'react-native-svg';
 
-import { colors } from '../../styles';
+import { colors, spacing } from '../../styles';
 import { GameGlyph, Icon, Logo } from '../ui';
 
-// The drawing's own units. It is scaled to the `width` prop.
+// The drawing's own units. It is scaled to fit.
 const WIDTH = 340;
 const HEIGHT = 260;
 const TILE_SIZE = 48;
@@ -13,6 +14,7 @@ const LOGO_SIZE = 116;
 const CROWN_SIZE = 40;
 const TILE_TOPS = [2, 68, 144, 210];
 const TILE_DELAY_MS = 60;
+const MIN_SCALE = 0.45;
 const GAME_NAMES = [
   'Rocket League',
   'Valorant',
@@ -27,8 +29,6 @@ const GAME_NAMES = [
 const LEFT_BRACKET = 'M48 26H70V92H48M48 168H70V234H48M70 59H92V201H70M92 130H170';
 const RIGHT_BRACKET = 'M292 26H270V92H292M292 168H270V234H292M270 59H248V201H270M248 130H170';
 const WINNING_PATH = 'M48 92H70V59H92V130H170';
-
-export const BRACKET_ART_ASPECT_RATIO = WIDTH / HEIGHT;
 
 function BracketLines() {
   const line = { fill: 'none', strokeLinejoin: 'round' };
@@ -56,12 +56,9 @@ function BracketLines() {
   );
 }
 
-/** Eight games in a bracket that leads to the logo. */
-export function BracketArt({ width }) {
-  const scale = width / WIDTH;
-
+function Drawing({ scale }) {
   return (
-    <View aria-hidden style={{ width, height: HEIGHT * scale }}>
+    <View style={{ width: WIDTH * scale, height: HEIGHT * scale }}>
       <BracketLines />
       {GAME_NAMES.map((gameName, index) => (
         <Animated.View
@@ -87,7 +84,22 @@ export function BracketArt({ width }) {
   );
 }
 
+/** Eight games in a bracket that leads to the logo. It fills spare height, and hides without any. */
+export function BracketArt() {
+  const [{ width, height }, setLayout] = useState({ width: 0, height: 0 });
+  const scale = Math.min(width / WIDTH, height / HEIGHT);
+
+  return (
+    <View aria-hidden onLayout={(event) => setLayout(event.nativeEvent.layout)} style={styles.area}>
+      <View style={[StyleSheet.absoluteFill, styles.center]}>
+        {scale >= MIN_SCALE && <Drawing scale={scale} />}
+      </View>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  area: { flexGrow: 1, marginHorizontal: spacing.sm },
   tile: { position: 'absolute' },
   left: { left: 0 },
   right: { right: 0 },

@@ -59,7 +59,6 @@ export default function SignInCodeScreen({ navigation, route }) {
       />
       <RowGroup>
         <ListRow
-          icon="email-check-outline"
           title={email}
           trailing={
             <TextLink label="Change" aria-label="Change email" onPress={navigation.goBack} />

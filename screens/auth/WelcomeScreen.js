@@ -1,7 +1,7 @@
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { BRACKET_ART_ASPECT_RATIO, BracketArt } from '../../components/auth/BracketArt';
+import { BracketArt } from '../../components/auth/BracketArt';
 import { LegalLinks } from '../../components/auth/LegalLinks';
 import { AppText, Button, Column, Gradient, Notice, Wordmark } from '../../components/ui';
 import { useAppleSignIn } from '../../hooks/auth/useAppleSignIn';
@@ -9,18 +9,11 @@ import { useServices } from '../../hooks/useServices';
 import { useSessionStore } from '../../stores/session';
 import { gradients, spacing } from '../../styles';
 
-const MAX_ART_HEIGHT_FRACTION = 0.31;
-
 export default function WelcomeScreen({ navigation }) {
   const { SignInButton: AppleButton } = useServices().appleSignIn;
   const apple = useAppleSignIn();
   const signOutReason = useSessionStore((session) => session.signOutReason);
   const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
-  const artWidth = Math.min(
-    width - 2 * spacing.xl,
-    height * MAX_ART_HEIGHT_FRACTION * BRACKET_ART_ASPECT_RATIO,
-  );
 
   return (
     <Gradient
@@ -34,20 +27,18 @@ export default function WelcomeScreen({ navigation }) {
         {signOutReason && (
           <Notice accessible role="alert" tone="warning" message={signOutReason.message} />
         )}
-        <View style={styles.hero}>
-          <BracketArt width={artWidth} />
-          <Column gap="sm">
-            <AppText role="heading" variant="display" align="center">
-              Get ranked.{'\n'}
-              <AppText variant="display" color="accent">
-                Get recruited.
-              </AppText>
+        <BracketArt />
+        <Column gap="sm" style={styles.pitch}>
+          <AppText role="heading" variant="display" align="center">
+            Get ranked.{'\n'}
+            <AppText variant="display" color="accent">
+              Get recruited.
             </AppText>
-            <AppText color="muted" align="center">
-              Play live tournaments, earn a national rank and hear from verified college coaches.
-            </AppText>
-          </Column>
-        </View>
+          </AppText>
+          <AppText color="muted" align="center">
+            Play tournaments, earn a national rank and hear from college coaches.
+          </AppText>
+        </Column>
       </ScrollView>
       <Column gap="sm" style={styles.actions}>
         {apple.errorMessage && (
@@ -70,7 +61,7 @@ export default function WelcomeScreen({ navigation }) {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   content: { flexGrow: 1, gap: spacing.md, padding: spacing.gutter },
-  hero: { flexGrow: 1, alignItems: 'center', justifyContent: 'space-evenly', gap: spacing.md },
+  pitch: { paddingBottom: spacing.sm },
   actions: { paddingHorizontal: spacing.gutter },
   links: { justifyContent: 'center', paddingTop: spacing.sm, paddingBottom: spacing.lg },
 });

@@ -12,6 +12,7 @@ from core.errors import ConflictError
 from notifications.models import NotificationKind
 from notifications.services import NotificationDraft, send_notifications
 from schools.models import RecruiterProfile, RecruiterStatus, School
+from schools.recruiter_services import delete_saved_search_notices
 
 STATUS_CONFLICT_MESSAGES = {
     RecruiterStatus.PENDING: "This application has already been reviewed.",
@@ -89,6 +90,7 @@ def reject_recruiter(organizer: User, recruiter_id: UUID, *, reason: str) -> Rec
 @transaction.atomic
 def revoke_recruiter(organizer: User, recruiter_id: UUID, *, reason: str) -> RecruiterProfile:
     recruiter = lock_recruiter(recruiter_id, RecruiterStatus.VERIFIED)
+    delete_saved_search_notices(recruiter)
     mark_recruiter_rejected(recruiter, "Your verification was removed", reason)
     record_recruiter_decision(organizer, recruiter, "revoke", "Revoked a recruiter's verification")
     return recruiter

@@ -11,6 +11,7 @@ from accounts.models import Role, User
 from accounts.services import announce_account_change, complete_onboarding
 from core.errors import InvalidFieldError
 from core.rate_limits import RateLimit
+from notifications.models import Notification, NotificationKind
 from schools.directory import get_directory, get_or_request_school
 from schools.models import RecruiterProfile, RecruiterStatus, School
 
@@ -25,6 +26,13 @@ SCHOOL_REQUEST_LIMIT = RateLimit(
 class SchoolRequest(TypedDict):
     name: str
     state: str
+
+
+def delete_saved_search_notices(recruiter: RecruiterProfile) -> None:
+    """Call when recruiter loses verification: these notices can name recruiters-only players."""
+    Notification.objects.filter(
+        recipient_id=recruiter.pk, kind=NotificationKind.SAVED_SEARCH
+    ).delete()
 
 
 def resolve_school(
@@ -73,6 +81,7 @@ def update_recruiter(
         recruiter.status = RecruiterStatus.PENDING
         recruiter.rejection_reason = ""
         recruiter.applied_at = timezone.now()
+        delete_saved_search_notices(recruiter)
     recruiter.school = school
     recruiter.title = title or recruiter.title
     recruiter.display_name = display_name or recruiter.display_name

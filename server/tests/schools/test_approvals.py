@@ -3,7 +3,7 @@ import pytest
 from accounts.models import UserStatus
 from audit.models import AuditLogEntry
 from core.events import get_user_group
-from notifications.models import Notification
+from notifications.models import Notification, NotificationKind
 from schools.models import RecruiterProfile, RecruiterStatus, School
 from tests.client import create_client
 from tests.concurrency import run_concurrently
@@ -82,6 +82,15 @@ def test_recruiter_sees_the_reason(client, decision, status):
 
     profile = create_client(recruiter).get("/me").json()["recruiter"]
     assert (profile["status"], profile["rejection_reason"]) == ("rejected", REASON["reason"])
+
+
+def test_revocation_deletes_notices_that_may_name_hidden_players(client):
+    recruiter = RecruiterFactory()
+    Notification.objects.create(recipient=recruiter.user, kind=NotificationKind.SAVED_SEARCH)
+
+    client.post(f"/recruiters/{recruiter.pk}/revoke", REASON)
+
+    assert Notification.objects.get().kind == NotificationKind.ACCOUNT
 
 
 def test_rejection_needs_a_reason(client):

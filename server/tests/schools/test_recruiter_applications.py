@@ -3,6 +3,7 @@ import uuid
 import pytest
 
 from accounts.models import User
+from notifications.models import Notification, NotificationKind
 from schools.models import RecruiterStatus, School
 from tests.client import create_client
 from tests.factories.accounts import UserFactory
@@ -92,6 +93,15 @@ def test_change_of_school_needs_a_new_approval():
     response = patch_profile(RecruiterFactory(), school_id=SchoolFactory().id)
 
     assert response.json()["recruiter"]["status"] == "pending"
+
+
+def test_change_of_school_deletes_notices_that_may_name_hidden_players():
+    recruiter = RecruiterFactory()
+    Notification.objects.create(recipient=recruiter.user, kind=NotificationKind.SAVED_SEARCH)
+
+    patch_profile(recruiter, school_id=SchoolFactory().id)
+
+    assert not Notification.objects.exists()
 
 
 def test_rejected_recruiter_applies_again_by_saving():
