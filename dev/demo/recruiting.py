@@ -85,6 +85,8 @@ def create_interest(world: World) -> None:
 
 def create_saved_searches(world: World) -> None:
     """Save three searches, then rank up a few players into the last one."""
+    # Otherwise the whole world would count as recent changes, which Home leaves to the worker.
+    PlayerProfile.objects.update(changed_at=world.now - timedelta(days=1))
     user = world.recruiter.user
     valorant = world.games["Valorant"]
     searches = {

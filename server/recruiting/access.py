@@ -2,13 +2,16 @@
 
 from collections.abc import Sequence
 from typing import Any
+from uuid import UUID
 
 from django.db.models import Exists, OuterRef
 
 from accounts.models import User
-from players.cards import build_player_cards
+from players.cards import Card, build_player_cards
 from players.selectors import get_visible_players
 from schools.models import RecruiterProfile
+
+Row = dict[str, Any]
 
 
 def lock_recruiter(viewer: User) -> None:
@@ -21,7 +24,10 @@ def build_visibility_condition(viewer: User) -> Exists:
     return Exists(get_visible_players(viewer).filter(user_id=OuterRef("player_id")))
 
 
-def attach_player_cards(viewer: User, rows: Sequence[dict[str, Any]]) -> list[dict[str, Any]]:
-    """Add the card of each row's player_id as "player". Rows of hidden players are dropped."""
-    cards = build_player_cards(viewer, [row["player_id"] for row in rows])
+def join_cards(rows: Sequence[Row], cards: dict[UUID, Card]) -> list[Row]:
+    """Add the card of each row's player_id as "player". Rows without a card are dropped."""
     return [{**row, "player": cards[row["player_id"]]} for row in rows if row["player_id"] in cards]
+
+
+def attach_player_cards(viewer: User, rows: Sequence[Row]) -> list[Row]:
+    return join_cards(rows, build_player_cards(viewer, [row["player_id"] for row in rows]))

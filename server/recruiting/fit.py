@@ -51,10 +51,13 @@ def count_condition(condition: Q) -> Case:
     return Case(When(condition, then=1), default=0)
 
 
-def annotate_fit(openings: QuerySet[Opening], player: PlayerProfile) -> QuerySet[Opening]:
+def annotate_fit(openings: QuerySet[Opening], player: PlayerProfile) -> QuerySet[Any]:
     """Add meets_<kind> (0 or 1) for each requirement, met_count and requirement_count."""
     requirements = build_requirements(player)
-    met_flags = {f"meets_{kind}": count_condition(r.is_met) for kind, r in requirements.items()}
+    met_flags = {
+        f"meets_{kind}": count_condition(requirement.is_met)
+        for kind, requirement in requirements.items()
+    }
     asked_flags = [count_condition(requirement.is_asked) for requirement in requirements.values()]
     return openings.annotate(
         **met_flags,
@@ -63,7 +66,7 @@ def annotate_fit(openings: QuerySet[Opening], player: PlayerProfile) -> QuerySet
     )
 
 
-def get_openings_by_fit(player: PlayerProfile) -> QuerySet[Opening]:
+def get_openings_by_fit(player: PlayerProfile) -> QuerySet[Any]:
     """Return the openings in the player's games, best fit first."""
     game_ids = [entry.game_id for entry in player.game_entries.all()]
     openings = annotate_fit(Opening.objects.filter(game_id__in=game_ids), player)

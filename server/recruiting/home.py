@@ -1,12 +1,13 @@
 """The summary that Recruiter Home shows."""
 
 from typing import Any
+from uuid import UUID
 
 from accounts.models import User
-from players.cards import complete_cards, select_card_columns
+from players.cards import build_player_cards
 from players.search import SEARCH_ORDERING, filter_players
-from recruiting.access import attach_player_cards
-from recruiting.match_tracking import refresh_new_matches
+from recruiting.access import join_cards
+from recruiting.match_tracking import MAX_READ_BACKLOG, refresh_new_matches
 from recruiting.pipeline import (
     SAVED_PLAYER_COLUMNS,
     SAVED_PLAYER_ORDERING,
@@ -17,7 +18,7 @@ from recruiting.saved_filters import (
     MAX_COUNTED_PLAYERS,
     NEW_MATCH_ORDERING,
     SAVED_FILTER_ORDERING,
-    describe_new_matches,
+    add_filter_names,
     get_new_matches,
     get_saved_filters,
 )
@@ -26,27 +27,30 @@ from schools.permissions import is_verified_recruiter
 PREVIEW_SIZE = 3
 
 
-def summarize_interested_players(viewer: User) -> dict[str, Any]:
+def list_interested_player_ids(viewer: User) -> list[UUID]:
     if not is_verified_recruiter(viewer):
-        return {"interested_player_count": 0, "interested_players": []}
+        return []
     players = filter_players(viewer, {"interested": True}, row_limit=MAX_COUNTED_PLAYERS)
-    rows = list(select_card_columns(players.order_by(*SEARCH_ORDERING))[:MAX_COUNTED_PLAYERS])
-    return {
-        "interested_player_count": len(rows),
-        "interested_players": complete_cards(viewer, rows[:PREVIEW_SIZE]),
-    }
+    player_ids = players.order_by(*SEARCH_ORDERING).values_list("user_id", flat=True)
+    return list(player_ids[:MAX_COUNTED_PLAYERS])
 
 
 def build_recruiter_home(viewer: User) -> dict[str, Any]:
-    refresh_new_matches(viewer)
+    refresh_new_matches(viewer, max_backlog=MAX_READ_BACKLOG)
     new_matches = list(get_new_matches(viewer).order_by(*NEW_MATCH_ORDERING)[:MAX_COUNTED_PLAYERS])
+    new_rows = add_filter_names(viewer, new_matches[:PREVIEW_SIZE])
     saved_players = get_saved_players(viewer).order_by(*SAVED_PLAYER_ORDERING)
     saved_rows = list(saved_players.values(*SAVED_PLAYER_COLUMNS)[:PREVIEW_SIZE])
+    interested_ids = list_interested_player_ids(viewer)
+    interested_rows = [{"player_id": player_id} for player_id in interested_ids[:PREVIEW_SIZE]]
+    preview_rows: list[Any] = [*new_rows, *saved_rows, *interested_rows]
+    cards = build_player_cards(viewer, [row["player_id"] for row in preview_rows])
     return {
         "stage_counts": count_stages(viewer),
-        "saved_players": attach_player_cards(viewer, saved_rows),
+        "saved_players": join_cards(saved_rows, cards),
         "saved_filters": get_saved_filters(viewer).order_by(*SAVED_FILTER_ORDERING),
         "new_player_count": len(new_matches),
-        "new_matches": describe_new_matches(viewer, new_matches[:PREVIEW_SIZE]),
-        **summarize_interested_players(viewer),
+        "new_matches": join_cards(new_rows, cards),
+        "interested_player_count": len(interested_ids),
+        "interested_players": [row["player"] for row in join_cards(interested_rows, cards)],
     }

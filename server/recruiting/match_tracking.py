@@ -22,6 +22,8 @@ from schools.permissions import is_verified_recruiter
 
 # changed_at is set before its transaction commits, so each check overlaps the previous one.
 COMMIT_MARGIN = timedelta(seconds=30)
+# A read evaluates at most this many changed players. A longer backlog waits for the periodic task.
+MAX_READ_BACKLOG = 100
 
 # (saved filter id, player id)
 MatchPair = tuple[UUID, UUID]
@@ -77,11 +79,14 @@ def add_new_matches(viewer: User, matches: set[MatchPair]) -> None:
     )
 
 
-def apply_player_changes(viewer: User, saved_filters: Sequence[SavedFilter]) -> None:
+def apply_player_changes(
+    viewer: User, saved_filters: Sequence[SavedFilter], max_backlog: int | None
+) -> None:
     started_at = timezone.now()
     since: datetime = min(each.checked_at for each in saved_filters) - COMMIT_MARGIN
     changed_players = PlayerProfile.objects.filter(changed_at__range=(since, started_at))
-    if not changed_players.exists():
+    backlog = changed_players.count()
+    if backlog == 0 or (max_backlog is not None and backlog > max_backlog):
         return
     matches = find_matches(viewer, saved_filters, changed_players)
 
@@ -99,8 +104,8 @@ def apply_player_changes(viewer: User, saved_filters: Sequence[SavedFilter]) -> 
         SavedFilter.objects.filter(id__in=filter_ids).update(checked_at=started_at)
 
 
-def refresh_new_matches(viewer: User) -> None:
-    """Bring the viewer's NewMatch rows up to date."""
+def refresh_new_matches(viewer: User, *, max_backlog: int | None = None) -> None:
+    """Bring the viewer's NewMatch rows up to date, unless over max_backlog players changed."""
     saved_filters = list(SavedFilter.objects.filter(recruiter_id=viewer.id))
     if not saved_filters:
         return
@@ -108,7 +113,7 @@ def refresh_new_matches(viewer: User) -> None:
         # Verification reveals profiles that matched all along. They are not new.
         if saved_filter.is_baseline_verified != is_verified_recruiter(viewer):
             store_baseline(viewer, saved_filter, list_matching_ids(viewer, saved_filter))
-    apply_player_changes(viewer, saved_filters)
+    apply_player_changes(viewer, saved_filters, max_backlog)
 
 
 def mark_filter_seen(viewer: User, saved_filter: SavedFilter, last_match_id: int) -> None:

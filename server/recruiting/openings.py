@@ -85,8 +85,7 @@ def describe_opening(opening: Opening, player: PlayerProfile | None = None) -> d
 def describe_openings(school: School, player: PlayerProfile | None) -> list[dict[str, Any]]:
     """Describe the openings of school. A player gets the closest ones first."""
     openings = school.openings.select_related("game").order_by("created_at")
-    if player is not None:
-        openings = annotate_fit(openings, player).order_by(
-            "-meets_rank", "-met_count", "created_at"
-        )
-    return [describe_opening(opening, player) for opening in openings]
+    if player is None:
+        return [describe_opening(opening) for opening in openings]
+    by_fit = annotate_fit(openings, player).order_by("-meets_rank", "-met_count", "created_at")
+    return [describe_opening(opening, player) for opening in by_fit]

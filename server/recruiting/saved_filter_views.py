@@ -9,7 +9,8 @@ from accounts.permissions import IsRecruiter
 from core.pagination import PageQuerySerializer, build_page_serializer, paginate
 from core.validation import validate_data, validate_query
 from recruiting import saved_filters
-from recruiting.match_tracking import refresh_new_matches
+from recruiting.access import attach_player_cards
+from recruiting.match_tracking import MAX_READ_BACKLOG, refresh_new_matches
 from recruiting.serializers import (
     NewMatchQuerySerializer,
     NewMatchSerializer,
@@ -28,7 +29,7 @@ class SavedFilterListView(SignedInView):
     )
     def get(self, request: Request) -> Response:
         query = validate_query(PageQuerySerializer, request)
-        refresh_new_matches(self.viewer)
+        refresh_new_matches(self.viewer, max_backlog=MAX_READ_BACKLOG)
         rows = saved_filters.get_saved_filters(self.viewer)
         page = paginate(rows, saved_filters.SAVED_FILTER_ORDERING, query)
         return Response(page.serialize(SavedFilterSerializer))
@@ -63,10 +64,11 @@ class NewMatchListView(SignedInView):
     )
     def get(self, request: Request) -> Response:
         query = validate_query(NewMatchQuerySerializer, request)
-        refresh_new_matches(self.viewer)
+        refresh_new_matches(self.viewer, max_backlog=MAX_READ_BACKLOG)
         matches = saved_filters.get_new_matches(self.viewer, query.get("saved_filter_id"))
         page = paginate(matches, saved_filters.NEW_MATCH_ORDERING, query)
-        results = saved_filters.describe_new_matches(self.viewer, page.rows)
+        rows = saved_filters.add_filter_names(self.viewer, page.rows)
+        results = attach_player_cards(self.viewer, rows)
         return Response({"results": results, "next": page.next_cursor})
 
 

@@ -12,7 +12,7 @@ from accounts.models import User
 from core.encoding import encode_json
 from core.errors import ConflictError, NotFoundError
 from players.search import filter_players
-from recruiting.access import attach_player_cards, build_visibility_condition, lock_recruiter
+from recruiting.access import build_visibility_condition, lock_recruiter
 from recruiting.match_tracking import mark_filter_seen, store_baseline
 from recruiting.models import NewMatch, SavedFilter
 
@@ -94,18 +94,15 @@ def get_new_matches(viewer: User, saved_filter_id: UUID | None = None) -> QueryS
     return matches.filter(build_visibility_condition(viewer)).values("id", "player_id")
 
 
-def describe_new_matches(viewer: User, rows: list[dict[str, Any]]) -> list[dict[str, Any]]:
-    """Add the player's card and the matched filter_names to rows of get_new_matches."""
+def add_filter_names(viewer: User, rows: list[dict[str, Any]]) -> list[dict[str, Any]]:
+    """Add the matched filter_names to rows of get_new_matches."""
     matches = NewMatch.objects.filter(
         recruiter_id=viewer.id, player_id__in=[row["player_id"] for row in rows]
     )
     names_by_player_id = defaultdict(list)
     for player_id, name in matches.values_list("player_id", "saved_filter__name"):
         names_by_player_id[player_id].append(name)
-    return [
-        {**row, "filter_names": sorted(names_by_player_id[row["player_id"]])}
-        for row in attach_player_cards(viewer, rows)
-    ]
+    return [{**row, "filter_names": sorted(names_by_player_id[row["player_id"]])} for row in rows]
 
 
 def mark_matches_seen(

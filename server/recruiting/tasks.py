@@ -15,7 +15,7 @@ def list_filter_owners() -> list[User]:
 
 @shared_task
 def refresh_saved_filters() -> None:
-    """Keep the backlog of player changes short, because Recruiter Home works through the rest."""
+    """Work through the player changes, of which a read handles only MAX_READ_BACKLOG."""
     for owner in list_filter_owners():
         refresh_new_matches(owner)
 

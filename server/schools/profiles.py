@@ -12,13 +12,16 @@ from schools.models import RecruiterProfile, RecruiterStatus, School
 from schools.permissions import is_verified_recruiter
 
 SCHOOL_NOT_FOUND_MESSAGE = "This school isn't available."
+LOOKUP_BY_FILTER = {
+    "game_id": "games",
+    "state": "state",
+    "offers_scholarship": "offers_scholarship",
+}
 
 
 def filter_schools(query: dict[str, Any]) -> QuerySet[School]:
     """Return the verified schools that meet q, game_id, state and offers_scholarship of query."""
-    lookups = {name: query[name] for name in ("state", "offers_scholarship") if name in query}
-    if "game_id" in query:
-        lookups["games"] = query["game_id"]
+    lookups = {lookup: query[name] for name, lookup in LOOKUP_BY_FILTER.items() if name in query}
     condition = build_search_condition(query.get("q", ""))
     return School.objects.filter(condition, verified=True, **lookups)
 

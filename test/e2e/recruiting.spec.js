@@ -114,12 +114,16 @@ test('a player who ranks up is new on Recruiter Home until the coach looks', asy
   createPlayer,
   createVerifiedRecruiter,
   openApp,
+  runManageCommand,
 }) => {
   const [coach, user] = [await createVerifiedRecruiter(), await createPlayer()];
   const gameId = (await findGame(user, 'Valorant')).id;
   const criteria = { q: user.player.gamer_tag, game_id: gameId, min_rank_tier: 9 };
   await coach.api.post('/saved-filters', { name: 'Top tier', criteria });
   await user.api.post(`/players/${user.id}/game-entries`, { game_id: gameId, rank_tier: 9 });
+  // Other tests' players may exceed the backlog that Home evaluates without the periodic task.
+  const refreshCode = 'from recruiting import tasks; tasks.refresh_saved_filters()';
+  await runManageCommand('shell', '--command', refreshCode);
   const page = await openApp(coach, '/');
   await expect(page.getByText('New in Top tier')).toBeVisible();
 

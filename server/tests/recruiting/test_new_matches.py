@@ -8,6 +8,7 @@ from notifications.models import Notification
 from players.ledger import award_points
 from players.models import ScoreReason, Visibility
 from players.services import delete_game_entry, save_game_entry, update_profile
+from recruiting import home as recruiter_home
 from recruiting.id_sets import IdSet
 from recruiting.models import NewMatch
 from recruiting.tasks import refresh_saved_filters, send_saved_filter_notices
@@ -168,12 +169,23 @@ def test_periodic_task_stores_matches(tier_filter, player, game):
     assert NewMatch.objects.get().player == player
 
 
+def test_long_backlog_waits_for_the_periodic_task(recruiter, recruiter_client, monkeypatch):
+    monkeypatch.setattr(recruiter_home, "MAX_READ_BACKLOG", 1)
+    create_filter(recruiter)
+    PlayerFactory.create_batch(2)
+    assert recruiter_client.get("/recruiter-home").json()["new_player_count"] == 0
+
+    refresh_saved_filters()
+
+    assert recruiter_client.get("/recruiter-home").json()["new_player_count"] == 2
+
+
 def test_home_query_count_does_not_grow(recruiter, recruiter_client, django_assert_max_num_queries):
     for grad_year in range(2026, 2034):
         create_filter(recruiter, {"grad_year": [grad_year, 2028]})
     SavedPlayerFactory.create_batch(8, recruiter=recruiter)
 
-    with django_assert_max_num_queries(25):
+    with django_assert_max_num_queries(22):
         recruiter_client.get("/recruiter-home")
 
 

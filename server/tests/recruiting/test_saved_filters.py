@@ -77,3 +77,12 @@ def test_filter_of_a_colleague_is_not_listed(recruiter, recruiter_client):
     create_filter(RecruiterFactory(school=recruiter.school))
 
     assert list_filters(recruiter_client) == []
+
+
+def test_filter_of_another_recruiter_cannot_be_renamed(recruiter_client):
+    saved_filter = create_filter(RecruiterFactory(), name="Theirs")
+
+    response = recruiter_client.patch(f"/saved-filters/{saved_filter.id}", {"name": "Mine"})
+
+    saved_filter.refresh_from_db()
+    assert (response.status_code, saved_filter.name) == (404, "Theirs")
