@@ -1,12 +1,11 @@
 import { useEffect } from 'react';
 
 import { openScreen } from '../../navigation/navigationRef';
-import { queryClient } from '../../services/queryClient';
+import { queryClient, restartQueries } from '../../services/queryClient';
 import {
   applyNewMessage,
   applyReadState,
   messagingKeys,
-  restartQueries,
 } from '../../services/realtime/messageCache';
 import { outbox } from '../../stores/outbox';
 import { showToast } from '../../stores/toast';
