@@ -38,7 +38,8 @@ function SearchControls({ criteria, onChange }) {
         <SearchField
           value={criteria.q ?? ''}
           onChangeText={(q) => onChange(pickCriteria({ ...criteria, q }))}
-          placeholder="Name or gamer tag"
+          label="Name or gamer tag"
+          placeholder="Name or tag"
           maxLength={80}
           style={styles.fill}
         />

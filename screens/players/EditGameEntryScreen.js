@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
@@ -19,6 +19,7 @@ import {
 import { useOwnProfileQuery } from '../../hooks/players/usePlayerQuery';
 import { useProfileMutation } from '../../hooks/players/useProfileMutation';
 import { useConfirm } from '../../hooks/useConfirm';
+import { useFormExit } from '../../hooks/useFormExit';
 import { useGamesQuery } from '../../hooks/useGamesQuery';
 import { deleteGameEntry, saveGameEntry } from '../../services/api/players';
 import { showErrorToast, showToast } from '../../stores/toast';
@@ -56,12 +57,7 @@ function GameEntryForm({ profile, game }) {
   const form = useForm({ defaultValues: getGameEntryValues(game, entry) });
   const saveMutation = useProfileMutation(profile.id, saveGameEntry);
   const deleteMutation = useProfileMutation(profile.id, deleteGameEntry);
-  const isRemoved = deleteMutation.isSuccess;
-
-  // Leaves after the render that turns off the discard prompt.
-  useEffect(() => {
-    if (isRemoved) navigation.goBack();
-  }, [isRemoved, navigation]);
+  const { confirmDiscard, exitForm } = useFormExit();
 
   async function saveEntry(values) {
     await saveMutation.mutateAsync(buildGameEntryBody(values));
@@ -78,7 +74,10 @@ function GameEntryForm({ profile, game }) {
     });
     if (!isConfirmed) return;
     deleteMutation.mutate(game.id, {
-      onSuccess: () => showToast(`${game.name} removed`),
+      onSuccess: () => {
+        showToast(`${game.name} removed`);
+        exitForm();
+      },
       onError: showErrorToast,
     });
   }
@@ -89,7 +88,7 @@ function GameEntryForm({ profile, game }) {
       form={form}
       onSubmit={saveEntry}
       submitLabel="Save game"
-      confirmDiscard={!isRemoved}
+      confirmDiscard={confirmDiscard}
     >
       <GameBanner gameName={game.name} style={styles.banner}>
         <AppText role="heading" variant="title">

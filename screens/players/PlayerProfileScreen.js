@@ -27,6 +27,12 @@ import { gradients } from '../../styles';
 function ProfileMenu({ player }) {
   const navigation = useNavigation();
   const [isOpen, setIsOpen] = useState(false);
+  const isOrganizer = useCurrentUser().role === 'organizer';
+  const manageAction = {
+    label: 'Manage account',
+    icon: 'account-cog',
+    onPress: () => navigation.navigate('UserDetail', { userId: player.id }),
+  };
   const reportAction = {
     label: 'Report this player',
     icon: 'flag',
@@ -41,7 +47,7 @@ function ProfileMenu({ player }) {
         visible={isOpen}
         title={player.display_name}
         onClose={() => setIsOpen(false)}
-        actions={[reportAction]}
+        actions={[isOrganizer && manageAction, reportAction]}
       />
     </>
   );

@@ -85,6 +85,26 @@ describe('player profile', () => {
     expect(await screen.findByText("This isn't available")).toBeOnTheScreen();
   });
 
+  it('opens a report about the player from the menu', async () => {
+    const { player } = await openProfile(buildPlayerUser());
+
+    await press('More options');
+    await press(/Report this player/);
+
+    expect(getCurrentRoute()).toMatchObject({
+      name: 'Report',
+      params: { targetType: 'user', targetId: player.id },
+    });
+  });
+
+  it('shortens a stat of a million or more', async () => {
+    const entry = buildGameEntry({ stats: { GSP: 13_666_497 } });
+
+    await openProfile(buildRecruiterUser(), { game_entries: [entry] });
+
+    expect(screen.getByText('13.67M')).toBeOnTheScreen();
+  });
+
   it('opens the editor from the own profile', async () => {
     const user = buildPlayerUser();
     await openProfile(user, { id: user.id });

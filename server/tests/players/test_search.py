@@ -41,6 +41,7 @@ def test_results_are_ordered_by_score(search_tags):
         ({"min_gpa": 0}, {"gpa": "0"}, {"gpa": None}),
         ({"grad_year": 2029}, {"grad_year": 2029}, {"grad_year": 2028}),
         ({"grad_year": "2027,2029"}, {"grad_year": 2029}, {"grad_year": 2028}),
+        ({"grad_year": [2029, 2030]}, {"grad_year": 2029}, {"grad_year": 2028}),
         ({"state": "tx"}, {"state": "TX"}, {"state": "OH"}),
         ({"min_score": 1100}, {"varsity_score": 1100}, {"varsity_score": 1099}),
         ({"max_score": 0}, {"varsity_score": 0}, {"varsity_score": 1}),
