@@ -147,6 +147,7 @@ describe('Seeding', () => {
     await press('Go live');
 
     expect(getBodies(SEED_ROUTE)).toEqual([{ checked_in_only: true }]);
+    expect(getCurrentRoute().name).toBe('Bracket');
   });
 
   it('stays on the preview when seeding is refused', async () => {

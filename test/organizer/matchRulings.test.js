@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildMatch } from '../fake-api/handlers/tournaments';
 import { fakeApi, fillField, getCurrentRoute, press } from '../support';
-import { addDisputedMatch, addDoneMatch, getBodies, renderAsOrganizer } from './arrange';
+import { addDisputedMatch, addDoneMatch, addMatch, getBodies, renderAsOrganizer } from './arrange';
 
 const RESOLVE_ROUTE = 'POST /matches/{match_id}/resolve';
 const COMMON_BODY = { note: 'Checked', version: 1, void_later_results: false };
@@ -75,5 +75,38 @@ describe('Resolve', () => {
 
     expect(getBodies(RESOLVE_ROUTE)).toEqual([]);
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('Checked');
+  });
+});
+
+describe('Organizer panel', () => {
+  const openMatch = (match) => renderAsOrganizer('MatchDetail', { matchId: match.id });
+
+  it('records a forfeit after a confirmation', async () => {
+    const match = addMatch();
+    await openMatch(match);
+
+    await press(/Record a forfeit/);
+    await press(/kestrel forfeits/);
+    await press('Record forfeit');
+
+    expect(match).toMatchObject({ outcome: 'forfeit', winner: match.player_a });
+  });
+
+  it('shares lobby details without touching the match time', async () => {
+    await openMatch(addMatch());
+
+    await press(/Time and lobby/);
+    await fillField('Lobby details', 'Code 7KX2');
+    await press('Save');
+
+    expect(getBodies('PATCH /matches/{match_id}')).toEqual([{ lobby_details: 'Code 7KX2' }]);
+    expect(await screen.findByText('Lobby details are shared')).toBeOnTheScreen();
+  });
+
+  it('offers a correction, and no score entry, for a done match', async () => {
+    await openMatch(addDoneMatch());
+
+    expect(await screen.findByText('Correct the result')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Enter score' })).toBeNull();
   });
 });

@@ -102,6 +102,10 @@ test('queue', async ({ captureStates, demo, openApp }) => {
 
 test('match', async ({ demo, openApp }) => {
   const matchId = await findMatchId(demo, 'Winter Open', 'live');
+  const page = await openApp(demo.organizer, `/matches/${matchId}`);
+  await capture(page, 'match-panel');
+  await page.getByRole('button', { name: 'Record a forfeit' }).click();
+  await capture(page, 'match-forfeit');
   await capture(
     await openApp(demo.organizer, `/console/matches/${matchId}/schedule`),
     'match-schedule',

@@ -40,12 +40,15 @@ def filter_by_player(matches: QuerySet[Match], player_id: UUID) -> QuerySet[Matc
 
 
 def select_detail_rows(matches: QuerySet[Match]) -> RowQuerySet:
-    return select_match_rows(matches, "tournament_id", "completed_at", *PRIVATE_COLUMNS).annotate(
+    rows: RowQuerySet = select_match_rows(
+        matches, "tournament_id", "completed_at", *PRIVATE_COLUMNS
+    ).annotate(
         tournament_name=F("tournament__name"),
         tournament_state=F("tournament__state"),
         game_id=F("tournament__game_id"),
         game_name=F("tournament__game__name"),
     )
+    return rows
 
 
 def get_dispute_deadline(viewer: User, row: Row) -> datetime | None:
