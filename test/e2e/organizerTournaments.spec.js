@@ -142,10 +142,10 @@ test.describe('in New York', () => {
   // Clocks go forward on 8 March 2099, as on 14 March 2027.
   test('7 PM keeps its instant on both sides of a clock change', async ({ openApp, organizer }) => {
     const page = await openApp(organizer, '/console/new-tournament');
-    await page.getByLabel('Name').fill(generateName('Cup'));
-    await page.getByLabel('Game').selectOption({ label: 'Valorant' });
+    await page.getByLabel('Name', { exact: true }).fill(generateName('Cup'));
+    await page.getByLabel('Game', { exact: true }).selectOption({ label: 'Valorant' });
     await page.getByLabel('Registration closes').fill('2099-03-07T19:00');
-    await page.getByLabel('Starts').fill('2099-03-08T19:00');
+    await page.getByLabel('Starts', { exact: true }).fill('2099-03-08T19:00');
     await clickButton(page, 'Create tournament');
     await page.getByRole('button', { name: 'Edit details' }).click();
     await expect(page.getByText('Sun, Mar 8, 2099 · 7:00 PM')).toBeVisible();
