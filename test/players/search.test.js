@@ -42,7 +42,7 @@ describe('player search', () => {
   it('opens the profile of a pressed card', async () => {
     await openSearch();
 
-    await press(/Priya S\..*Georgia/);
+    await press(/^Priya S\./);
 
     expect(getCurrentRoute().params).toEqual({ playerId: fakeApi.state.players[1].id });
   });
