@@ -14,7 +14,7 @@ from core.rate_limits import RateLimit
 from moderation.content_removal import can_remove_content, remove_content
 from moderation.evidence import collect_evidence
 from moderation.models import Report, ReportStatus, TargetType
-from moderation.suspension import suspend_user
+from moderation.suspension import lock_user, suspend_user
 from notifications.models import NotificationKind
 from notifications.services import NotificationDraft, send_notifications
 
@@ -47,6 +47,7 @@ def file_report(reporter: User, *, target_type: str, target_id: UUID, reason: st
 
     fields = {"target_type": target_type, "target_id": target_id, "reason": reason}
     with transaction.atomic():
+        lock_user(reporter.id)
         if report := reporter.filed_reports.filter(status=ReportStatus.OPEN, **fields).first():
             return report
         report = reporter.filed_reports.create(

@@ -113,12 +113,17 @@ def approve_school(organizer: User, school_id: UUID) -> School:
 @transaction.atomic
 def reject_school(organizer: User, school_id: UUID, *, reason: str) -> School:
     """Remove a requested school from the directory and reject its pending recruiters."""
+    pending_recruiters = RecruiterProfile.objects.filter(
+        school_id=school_id, status=RecruiterStatus.PENDING
+    )
+    # Recruiters are locked before their school, as approve_recruiter and update_recruiter do.
+    list(pending_recruiters.select_for_update().order_by("pk"))
     school = lock_requested_school(school_id)
     school.rejected = True
     school.save(update_fields=["rejected"])
     record_organizer_action(
         organizer, "school.reject", school.id, f"Rejected {school.name}", note=reason
     )
-    for recruiter in school.recruiters.filter(status=RecruiterStatus.PENDING):
+    for recruiter in pending_recruiters:
         mark_recruiter_rejected(recruiter, f"We couldn't add {school.name}", reason)
     return school

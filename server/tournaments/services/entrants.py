@@ -17,7 +17,8 @@ from tournaments.events import publish_bracket_changed
 from tournaments.lifecycle import lock_tournament, require_state
 from tournaments.models import Registration, Tournament
 from tournaments.notices import notify_players
-from tournaments.services.progression import advance_bracket
+from tournaments.services.points import lock_existing_players
+from tournaments.services.progression import advance_bracket, commit_plan, plan_bracket
 
 
 def get_entrant(tournament: Tournament, player_id: UUID) -> Registration:
@@ -100,11 +101,17 @@ def remove_player_from_tournaments(player_id: UUID) -> None:
     registrations = Registration.objects.exclude_withdrawn().filter(player_id=player_id)
     unfinished = registrations.filter(tournament__state__in=UNFINISHED_STATES)
     tournament_ids = sorted(unfinished.values_list("tournament_id", flat=True))
+    plans = []
     for tournament in [lock_tournament(tournament_id) for tournament_id in tournament_ids]:
         registration = registrations.filter(tournament=tournament)
         if tournament.state in UPCOMING_STATES:
             registration.update(status=RegistrationStatus.WITHDRAWN)
         elif tournament.state == TournamentState.LIVE:
             registration.update(is_disqualified=True)
-            advance_bracket(tournament)
-            publish_bracket_changed(tournament.id)
+            plans.append(plan_bracket(tournament))
+
+    # All at once, in id order. Locking bracket by bracket could deadlock with another tournament.
+    lock_existing_players({player_id}.union(*(plan.affected_player_ids for plan in plans)))
+    for plan in plans:
+        commit_plan(plan)
+        publish_bracket_changed(plan.tournament.id)

@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass, fields
 from datetime import datetime
+from uuid import UUID
 
 from django.db.models import Q
 from django.utils import timezone
@@ -44,6 +45,19 @@ class BracketPlan:
     tournament: Tournament
     settled_matches: list[BracketMatch]
     changes: list[MatchChange]
+
+    @property
+    def affects_standings(self) -> bool:
+        is_final_done = self.settled_matches[-1].state == MatchState.DONE
+        return is_final_done or self.tournament.state == TournamentState.COMPLETE
+
+    @property
+    def affected_player_ids(self) -> set[UUID]:
+        matches = [match for change in self.changes for match in (change.before, change.after)]
+        if self.affects_standings:
+            # The semifinals and the final hold every player who gets an award.
+            matches += self.settled_matches[-3:]
+        return {player_id for match in matches for player_id in match.player_ids}
 
 
 def convert_to_bracket_match(match: Match) -> BracketMatch:
@@ -122,12 +136,7 @@ def commit_plan(plan: BracketPlan) -> None:
     tournament, changes = plan.tournament, plan.changes
     if not changes:
         return
-    is_final_done = plan.settled_matches[-1].state == MatchState.DONE
-    affects_standings = is_final_done or tournament.state == TournamentState.COMPLETE
-    # The last three matches, the semifinals and the final, hold every player who gets an award.
-    affected_matches = plan.settled_matches[-3:] if affects_standings else []
-    affected_matches += [match for change in changes for match in (change.before, change.after)]
-    lock_existing_players({id_ for match in affected_matches for id_ in match.player_ids})
+    lock_existing_players(plan.affected_player_ids)
 
     now = timezone.now()
     drafts = []
@@ -136,7 +145,7 @@ def commit_plan(plan: BracketPlan) -> None:
         update_match_points(change.match, change.before, change.after)
         drafts += build_change_drafts(change.match, change.before, change.after)
     publish_match_updates(tournament.id, [change.match.id for change in changes])
-    if affects_standings:
+    if plan.affects_standings:
         update_standings(tournament, plan.settled_matches)
         publish_bracket_changed(tournament.id)
     send_notifications(drafts)
