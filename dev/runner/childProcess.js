@@ -15,9 +15,11 @@ const WATCHDOG_SCRIPT =
  * Starts a command that cannot outlive this process, and whose children cannot outlive it.
  * `output` is a value of spawn's `stdio` option, used for stdout and stderr.
  */
-function startProcess(executable, args, { cwd, env, output = 'inherit' } = {}) {
+function startProcess(executable, args, { cwd, env, uid, gid, output = 'inherit' } = {}) {
   const child = spawn('sh', ['-c', WATCHDOG_SCRIPT, 'sh', executable, ...args], {
     cwd,
+    uid,
+    gid,
     env: { ...process.env, ...env },
     detached: true,
     stdio: ['pipe', output, output],

@@ -1,6 +1,7 @@
 import uuid
 
 import pytest
+from asgiref.testing import ApplicationCommunicator
 from channels.db import database_sync_to_async
 from channels.layers import channel_layers
 from channels.testing import WebsocketCommunicator
@@ -13,6 +14,10 @@ RECEIVE_TIMEOUT_SECONDS = 10
 
 
 class Socket(WebsocketCommunicator):
+    # Channels' versions keep database connections open, which exhausts PostgreSQL's pool.
+    send_input = ApplicationCommunicator.send_input
+    receive_output = ApplicationCommunicator.receive_output
+
     async def receive_frame(self):
         return await self.receive_json_from(RECEIVE_TIMEOUT_SECONDS)
 
