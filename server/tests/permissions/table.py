@@ -1,5 +1,7 @@
 """The vocabulary of the permission table. Its rows are in rows/, one module per domain."""
 
+import importlib
+import pkgutil
 from collections.abc import Callable
 from dataclasses import dataclass
 from functools import cached_property
@@ -9,6 +11,7 @@ from schools.models import RecruiterStatus
 from tests.factories.accounts import OrganizerFactory, UserFactory
 from tests.factories.players import PlayerFactory
 from tests.factories.schools import RecruiterFactory, SchoolFactory
+from tests.permissions import rows
 
 PLAYERS = ["player", "other_player"]
 UNVERIFIED_RECRUITERS = ["pending_recruiter", "rejected_recruiter"]
@@ -95,3 +98,9 @@ def add_row(method, route, *, allow, not_found=(), build_call=lambda world: Call
     Viewers in allow get 2xx, those in not_found 404, those without a session 401, the rest 403.
     """
     ROWS.append(Row(method, route, allow, not_found, build_call))
+
+
+def load_rows():
+    for module in pkgutil.iter_modules(rows.__path__):
+        importlib.import_module(f"{rows.__name__}.{module.name}")
+    return ROWS

@@ -1,16 +1,11 @@
-import importlib
-import pkgutil
-
 import pytest
 from django.urls import URLResolver, get_resolver
 
 from core import health
 from tests.client import create_client
-from tests.permissions import rows
-from tests.permissions.table import EVERYONE, ROWS, World
+from tests.permissions.table import EVERYONE, World, load_rows
 
-for module in pkgutil.iter_modules(rows.__path__):
-    importlib.import_module(f"{rows.__name__}.{module.name}")
+ROWS = load_rows()
 
 
 def list_routes(patterns, prefix="/"):
