@@ -7,6 +7,7 @@ import { pythonArguments } from '../../dev/runner/commands';
 import { LOOPBACK_ADDRESS } from '../../dev/runner/network';
 import { findPython } from '../../dev/runner/python';
 import { startStack } from '../stack';
+import { sendMessage } from '../stack/socketClient';
 import { findFreePort } from '../stack/system';
 import * as users from '../stack/users';
 import { connectSocket, expect, test as base } from './support';
@@ -33,16 +34,6 @@ async function createMembers(stack, organizer, playerCount = 1) {
     }),
   );
   return { recruiter, players, player: players[0] };
-}
-
-async function sendMessage(socket, conversationId, body) {
-  socket.send({
-    type: 'message.send',
-    client_id: randomUUID(),
-    conversation_id: conversationId,
-    body,
-  });
-  return (await socket.waitForFrame('message.ack')).message;
 }
 
 async function isRefetchRequested(socket) {

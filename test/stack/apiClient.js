@@ -1,5 +1,6 @@
 const crypto = require('node:crypto');
 const http = require('node:http');
+const https = require('node:https');
 const axios = require('axios');
 
 /** Returns an address from the range that RFC 3849 reserves for documentation. */
@@ -20,6 +21,7 @@ function createApiClient(stack, token) {
       ...(token && { Authorization: `Bearer ${token}` }),
     },
     httpAgent: new http.Agent({ keepAlive: false }),
+    httpsAgent: new https.Agent({ keepAlive: false, ca: stack.certificate }),
     paramsSerializer: { indexes: null },
     proxy: false,
     validateStatus: null,

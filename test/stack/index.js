@@ -35,7 +35,7 @@ function defineService({ executable, args, port }, env, logPath) {
   };
 }
 
-function buildCommands(ports, dataDirectory) {
+function buildCommands(ports, dataDirectory, serverArguments) {
   const redisServer = findExecutable(['redis-server']);
   if (!redisServer) throw new Error('redis-server was not found on PATH. Install Redis.');
   const python = findPython();
@@ -43,7 +43,7 @@ function buildCommands(ports, dataDirectory) {
   const buildReplicaCommands = (name) =>
     ports[name].map((port, index) => [
       index === 0 ? name : `${name}${index + 1}`,
-      buildPythonCommand(pythonArguments[name](LOOPBACK_ADDRESS, port), port),
+      buildPythonCommand(serverArguments[name](LOOPBACK_ADDRESS, port), port),
     ]);
 
   return {
@@ -71,8 +71,8 @@ function buildCommands(ports, dataDirectory) {
       ports.mail,
     ),
     ...Object.fromEntries([...buildReplicaCommands('api'), ...buildReplicaCommands('socket')]),
-    worker: buildPythonCommand(pythonArguments.worker()),
-    beat: buildPythonCommand(pythonArguments.beat(dataDirectory)),
+    worker: buildPythonCommand(serverArguments.worker()),
+    beat: buildPythonCommand(serverArguments.beat(dataDirectory)),
   };
 }
 
@@ -93,6 +93,7 @@ async function waitForAll(promises) {
  * @param {boolean} [options.withApp] Whether to export the app and serve it at `appUrl`.
  * @param {boolean} [options.withBeat] Whether to start Celery beat.
  * @param {boolean} [options.withDemo] Whether to load the demo world.
+ * @param {object} [options.serverArguments] Builds the arguments of api, socket, worker and beat.
  * @param {object} [options.env] Further environment variables for the server.
  * @param {string} [options.logDirectory] Receives one log per service. Default: the data directory.
  */
@@ -103,6 +104,7 @@ async function startStack({
   withApp = false,
   withBeat = false,
   withDemo = false,
+  serverArguments = pythonArguments,
   env: extraEnv,
   logDirectory: customLogDirectory,
 } = {}) {
@@ -128,12 +130,12 @@ async function startStack({
     ...extraEnv,
   };
   const services = Object.fromEntries(
-    Object.entries(buildCommands({ redis, smtp, mail, app, api, socket }, dataDirectory)).map(
-      ([name, command]) => [
-        name,
-        defineService(command, env, path.join(logDirectory, `${name}.log`)),
-      ],
-    ),
+    Object.entries(
+      buildCommands({ redis, smtp, mail, app, api, socket }, dataDirectory, serverArguments),
+    ).map(([name, command]) => [
+      name,
+      defineService(command, env, path.join(logDirectory, `${name}.log`)),
+    ]),
   );
   let appServer;
 
@@ -192,4 +194,4 @@ function runManageCommand(stack, ...args) {
   return runPython(['manage.py', ...args], stack.env);
 }
 
-module.exports = { runManageCommand, startStack };
+module.exports = { defineService, runManageCommand, startStack };

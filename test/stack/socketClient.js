@@ -1,9 +1,10 @@
+const { randomUUID } = require('node:crypto');
 const { on, once } = require('node:events');
 const WebSocket = require('ws');
 
 /** Opens a socket as `user` and waits for `ready`. Frames are queued until they are read. */
-async function connectSocket(socketUrl, user) {
-  const socket = new WebSocket(socketUrl);
+async function connectSocket(socketUrl, user, socketOptions) {
+  const socket = new WebSocket(socketUrl, socketOptions);
   const messages = on(socket, 'message', { close: ['close'] });
   const client = {
     send: (frame) => socket.send(JSON.stringify(frame)),
@@ -24,4 +25,15 @@ async function connectSocket(socketUrl, user) {
   return client;
 }
 
-module.exports = { connectSocket };
+/** Resolves to the stored message once the server has acknowledged it. */
+async function sendMessage(socket, conversationId, body) {
+  socket.send({
+    type: 'message.send',
+    client_id: randomUUID(),
+    conversation_id: conversationId,
+    body,
+  });
+  return (await socket.waitForFrame('message.ack')).message;
+}
+
+module.exports = { connectSocket, sendMessage };
