@@ -8,7 +8,12 @@ import { AppText, Badge, Card, Icon, Row } from '../ui';
 
 const HEADER_HEIGHT = 34;
 const CONTESTANT_HEIGHT = 33;
-const SEED_WIDTH = 24;
+const SEED_WIDTH = 26;
+const BORDER_WIDTH = 1;
+
+export function getCardHeight(fontScale) {
+  return Math.ceil((HEADER_HEIGHT + 2 * CONTESTANT_HEIGHT) * fontScale) + 2 * BORDER_WIDTH;
+}
 
 function ContestantScore({ contestant: { id, score, isWinner, isEliminated } }) {
   if (id === null) return null;
@@ -74,7 +79,7 @@ export const BracketMatchCard = memo(function BracketMatchCard({
       padded={false}
       tone={status.tone}
       onPress={() => navigation.navigate('MatchDetail', { matchId: match.id })}
-      style={hasViewer && styles.viewerCard}
+      style={[{ height: getCardHeight(fontScale) }, hasViewer && styles.viewerCard, match.state === 'disputed' && styles.disputedCard]}
     >
       <Row spread style={[styles.row, { height: HEADER_HEIGHT * fontScale }]}>
         <AppText variant="caption" color="dim" numberOfLines={1} style={styles.shrink}>
@@ -96,6 +101,7 @@ export const BracketMatchCard = memo(function BracketMatchCard({
 
 const styles = StyleSheet.create({
   viewerCard: { borderColor: colors.focus },
+  disputedCard: { borderColor: colors.gold },
   row: { paddingHorizontal: spacing.md },
   viewerRow: { backgroundColor: colors.highlight },
   nameCell: { flex: 1 },

@@ -5,8 +5,14 @@ import { isOnPlayerPath } from '../../utils/bracket';
 import { getGamerTag } from '../../utils/matches';
 import { ChampionCard } from '../tournaments/ChampionCard';
 import { Column } from '../ui';
-import { BracketMatchCard } from './BracketMatchCard';
+import { BracketMatchCard, getCardHeight } from './BracketMatchCard';
 import { Connector } from './Connector';
+
+const CELL_PADDING = spacing.md;
+
+export function getPairRowHeight(fontScale) {
+  return 2 * (getCardHeight(fontScale) + 2 * CELL_PADDING);
+}
 
 /** Two matches, joined to the match of the next round that their winners meet in. */
 export function PairRow({ row: { entries, nextEntry }, viewerId, cardWidth }) {
@@ -50,7 +56,7 @@ export function FinalRow({ row, viewerId }) {
 
 const styles = StyleSheet.create({
   pair: { flexDirection: 'row' },
-  cell: { paddingVertical: spacing.md },
+  cell: { paddingVertical: CELL_PADDING },
   next: { justifyContent: 'center' },
   final: { paddingRight: spacing.gutter },
 });

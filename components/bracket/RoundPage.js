@@ -1,17 +1,19 @@
-import { FlashList } from '@shopify/flash-list';
-import { useEffect, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 import Animated, { Extrapolation, interpolate, useAnimatedStyle } from 'react-native-reanimated';
 
 import { useBottomInset } from '../../hooks/useBottomInset';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { spacing } from '../../styles';
 import { PullToRefresh } from '../ui';
-import { FinalRow, PairRow } from './BracketRow';
+import { FinalRow, getPairRowHeight, PairRow } from './BracketRow';
 import { CONNECTOR_WIDTH } from './Connector';
 
 // How much of the next round's cards shows at the right edge, as a share of the page.
 const NEXT_ROUND_WIDTH_RATIO = 0.19;
-const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 50, minimumViewTime: 150 };
+const SCROLL_SETTLE_DELAY_MS = 120;
+const ROWS_PER_BATCH = 3;
+const MOUNTED_VIEWPORT_COUNT = 3;
 
 /**
  * One round as a virtualized list, with the next round's cards at its right edge. During a swipe the
@@ -33,7 +35,9 @@ export function RoundPage({
   const bottomInset = useBottomInset();
   const { number, rows } = round;
   const anchorIndex = Math.floor(anchor.position * rows.length);
-  const [initialIndex] = useState(anchorIndex);
+  const rowHeight = getPairRowHeight(useWindowDimensions().fontScale);
+  const [topRowIndex, setTopRowIndex] = useState(anchorIndex);
+  const settledRowIndex = useDebouncedValue(topRowIndex, SCROLL_SETTLE_DELAY_MS);
   const columnWidth = Math.round(pageWidth * (1 - NEXT_ROUND_WIDTH_RATIO)) - spacing.gutter;
   const cardWidth = columnWidth - CONNECTOR_WIDTH;
   const isFinal = rows[0].nextEntry === null;
@@ -47,15 +51,20 @@ export function RoundPage({
     };
   });
 
-  useEffect(() => {
-    if (anchor.sourceRound === number) return;
-    listRef.current.scrollToIndex({ index: anchorIndex, animated: false });
-  }, [anchor, anchorIndex, number]);
-
-  function reportAnchor({ viewableItems: [firstItem] }) {
-    if (!isActive || !firstItem || firstItem.index === anchorIndex) return;
-    onAnchorChange({ position: firstItem.index / rows.length, sourceRound: number });
+  function scrollToAnchor() {
+    listRef.current.scrollToOffset({ offset: anchorIndex * rowHeight, animated: false });
   }
+
+  const followAnchor = useEffectEvent(({ sourceRound }) => {
+    if (sourceRound !== number) scrollToAnchor();
+  });
+  useEffect(() => followAnchor(anchor), [anchor]);
+
+  const reportAnchor = useEffectEvent((rowIndex) => {
+    if (!isActive || rowIndex === anchorIndex) return;
+    onAnchorChange({ position: rowIndex / rows.length, sourceRound: number });
+  });
+  useEffect(() => reportAnchor(settledRowIndex), [settledRowIndex]);
 
   return (
     <Animated.View
@@ -67,14 +76,20 @@ export function RoundPage({
         transitionStyle,
       ]}
     >
-      <FlashList
+      {/* FlashList estimates row heights, and overlaps rows after a long jump. These are known. */}
+      <FlatList
         ref={listRef}
         data={rows}
         keyExtractor={(row) => row.entries[0].match.id}
         renderItem={({ item }) => <RoundRow row={item} viewerId={viewerId} cardWidth={cardWidth} />}
-        initialScrollIndex={initialIndex}
-        viewabilityConfig={VIEWABILITY_CONFIG}
-        onViewableItemsChanged={reportAnchor}
+        getItemLayout={(_, index) => ({ index, length: rowHeight, offset: index * rowHeight })}
+        initialNumToRender={ROWS_PER_BATCH}
+        maxToRenderPerBatch={ROWS_PER_BATCH}
+        windowSize={MOUNTED_VIEWPORT_COUNT}
+        onContentSizeChange={scrollToAnchor}
+        onScroll={({ nativeEvent: { contentOffset } }) =>
+          setTopRowIndex(Math.max(Math.round(contentOffset.y / rowHeight), 0))
+        }
         refreshControl={<PullToRefresh onRefresh={onRefresh} />}
         showsVerticalScrollIndicator={false}
         contentContainerStyle={{ paddingLeft: spacing.gutter, paddingBottom: bottomInset }}

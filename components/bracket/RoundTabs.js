@@ -1,11 +1,10 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { sizes } from '../../styles';
 import { playSelectionHaptic } from '../../utils/haptics';
 import { Chip, ChipRow } from '../ui';
 
-// Leaves part of the previous round's chip in view.
-const LEADING_SPACE = 2 * sizes.touchTarget;
+// Leaves the previous round's chip in view.
+const LEADING_SPACE = 132;
 
 /** One chip per round. It scrolls to keep the active one in view. */
 export function RoundTabs({ rounds, activeRound, onSelect }) {

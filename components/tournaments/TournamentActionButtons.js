@@ -35,7 +35,7 @@ function getRecruiterButtons(tournament, actions, recruiter) {
   const onPress = actions.toggleScouting;
   if (tournament.is_scouting) return [{ label: 'Stop scouting', variant: 'secondary', onPress }];
   const variant = hasBracket(tournament) ? 'secondary' : 'primary';
-  return [{ label: 'Scout this', icon: 'binoculars', variant, onPress }];
+  return [{ label: 'Start scouting', icon: 'binoculars', variant, onPress }];
 }
 
 /** Button props for what the viewer can do with `tournament`. The main action is last. */

@@ -94,7 +94,7 @@ it('lists every scouting school', async () => {
 it('lets a verified recruiter start and stop scouting', async () => {
   const tournament = await openTournament({}, buildRecruiterUser());
 
-  await press('Scout this');
+  await press('Start scouting');
   expect(tournament.is_scouting).toBe(true);
 
   await press('Stop scouting');
