@@ -79,7 +79,11 @@ export const BracketMatchCard = memo(function BracketMatchCard({
       padded={false}
       tone={status.tone}
       onPress={() => navigation.navigate('MatchDetail', { matchId: match.id })}
-      style={[{ height: getCardHeight(fontScale) }, hasViewer && styles.viewerCard, match.state === 'disputed' && styles.disputedCard]}
+      style={[
+        { height: getCardHeight(fontScale) },
+        hasViewer && styles.viewerCard,
+        match.state === 'disputed' && styles.disputedCard,
+      ]}
     >
       <Row spread style={[styles.row, { height: HEADER_HEIGHT * fontScale }]}>
         <AppText variant="caption" color="dim" numberOfLines={1} style={styles.shrink}>

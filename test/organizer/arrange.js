@@ -1,18 +1,7 @@
-import { buildMatchDetail, buildTournament } from '../fake-api/handlers/tournaments';
 import { buildOrganizerUser, fakeApi, renderApp } from '../support';
+import { addMatch } from '../tournaments/arrange';
 
-export function addTournament(overrides) {
-  const tournament = buildTournament(overrides);
-  fakeApi.state.tournaments.push(tournament);
-  return tournament;
-}
-
-/** voltage (a) against kestrel (b). */
-export function addMatch(overrides) {
-  const match = buildMatchDetail(overrides);
-  fakeApi.state.matches.push(match);
-  return match;
-}
+export { addMatch, addTournament } from '../tournaments/arrange';
 
 /** `scores` holds the [score_a, score_b] that each player reports. */
 export function addReportedMatch(reportStatus, scores) {

@@ -24,6 +24,7 @@ export function addTournament(overrides) {
   return tournament;
 }
 
+/** By default, voltage (a) against kestrel (b). */
 export function addMatch(overrides) {
   const match = buildMatchDetail(overrides);
   fakeApi.state.matches.push(match);
