@@ -69,7 +69,9 @@ export function describeResult(match) {
   if (match.outcome === 'played') return describeScore(match, match);
   const outcomeLabel = OUTCOME_LABELS[match.outcome];
   if (!match.winner) return outcomeLabel;
-  return `${getGamerTag(match, match.winner)} won by ${outcomeLabel.toLowerCase()}`;
+  const winnerTag = getGamerTag(match, match.winner);
+  if (match.outcome === 'bye') return `${winnerTag} advances with a bye`;
+  return `${winnerTag} won by ${outcomeLabel.toLowerCase()}`;
 }
 
 export const describePosition = (match) => `Match ${match.number} · ${match.round_name}`;

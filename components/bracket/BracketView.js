@@ -99,7 +99,11 @@ export function BracketView({ matches, summary, onRefresh }) {
 }
 
 const styles = StyleSheet.create({
-  controls: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
+  controls: {
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
   pager: { flex: 1 },
   pageFrame: { height: '100%' },
 });

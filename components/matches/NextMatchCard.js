@@ -28,7 +28,7 @@ function Contestant({ contestant, style }) {
       <AppText
         variant={contestant.id ? 'bodyStrong' : 'caption'}
         color={contestant.id ? 'text' : 'dim'}
-        numberOfLines={1}
+        numberOfLines={contestant.id ? 1 : 2}
         style={styles.shrink}
       >
         {contestant.name}

@@ -22,7 +22,12 @@ function ContestantColumn({ contestant }) {
   return (
     <Container style={styles.contestant} {...pressableProps}>
       <ContestantAvatar contestant={contestant} size={AVATAR_SIZE} />
-      <AppText variant="bodyStrong" color={id && !isEliminated ? 'text' : 'muted'} align="center">
+      <AppText
+        variant="bodyStrong"
+        color={id && !isEliminated ? 'text' : 'muted'}
+        align="center"
+        style={styles.name}
+      >
         {name}
       </AppText>
       {id !== null && (
@@ -87,5 +92,6 @@ const styles = StyleSheet.create({
   round: { flexShrink: 1 },
   matchup: { alignItems: 'flex-start' },
   contestant: { flex: 1, alignItems: 'center', gap: spacing.xs },
+  name: { alignSelf: 'stretch' },
   score: { minHeight: AVATAR_SIZE, justifyContent: 'center' },
 });

@@ -15,6 +15,7 @@ export function ChampionCard({ gamerTag, placeholder }) {
         variant={gamerTag ? 'title' : 'body'}
         color={gamerTag ? 'text' : 'muted'}
         align="center"
+        style={styles.name}
       >
         {gamerTag ?? placeholder}
       </AppText>
@@ -24,4 +25,5 @@ export function ChampionCard({ gamerTag, placeholder }) {
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', gap: spacing.xs },
+  name: { alignSelf: 'stretch' },
 });

@@ -1,15 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../styles';
-import { formatDate, formatDateTime } from '../../utils/dates';
+import { formatDay, formatTime } from '../../utils/dates';
 import { formatCount } from '../../utils/numbers';
-import {
-  countOpenSpots,
-  FORMAT_LABELS,
-  getTournamentBadge,
-  hasEnded,
-  isUpcoming,
-} from '../../utils/tournaments';
+import { countOpenSpots, FORMAT_LABELS, getTournamentBadge } from '../../utils/tournaments';
 import { AppText, Badge, Column, GameBanner, ProgressBar, Row, StatColumns } from '../ui';
 
 const FEW_SPOTS_COUNT = 3;
@@ -29,21 +23,13 @@ export function TournamentBanner({ tournament, large = false }) {
   );
 }
 
-function getStartStat(tournament) {
-  if (hasEnded(tournament)) return { label: 'Date', value: formatDate(tournament.starts_at) };
-  return {
-    label: isUpcoming(tournament) ? 'Starts' : 'Start',
-    value: formatDateTime(tournament.starts_at),
-  };
-}
-
 export function TournamentFacts({ tournament }) {
   return (
     <StatColumns
       compact
       style={styles.facts}
       stats={[
-        getStartStat(tournament),
+        { label: formatTime(tournament.starts_at), value: formatDay(tournament.starts_at) },
         { label: 'Format', value: FORMAT_LABELS[tournament.format] },
         { label: 'Scouting', value: formatCount(tournament.scouting_count, 'school') },
       ]}

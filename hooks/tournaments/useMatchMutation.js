@@ -10,7 +10,8 @@ export function useMatchMutation(matchId, request) {
   return useMutation({
     mutationFn: (input) => request(matchId, input),
     onSuccess: (match) => queryClient.setQueryData(queryKey, match),
-    onError: () => {
+    // The opponent may have reported meanwhile, which does not raise the version.
+    onSettled: () => {
       queryClient.invalidateQueries({ queryKey });
     },
   }).mutateAsync;

@@ -1,4 +1,4 @@
-// React Navigation and FlashList update these from their own timers, which no test can wrap in act().
+// React Navigation and the lists update these from their own timers, which no test can wrap in act().
 const LIBRARY_COMPONENT_NAMES = new Set([
   'Animated(RNSScreen)',
   'Animated(View)',
@@ -6,6 +6,7 @@ const LIBRARY_COMPONENT_NAMES = new Set([
   'ForwardRef(NavigationContainerInner)',
   'StackView',
   'ViewHolderCollection',
+  'VirtualizedList',
 ]);
 
 const logError = console.error;
