@@ -16,8 +16,8 @@ test('inbox', async ({ captureStates, demo, openApp }) => {
     user: demo.player,
     path: '/inbox',
     api: '/conversations',
-    empty: true,
   });
+  await capture(await openApp(demo.newPlayer, '/inbox'), 'inbox-empty');
   await capture(await openApp(demo.recruiter, '/inbox'), 'inbox-recruiter');
   await capture(await openApp(demo.pendingRecruiter, '/inbox'), 'inbox-pending-recruiter');
 });
