@@ -47,7 +47,7 @@ function PipelineActions({ playerCount, onCompare }) {
   return (
     <Row spread wrap>
       <AppText variant="caption" color="dim">
-        Only you see this
+        Private
       </AppText>
       <Row gap="lg">
         {playerCount >= MIN_COMPARED_PLAYERS && (
