@@ -70,8 +70,10 @@ def get_openings_by_fit(player: PlayerProfile) -> QuerySet[Any]:
     """Return the openings in the player's games, best fit first."""
     game_ids = [entry.game_id for entry in player.game_entries.all()]
     openings = annotate_fit(Opening.objects.filter(game_id__in=game_ids), player)
-    openings = openings.annotate(fit_percent=100 * F("met_count") / F("requirement_count"))
-    return openings.order_by("-fit_percent", "-met_count", "created_at")
+    ranked_openings: QuerySet[Any] = openings.annotate(
+        fit_percent=100 * F("met_count") / F("requirement_count")
+    ).order_by("-fit_percent", "-met_count", "created_at")
+    return ranked_openings
 
 
 def annotate_fit_rank(schools: QuerySet[School], player: PlayerProfile) -> QuerySet[School]:
