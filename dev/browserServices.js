@@ -1,6 +1,7 @@
 import { appleSignIn } from './standins/appleSignIn';
 import { crashReporter } from './standins/crashReporter';
 import { dateTimePicker } from './standins/dateTimePicker';
+import { fileCache } from './standins/fileCache';
 import { fileUploader } from './standins/fileUploader';
 import { mediaPicker } from './standins/mediaPicker';
 import { pushService } from './standins/pushService';
@@ -12,6 +13,7 @@ export const browserServices = {
   appleSignIn,
   crashReporter,
   dateTimePicker,
+  fileCache,
   fileUploader,
   mediaPicker,
   pushService,

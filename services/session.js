@@ -14,7 +14,12 @@ const RENEWAL_INTERVAL_MS = 24 * 60 * 60 * 1000;
 let services;
 
 async function clearUserData() {
-  await Promise.all([clearQueryCache(), resetUserStores()]);
+  const { fileCache, crashReporter } = services;
+  await Promise.all([
+    clearQueryCache(),
+    resetUserStores(),
+    fileCache.clear().catch(crashReporter.reportError),
+  ]);
 }
 
 function ignoreApiError(error) {

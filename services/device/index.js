@@ -1,6 +1,7 @@
 import { appleSignIn } from './appleSignIn';
 import { createCrashReporter } from './crashReporter';
 import { dateTimePicker } from './dateTimePicker';
+import { fileCache } from './fileCache';
 import { fileUploader } from './fileUploader';
 import { mediaPicker } from './mediaPicker';
 import { pushService } from './pushService';
@@ -13,6 +14,7 @@ export function createDeviceServices({ bugsnagApiKey } = {}) {
     appleSignIn,
     crashReporter: createCrashReporter(bugsnagApiKey),
     dateTimePicker,
+    fileCache,
     fileUploader,
     mediaPicker,
     pushService,

@@ -12,6 +12,7 @@ export function createFakeServices() {
     config: { apiUrl: 'https://api.firstpick.test', socketUrl: 'wss://api.firstpick.test/ws' },
     crashReporter: { reportError: jest.fn(), setUserId: jest.fn() },
     dateTimePicker: fakeDateTimePicker,
+    fileCache: { clear: jest.fn(async () => {}) },
     fileUploader: createFakeFileUploader(),
     mediaPicker: createFakeMediaPicker(),
     pushService: createFakePushService(),

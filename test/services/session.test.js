@@ -212,6 +212,25 @@ describe('sign-out', () => {
     expect(await readStorage()).not.toMatch(/private|mayflick/);
   });
 
+  it("deletes the user's files", async () => {
+    const { services } = await renderApp({ user: buildPlayerUser() });
+
+    await runAction(signOut);
+
+    expect(services.fileCache.clear).toHaveBeenCalledTimes(1);
+  });
+
+  it('reports files that cannot be deleted, and still revokes the token', async () => {
+    const { services } = await renderApp({ user: buildPlayerUser() });
+    const error = new Error('Directory is locked');
+    services.fileCache.clear.mockRejectedValue(error);
+
+    await runAction(signOut);
+
+    expect(services.crashReporter.reportError).toHaveBeenCalledWith(error);
+    expect(fakeApi.getRequests('POST /auth/sign-out')).toHaveLength(1);
+  });
+
   it("follows a 401, and keeps the server's reason for Welcome", async () => {
     const reason = { code: 'account_suspended', message: 'Your account is suspended.' };
     const { services } = await renderApp({ user: buildPlayerUser() });

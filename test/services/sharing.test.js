@@ -9,14 +9,16 @@ jest.mock('expo-file-system', () => ({ Paths: { cache: 'file:///cache' }, File: 
 it('writes the content to the cache before sharing that file', async () => {
   const contentByUri = {};
   let sharedContent;
-  File.mockImplementation((directory, name) => {
-    const uri = `${directory}/${name}`;
+  File.mockImplementation((...segments) => {
+    const uri = segments.join('/');
     return { uri, create: jest.fn(), write: (content) => (contentByUri[uri] = content) };
   });
   shareAsync.mockImplementation(async (uri) => (sharedContent = contentByUri[uri]));
 
   await sharing.shareFile({ fileName: 'list.csv', mimeType: 'text/csv', content: 'Name' });
 
-  expect(shareAsync).toHaveBeenCalledWith('file:///cache/list.csv', { mimeType: 'text/csv' });
+  expect(shareAsync).toHaveBeenCalledWith('file:///cache/exports/list.csv', {
+    mimeType: 'text/csv',
+  });
   expect(sharedContent).toBe('Name');
 });
