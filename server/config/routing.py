@@ -8,14 +8,17 @@ from starlette.middleware.cors import CORSMiddleware
 from starlette.types import Receive, Scope, Send
 
 from config.body_limit import BodyLimitMiddleware
+from config.no_store import NoStoreMiddleware
 from core.media import MEDIA_PATH_PREFIX, media_application
 from realtime.routing import build_socket_application
 
 
 def build_application(django_application: Any) -> ProtocolTypeRouter:
+    api_application = NoStoreMiddleware(django_application)
+
     async def route_http(scope: Scope, receive: Receive, send: Send) -> None:
         is_media = scope["path"].startswith(MEDIA_PATH_PREFIX)
-        await (media_application if is_media else django_application)(scope, receive, send)
+        await (media_application if is_media else api_application)(scope, receive, send)
 
     http_application: Any = CORSMiddleware(
         BodyLimitMiddleware(route_http),
