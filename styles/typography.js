@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 export const fonts = {
   regular: 'Saira_400Regular',
   medium: 'Saira_500Medium',
@@ -5,25 +7,35 @@ export const fonts = {
   bold: 'Saira_700Bold',
 };
 
+// Saira's ascent plus descent, as a multiple of the font size.
+const NATURAL_LINE_HEIGHT = 1.574;
+
+/**
+ * iOS removes from the top all that `lineHeight` lacks of the natural height, where Android centres
+ * the text. `top` centres it again. Below 1.33 times `fontSize`, iOS clips the accent of a capital.
+ */
+function createTextStyle(fontFamily, fontSize, lineHeight) {
+  const top = (fontSize * NATURAL_LINE_HEIGHT - lineHeight) / 2;
+  return { fontFamily, fontSize, lineHeight, ...(Platform.OS === 'ios' && { top }) };
+}
+
 export const typography = {
-  hero: { fontFamily: fonts.bold, fontSize: 48, lineHeight: 58 },
-  display: { fontFamily: fonts.bold, fontSize: 34, lineHeight: 42 },
-  title: { fontFamily: fonts.bold, fontSize: 24, lineHeight: 31 },
-  heading: { fontFamily: fonts.bold, fontSize: 20, lineHeight: 26 },
-  subheading: { fontFamily: fonts.bold, fontSize: 17, lineHeight: 23 },
-  body: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 22 },
-  bodyStrong: { fontFamily: fonts.bold, fontSize: 15, lineHeight: 21 },
-  caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
-  label: { fontFamily: fonts.semibold, fontSize: 13, lineHeight: 18 },
-  small: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 16 },
+  hero: createTextStyle(fonts.bold, 48, 58),
+  display: createTextStyle(fonts.bold, 34, 42),
+  title: createTextStyle(fonts.bold, 24, 32),
+  heading: createTextStyle(fonts.bold, 20, 27),
+  subheading: createTextStyle(fonts.bold, 17, 23),
+  body: createTextStyle(fonts.regular, 15, 22),
+  bodyStrong: createTextStyle(fonts.bold, 15, 21),
+  caption: createTextStyle(fonts.regular, 13, 18),
+  label: createTextStyle(fonts.semibold, 13, 18),
+  small: createTextStyle(fonts.regular, 12, 16),
   overline: {
-    fontFamily: fonts.bold,
-    fontSize: 12,
-    lineHeight: 16,
+    ...createTextStyle(fonts.bold, 12, 16),
     letterSpacing: 1.1,
     textTransform: 'uppercase',
   },
-  tab: { fontFamily: fonts.semibold, fontSize: 11, lineHeight: 15 },
+  tab: createTextStyle(fonts.semibold, 11, 15),
 };
 
 /** Has no lineHeight, which misplaces the text of a single-line TextInput on iOS. */
