@@ -24,7 +24,7 @@ export function Field({ label, optional = false, hint, error, counter, style, ch
           {Boolean(error) && <Icon name="alert-circle" size={16} color="error" />}
           <AppText
             role={error ? 'alert' : undefined}
-            aria-live="polite"
+            accessibilityLiveRegion="polite"
             variant="caption"
             color={error ? 'error' : 'dim'}
             style={styles.fill}

@@ -18,7 +18,12 @@ function LengthCounter({ remainingCount }) {
   const isTooLong = remainingCount < 0;
 
   return (
-    <AppText aria-live="polite" variant="small" color={isTooLong ? 'error' : 'dim'} align="right">
+    <AppText
+      accessibilityLiveRegion="polite"
+      variant="small"
+      color={isTooLong ? 'error' : 'dim'}
+      align="right"
+    >
       {formatCount(Math.abs(remainingCount), 'character')} {isTooLong ? 'too long' : 'left'}
     </AppText>
   );
@@ -48,7 +53,6 @@ export function Composer({ conversationId, onSent }) {
       <Row style={styles.row}>
         <Input
           multiline
-          numberOfLines={draft ? undefined : 1}
           aria-label="Message"
           placeholder="Message"
           value={draft}
@@ -76,6 +80,8 @@ const styles = StyleSheet.create({
   input: {
     minHeight: sizes.touchTarget,
     maxHeight: 132,
+    // Grows with its text. Do not set numberOfLines: once unset, Android clips to one line.
+    fieldSizing: 'content',
     paddingTop: spacing.md - 1,
     paddingBottom: spacing.md - 1,
   },

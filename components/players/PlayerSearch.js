@@ -70,7 +70,7 @@ function ResultsHeader({ criteria }) {
         <Notice message="You're seeing public profiles. Verified coaches also see recruiters-only players." />
       )}
       <Row spread wrap>
-        <AppText variant="caption" color="dim" aria-live="polite">
+        <AppText variant="caption" color="dim" accessibilityLiveRegion="polite">
           {count ? `${formatPlayerCount(count)} · by Varsity Score` : 'By Varsity Score'}
         </AppText>
         <SaveSearchButton criteria={criteria} />

@@ -24,9 +24,11 @@ export function LogoField({ school }) {
   });
 
   async function pickLogo() {
-    const { status, file } = await mediaPicker.pickImage();
+    const { status, file } = await mediaPicker.pickImage().catch(() => ({ status: 'failed' }));
     if (status === 'cancelled') return;
-    if (status === 'denied') {
+    if (status === 'failed') {
+      setErrorMessage("We couldn't open that image. Try again or pick another.");
+    } else if (status === 'denied') {
       setErrorMessage("Allow photo access in your phone's settings to pick a logo.");
     } else if (file.sizeBytes > MAX_LOGO_SIZE_BYTES) {
       setErrorMessage('That image is too big. Pick one under 5 MB.');

@@ -1,4 +1,4 @@
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, motion, radii, spacing } from '../../styles';
 import { AppText } from './AppText';
 import { Column } from './Column';
+import { OverlayScrollView } from './OverlayScrollView';
 
 const ENTERING = FadeIn.duration(motion.fadeDurationMs);
 
@@ -26,7 +27,7 @@ export function Dialog({ visible, title, message, actions, onClose, children }) 
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           <View style={[styles.centered, { marginTop: insets.top, marginBottom: insets.bottom }]}>
             <View onAccessibilityEscape={onClose} style={styles.dialog}>
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+              <OverlayScrollView contentContainerStyle={styles.body}>
                 <Column gap="sm">
                   <AppText role="heading" variant="heading">
                     {title}
@@ -35,7 +36,7 @@ export function Dialog({ visible, title, message, actions, onClose, children }) 
                 </Column>
                 {children}
                 <Column gap="sm">{actions}</Column>
-              </ScrollView>
+              </OverlayScrollView>
             </View>
             <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.dismissArea} />
           </View>

@@ -4,7 +4,6 @@ import {
   BackHandler,
   Keyboard,
   Platform,
-  ScrollView,
   StyleSheet,
   useWindowDimensions,
   View,
@@ -15,6 +14,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '../../styles';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { OverlayScrollView } from './OverlayScrollView';
 import { Row } from './Row';
 
 const HANDLE_HEIGHT = 20;
@@ -33,6 +33,15 @@ function Backdrop(props) {
       accessibilityRole={null}
       accessibilityLabel={null}
     />
+  );
+}
+
+/** VoiceOver skips only the siblings of a modal view, and this one is the navigator's sibling. */
+function Container({ children }) {
+  return (
+    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.container]}>
+      {children}
+    </View>
   );
 }
 
@@ -71,9 +80,7 @@ function SheetContent({ title, footer, onClose, children }) {
         </AppText>
         <IconButton icon="close" label="Close" color="muted" onPress={onClose} />
       </Row>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-        {children}
-      </ScrollView>
+      <OverlayScrollView contentContainerStyle={styles.body}>{children}</OverlayScrollView>
       {footer && <View style={styles.footer}>{footer}</View>}
     </View>
   );
@@ -115,6 +122,7 @@ export function Sheet({ visible, onClose, ...contentProps }) {
       onDismiss={handleDismiss}
       stackBehavior="push"
       enableContentPanningGesture={false}
+      containerComponent={Container}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
@@ -130,6 +138,7 @@ export function Sheet({ visible, onClose, ...contentProps }) {
 }
 
 const styles = StyleSheet.create({
+  container: { pointerEvents: 'box-none' },
   backdrop: { backgroundColor: colors.overlay },
   background: {
     backgroundColor: colors.bar,

@@ -97,6 +97,15 @@ describe('the logo', () => {
     expect(fakeApi.getRequests(LOGO_ROUTE)).toEqual([]);
   });
 
+  it('explains an image that the picker cannot open', async () => {
+    const { services } = await openEditor();
+    services.mediaPicker.pickImage.mockRejectedValue(new Error('iCloud download failed'));
+
+    await press('Add logo');
+
+    expect(await screen.findByText(/We couldn't open that image/)).toBeOnTheScreen();
+  });
+
   it("shows the server's refusal", async () => {
     fakeApi.refuse(LOGO_ROUTE, { message: "We couldn't read that image." });
     await openEditor();
