@@ -97,8 +97,16 @@ def flatten_field_errors(detail: Any, path: tuple[str, ...] = ()) -> Iterator[tu
             yield from flatten_field_errors(child, (*path, str(index)))
 
 
+def replace_lone_surrogates(text: str) -> str:
+    return text.encode(errors="replace").decode()
+
+
 def convert_validation_error(error: exceptions.ValidationError) -> RefusalError:
-    fields = dict(flatten_field_errors(error.detail))
+    # Paths and messages can quote the input, whose JSON escapes need not be valid Unicode.
+    fields = {
+        replace_lone_surrogates(path): replace_lone_surrogates(message)
+        for path, message in flatten_field_errors(error.detail)
+    }
     message = fields.pop("", None)
     if message is None:
         message = next(iter(fields.values())) if len(fields) == 1 else "Check the marked fields."

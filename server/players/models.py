@@ -35,7 +35,7 @@ class PlayerProfile(models.Model):
     display_name = models.CharField(max_length=40)
     gamer_tag = models.CharField(max_length=24)
     # gamer_tag without differences of case and Unicode form. Deletion sets it to null.
-    gamer_tag_key = models.CharField(max_length=200, unique=True, null=True)
+    gamer_tag_key = models.TextField(unique=True, null=True)
     grad_year = models.PositiveSmallIntegerField()
     state = models.CharField(max_length=2, choices=STATE_NAMES)
     gpa = models.DecimalField(max_digits=3, decimal_places=2, null=True)

@@ -44,7 +44,7 @@ class Migration(migrations.Migration):
                 ),
                 ("display_name", models.CharField(max_length=40)),
                 ("gamer_tag", models.CharField(max_length=24)),
-                ("gamer_tag_key", models.CharField(max_length=200, null=True, unique=True)),
+                ("gamer_tag_key", models.TextField(null=True, unique=True)),
                 ("grad_year", models.PositiveSmallIntegerField()),
                 (
                     "state",

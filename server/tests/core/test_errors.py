@@ -44,3 +44,14 @@ def test_server_fault_gets_a_refusal_body_without_details(monkeypatch):
 
     assert (response.status_code, response.json()["code"]) == (500, "server_error")
     assert "internal detail" not in response.text
+
+
+@pytest.mark.django_db
+def test_refusal_can_quote_a_lone_surrogate():
+    body = r'{"token": "abc", "platform": "\ud800"}'
+
+    response = create_client(PlayerFactory()).post(
+        "/devices", body, content_type="application/json"
+    )
+
+    assert response.json()["fields"] == {"platform": '"?" is not a valid choice.'}

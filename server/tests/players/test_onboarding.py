@@ -169,3 +169,10 @@ def test_check_reports_a_taken_gamer_tag():
     response = create_client(UserFactory()).post("/players/check", build_new_player_body())
 
     assert response.data["code"] == "gamer_tag_taken"
+
+
+def test_gamer_tag_that_grows_when_normalized_is_saved():
+    # NFKC turns this one character into 18.
+    body = build_new_player_body(gamer_tag="\ufdfa" * 24)
+
+    assert create_client(UserFactory()).post("/players", body).status_code == 201
