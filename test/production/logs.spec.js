@@ -31,6 +31,7 @@ test.beforeAll(async () => {
   postgres = await startPostgres();
   stack = await startDeployment({
     databaseUrl: postgres.url,
+    withBeat: true,
     logDirectory: test.info().outputPath('server-logs'),
   });
 });

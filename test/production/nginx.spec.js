@@ -17,7 +17,10 @@ let stack;
 let player;
 
 test.beforeAll(async () => {
-  stack = await startDeployment({ logDirectory: test.info().outputPath('server-logs') });
+  stack = await startDeployment({
+    env: { WEB_CONCURRENCY: '2' },
+    logDirectory: test.info().outputPath('server-logs'),
+  });
   player = await createPlayer(stack);
 });
 

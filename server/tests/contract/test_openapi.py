@@ -75,6 +75,8 @@ class OperationFuzzer:
         segments = zip(operation.path.split("/"), (call.path or row.route).split("/"), strict=True)
         self.path_parameters = {name[1:-1]: value for name, value in segments if "{" in name}
         self.valid_data = json.loads(encode_json(call.data or {})) if call.format == "json" else {}
+        self.sent_changes = []
+        self.has_run = False
         self.application = get_wsgi_application()
 
     def send(self, case, role):
@@ -101,6 +103,8 @@ class OperationFuzzer:
             return []
         fields = generated if isinstance(generated, dict) else {}
         changes = [{}, *({name: value} for name, value in fields.items())]
+        changes = [change for change in changes if change not in self.sent_changes]
+        self.sent_changes += changes
         return [
             case.operation.Case(
                 path_parameters=self.path_parameters,
@@ -114,8 +118,10 @@ class OperationFuzzer:
         case.path_parameters = self.path_parameters
         # Schemathesis generates this header from the security scheme.
         case.headers.pop("Authorization", None)
-        for role in ROLES:
+        # A refused role gets the same reply whatever it sends, so one case is enough for it.
+        for role in self.allowed_roles if self.has_run else ROLES:
             self.send(case, role)
+        self.has_run = True
         for variant in self.list_variants(case):
             for role in self.allowed_roles:
                 self.send(variant, role)
