@@ -1,5 +1,6 @@
 from django.contrib.auth.base_user import AbstractBaseUser
 from django.db import models
+from django.db.models import Q
 from django.utils import timezone
 
 from core.models import UuidModel
@@ -36,6 +37,15 @@ class User(UuidModel, AbstractBaseUser):
     deleted_at = models.DateTimeField(null=True)
 
     USERNAME_FIELD = "email"
+
+    class Meta:
+        # Partial, so that SQLite never chooses them for the common values of these columns.
+        indexes = [
+            models.Index(fields=["id"], condition=Q(role=Role.ORGANIZER), name="organizers"),
+            models.Index(
+                fields=["id"], condition=Q(status=UserStatus.SUSPENDED), name="suspended_users"
+            ),
+        ]
 
 
 class Session(UuidModel):

@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from django.db.models import Count, Exists, OuterRef, Q, QuerySet
+from django.db.models import Count, Exists, OuterRef, Q, QuerySet, Subquery
 
 from accounts.models import DELETED_USER_NAME, Role, User, UserStatus
 from core.errors import NotFoundError
@@ -12,6 +12,10 @@ from schools.models import RecruiterStatus
 
 CONVERSATION_NOT_FOUND_MESSAGE = "This conversation isn't available."
 PROFILE_RELATIONS = ["player_profile", "recruiter_profile__school"]
+PROFILE_RELATION_BY_SIDE = {
+    "player": "player__player_profile",
+    "recruiter": "recruiter__recruiter_profile__school",
+}
 
 
 @dataclass(frozen=True)
@@ -44,7 +48,7 @@ def get_visible_conversations(viewer: User) -> QuerySet[Conversation]:
     return (
         get_member_conversations(viewer)
         .filter(~Exists(own_blocks))
-        .select_related("player__player_profile", "recruiter__recruiter_profile__school")
+        .select_related(PROFILE_RELATION_BY_SIDE[other_side])
     )
 
 
@@ -68,14 +72,19 @@ def build_conversation_summaries(
     viewer: User, conversations: Sequence[Conversation]
 ) -> list[ConversationSummary]:
     """Add the newest message and the unread count to conversations, in two queries."""
-    is_last_message = Q(pk__in=[])
-    for conversation in conversations:
-        is_last_message |= Q(conversation=conversation, sequence=conversation.last_sequence)
+    conversation_ids = [conversation.id for conversation in conversations]
+    last_message = Message.objects.filter(
+        conversation=OuterRef("id"), sequence=OuterRef("last_sequence")
+    )
+    last_message_ids = Conversation.objects.filter(id__in=conversation_ids).values(
+        message_id=Subquery(last_message.values("id"))
+    )
     last_messages = {
-        message.conversation_id: message for message in Message.objects.filter(is_last_message)
+        message.conversation_id: message
+        for message in Message.objects.filter(id__in=last_message_ids)
     }
     unread_counts = dict(
-        Message.objects.filter(recipient=viewer, read_at=None, conversation__in=conversations)
+        Message.objects.filter(recipient=viewer, read_at=None, conversation__in=conversation_ids)
         .values_list("conversation")
         .annotate(Count("id"))
     )

@@ -47,7 +47,7 @@ class UserListView(SignedInView):
         query = validate_query(UserQuerySerializer, request)
         users = get_users()
         if "q" in query:
-            users = users.filter(build_user_search_condition(query["q"]))
+            users = users.filter(build_user_search_condition(query["q"], query["limit"]))
         if "status" in query:
             users = users.filter(status=query["status"])
         return Response(paginate(users, ["id"], query).serialize(UserSerializer))

@@ -9,6 +9,7 @@ from accounts.models import User, UserStatus
 from audit.models import AuditLogEntry
 from messaging.selectors import PROFILE_RELATIONS
 from moderation.models import Report, ReportStatus
+from players.search import build_row_condition
 from players.search_terms import find_terms_starting_with, split_words
 from schools.approval_selectors import get_pending_recruiters, get_requested_schools
 from schools.models import RecruiterProfile
@@ -38,13 +39,13 @@ def get_user(user_id: UUID) -> User:
     return get_object_or_404(get_users(), id=user_id)
 
 
-def build_user_search_condition(text: str) -> Q:
+def build_user_search_condition(text: str, row_limit: int) -> Q:
     """Match a whole email address, a player's name or tag, or a recruiter's name or school."""
     if "@" in text:
         return Q(email=text.lower())
     is_matching_player = Q()
     for word in split_words(text)[:MAX_QUERY_WORD_COUNT]:
-        is_matching_player &= Q(id__in=find_terms_starting_with(word).values("player_id"))
+        is_matching_player &= build_row_condition(find_terms_starting_with(word), row_limit)
     recruiters = RecruiterProfile.objects.filter(
         Q(display_name__icontains=text) | Q(school__name__icontains=text)
     )

@@ -58,6 +58,10 @@ class PlayerProfile(models.Model):
     varsity_score = models.PositiveIntegerField(default=STARTING_SCORE)
     score_reached_at = models.DateTimeField(default=timezone.now)
 
+    # Not columns. players.profiles.get_profiles sets them for one viewer.
+    national_rank: int | None
+    is_interested: bool
+
     class Meta:
         constraints = [
             models.CheckConstraint(condition=Q(gpa__range=(0, 4)), name="player_gpa_range"),
@@ -181,9 +185,10 @@ class RankEntry(models.Model):
     snapshot = models.ForeignKey(
         RankSnapshot, models.CASCADE, related_name="entries", db_index=False
     )
+    # A cascade would scan the table. The purge finds the rows with players.ranks.get_rank_entries.
     player = models.ForeignKey(
         PlayerProfile,
-        models.CASCADE,
+        models.DO_NOTHING,
         related_name="rank_entries",
         db_index=False,
         db_constraint=False,

@@ -101,8 +101,21 @@ def build_row_condition(rows: QuerySet[Any], row_limit: int | None) -> Q:
     Their costs are equal at about sqrt(row_limit * player count) rows.
     """
     if row_limit and not rows[math.isqrt(row_limit * EXPECTED_PLAYER_COUNT) :].exists():
-        return Q(user_id__in=rows.values("player_id"))
+        return Q(pk__in=rows.values("player_id"))
     return Q(Exists(rows.filter(player_id=OuterRef("pk"))))
+
+
+def build_search_condition(
+    viewer: User, criteria: Mapping[str, Any], row_limit: int | None = None
+) -> Q:
+    """Return the condition "meets criteria". It does not check that viewer may see the player."""
+    lookups = build_lookups(criteria, LOOKUP_BY_PROFILE_CRITERION)
+    if not criteria.get("include_committed"):
+        lookups["committed_school"] = None
+    conditions = [
+        build_row_condition(rows, row_limit) for rows in list_required_rows(viewer, criteria)
+    ]
+    return Q(*conditions, **lookups)
 
 
 def filter_players(
@@ -114,10 +127,4 @@ def filter_players(
     reads only the first row_limit players says so: one more query for each related table then
     chooses the plan. The players are the same either way.
     """
-    lookups = build_lookups(criteria, LOOKUP_BY_PROFILE_CRITERION)
-    if not criteria.get("include_committed"):
-        lookups["committed_school"] = None
-    conditions = [
-        build_row_condition(rows, row_limit) for rows in list_required_rows(viewer, criteria)
-    ]
-    return get_visible_players(viewer).filter(*conditions, **lookups)
+    return get_visible_players(viewer).filter(build_search_condition(viewer, criteria, row_limit))

@@ -7,6 +7,8 @@ from core.errors import NotFoundError
 from players.models import PlayerProfile, Visibility
 from schools.permissions import is_verified_recruiter
 
+PLAYER_NOT_FOUND_MESSAGE = "This profile is private, or the player has left FirstPick."
+
 
 def can_view_hidden_profiles(viewer: User) -> bool:
     return viewer.role == Role.ORGANIZER or is_verified_recruiter(viewer)
@@ -25,13 +27,9 @@ def get_visible_players(viewer: User) -> QuerySet[PlayerProfile]:
     return PlayerProfile.objects.filter(build_visibility_condition(viewer))
 
 
-def get_player_or_refuse(players: QuerySet[PlayerProfile], player_id: UUID) -> PlayerProfile:
-    player = players.filter(user_id=player_id).first()
-    if player is None:
-        raise NotFoundError("This profile is private, or the player has left FirstPick.")
-    return player
-
-
 def get_visible_player(viewer: User, player_id: UUID) -> PlayerProfile:
     """Return the player. A hidden player raises the same NotFoundError as a missing one."""
-    return get_player_or_refuse(get_visible_players(viewer), player_id)
+    player = get_visible_players(viewer).filter(user_id=player_id).first()
+    if player is None:
+        raise NotFoundError(PLAYER_NOT_FOUND_MESSAGE)
+    return player

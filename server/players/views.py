@@ -13,7 +13,7 @@ from core.pagination import build_page_serializer, paginate
 from core.validation import validate_data, validate_query
 from players import services
 from players.cards import PlayerCardSerializer, complete_cards, select_card_columns
-from players.profiles import get_profile
+from players.profiles import get_profiles
 from players.search import SEARCH_ORDERING, SearchCriteriaSerializer, filter_players
 from players.selectors import get_visible_player
 from players.serializers import (
@@ -31,7 +31,7 @@ MAX_SEARCH_COUNT = 1000
 
 
 def render_profile(viewer: User, player_id: UUID) -> Response:
-    return Response(PlayerProfileSerializer(get_profile(viewer, player_id)).data)
+    return Response(PlayerProfileSerializer(get_profiles(viewer, [player_id])[0]).data)
 
 
 def require_owner(viewer: User, player_id: UUID) -> None:

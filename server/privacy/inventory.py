@@ -24,6 +24,7 @@ from players.models import (
     ScoreEvent,
     SearchTerm,
 )
+from players.ranks import get_rank_entries
 from privacy.models import PendingPurge
 from recruiting.models import NewMatch, NotifiedPlayer, ProfileView, SavedFilter, SavedPlayer
 from schools.models import RecruiterProfile
@@ -52,8 +53,12 @@ class UserRelation:
     # The export's section and its space-separated columns. Without a section nothing is exported.
     section: str | None = None
     columns: str = ""
+    # Replaces the filter on field_name where that column has no index.
+    find_rows: Callable[[UUID], QuerySet[Any]] | None = None
 
     def get_rows(self, user_id: UUID) -> QuerySet[Any]:
+        if self.find_rows:
+            return self.find_rows(user_id)
         return self.model._default_manager.filter(**{self.field_name: user_id})
 
 
@@ -81,7 +86,14 @@ EXPORTED_RELATIONS: Sequence[UserRelation] = [
     UserRelation(
         ScoreEvent, "player", delete_rows, "score_events", "delta reason description created_at"
     ),
-    UserRelation(RankEntry, "player", delete_rows, "ranks", "national_rank snapshot__computed_at"),
+    UserRelation(
+        RankEntry,
+        "player",
+        delete_rows,
+        "ranks",
+        "national_rank snapshot__computed_at",
+        get_rank_entries,
+    ),
     UserRelation(
         SchoolFollow, "player", delete_rows, "followed_schools", "school__name created_at"
     ),

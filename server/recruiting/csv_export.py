@@ -78,7 +78,8 @@ def export_pipeline(viewer: User) -> bytes:
     output = StringIO()
     writer = csv.writer(output)
     writer.writerow(HEADER)
-    for row in sorted(rows, key=lambda row: Stage.values.index(row["stage"])):
+    stages = Stage.values
+    for row in sorted(rows, key=lambda row: stages.index(row["stage"])):
         writer.writerow(escape_formula(str(cell)) for cell in build_cells(row))
     # Without the byte order mark, Excel reads the file in the system's legacy encoding.
     return output.getvalue().encode("utf-8-sig")

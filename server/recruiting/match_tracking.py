@@ -9,12 +9,13 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import Exists, OuterRef, QuerySet
+from django.db.models import BooleanField, ExpressionWrapper, Q, QuerySet
 from django.utils import timezone
 
 from accounts.models import User
 from players.models import PlayerProfile
-from players.search import filter_players
+from players.search import build_search_condition
+from players.selectors import build_visibility_condition, get_visible_players
 from recruiting.access import lock_recruiter
 from recruiting.id_sets import IdSet
 from recruiting.models import FilterBaseline, NewMatch, SavedFilter
@@ -29,14 +30,15 @@ MAX_READ_BACKLOG = 100
 MatchPair = tuple[UUID, UUID]
 
 
-def get_matching_players(viewer: User, saved_filter: SavedFilter) -> QuerySet[PlayerProfile]:
+def build_filter_condition(viewer: User, saved_filter: SavedFilter) -> Q:
     if saved_filter.criteria.get("interested") and not is_verified_recruiter(viewer):
-        return PlayerProfile.objects.none()
-    return filter_players(viewer, saved_filter.criteria)
+        return Q(pk__in=[])
+    return build_search_condition(viewer, saved_filter.criteria)
 
 
 def list_matching_ids(viewer: User, saved_filter: SavedFilter) -> list[UUID]:
-    return list(get_matching_players(viewer, saved_filter).values_list("user_id", flat=True))
+    players = get_visible_players(viewer).filter(build_filter_condition(viewer, saved_filter))
+    return list(players.values_list("user_id", flat=True))
 
 
 def store_baseline(viewer: User, saved_filter: SavedFilter, matching_ids: list[UUID]) -> None:
@@ -54,12 +56,13 @@ def find_matches(
 ) -> set[MatchPair]:
     """Evaluate each of saved_filters against players, in one query."""
     conditions = [
-        Exists(get_matching_players(viewer, saved_filter).filter(user_id=OuterRef("user_id")))
+        ExpressionWrapper(build_filter_condition(viewer, saved_filter), BooleanField())
         for saved_filter in saved_filters
     ]
+    visible_players = players.filter(build_visibility_condition(viewer))
     return {
         (saved_filter.id, player_id)
-        for player_id, *results in players.values_list("user_id", *conditions)
+        for player_id, *results in visible_players.values_list("user_id", *conditions)
         for saved_filter, is_match in zip(saved_filters, results, strict=True)
         if is_match
     }

@@ -2,8 +2,8 @@
 
 from typing import Any
 
-from players.models import GameEntry, PlayerProfile
-from recruiting.fit import annotate_fit
+from players.models import PlayerProfile
+from recruiting.fit import Fit, compute_fit, index_game_entries
 from recruiting.models import Opening
 from schools.models import School
 
@@ -40,11 +40,9 @@ def build_requirement_texts(opening: Opening) -> dict[str, str]:
     return texts
 
 
-def build_player_values(opening: Opening, player: PlayerProfile) -> dict[str, str]:
-    """Map each kind of requirement to the text of what player has."""
-    entry: GameEntry | None = next(
-        (entry for entry in player.game_entries.all() if entry.game_id == opening.game_id), None
-    )
+def build_player_values(fit: Fit) -> dict[str, str]:
+    """Map each kind of requirement to the text of what the player has."""
+    opening, player, entry = fit.opening, fit.player, fit.entry
     rank = role = "Not on your profile"
     if entry is not None:
         rank = entry.rank_label or opening.game.get_tier_name(entry.rank_tier)
@@ -57,14 +55,13 @@ def build_player_values(opening: Opening, player: PlayerProfile) -> dict[str, st
     }
 
 
-def describe_opening(opening: Opening, player: PlayerProfile | None = None) -> dict[str, Any]:
-    """Return the body of opening. With player, opening must come from annotate_fit."""
-    player_values = build_player_values(opening, player) if player else {}
+def describe_opening(opening: Opening, fit: Fit | None = None) -> dict[str, Any]:
+    player_values = build_player_values(fit) if fit else {}
     requirements = [
         {
             "kind": kind,
             "text": text,
-            "is_met": bool(getattr(opening, f"meets_{kind}")) if player else None,
+            "is_met": fit.is_met_by_kind[kind] if fit else None,
             "player_value": player_values.get(kind),
         }
         for kind, text in build_requirement_texts(opening).items()
@@ -87,5 +84,7 @@ def describe_openings(school: School, player: PlayerProfile | None) -> list[dict
     openings = school.openings.select_related("game").order_by("created_at")
     if player is None:
         return [describe_opening(opening) for opening in openings]
-    by_fit = annotate_fit(openings, player).order_by("-meets_rank", "-met_count", "created_at")
-    return [describe_opening(opening, player) for opening in by_fit]
+    entries = index_game_entries(player)
+    fits = [compute_fit(opening, player, entries) for opening in openings]
+    fits.sort(key=lambda fit: (not fit.is_met_by_kind["rank"], -fit.met_count))
+    return [describe_opening(fit.opening, fit) for fit in fits]

@@ -13,6 +13,7 @@ from recruiting.access import build_visibility_condition, lock_recruiter
 from recruiting.models import SavedPlayer, Stage
 
 MAX_SAVED_PLAYERS = 2000
+NOT_SAVED_MESSAGE = "That player isn't in your saved list."
 SAVED_PLAYER_ORDERING = ["-created_at", "id"]
 SAVED_PLAYER_COLUMNS = ["id", "player_id", "stage", "note", "created_at"]
 
@@ -25,7 +26,7 @@ def get_saved_players(viewer: User) -> QuerySet[SavedPlayer]:
 def get_saved_player(viewer: User, player_id: UUID) -> SavedPlayer:
     saved_player = get_saved_players(viewer).filter(player_id=player_id).first()
     if saved_player is None:
-        raise NotFoundError("That player isn't in your saved list.")
+        raise NotFoundError(NOT_SAVED_MESSAGE)
     return saved_player
 
 

@@ -1,8 +1,10 @@
 """The school list and the school profile, as one viewer sees them."""
 
+from collections import defaultdict
 from typing import Any
+from uuid import UUID
 
-from django.db.models import Count, Prefetch, prefetch_related_objects
+from django.db.models import Count
 
 from accounts.models import Role, User
 from core.errors import InvalidFieldError
@@ -31,10 +33,18 @@ def summarize_school(school: School) -> dict[str, Any]:
     return {"id": school.id, "name": school.name, "logo_url": build_media_url(school.logo.name)}
 
 
+def get_game_names(school_ids: list[UUID]) -> dict[UUID, dict[UUID, str]]:
+    """Map each of school_ids to the names of its games by id, in alphabetical order."""
+    games = Game.objects.filter(schools__in=school_ids).order_by("name")
+    game_names: dict[UUID, dict[UUID, str]] = defaultdict(dict)
+    for school_id, game_id, name in games.values_list("schools", "id", "name"):
+        game_names[school_id][game_id] = name
+    return game_names
+
+
 def build_school_cards(schools: list[School], player: PlayerProfile | None) -> list[dict[str, Any]]:
     school_ids = [school.id for school in schools]
-    games = Game.objects.only("name").order_by("name")
-    prefetch_related_objects(schools, Prefetch("games", games))
+    game_names = get_game_names(school_ids)
     openings = Opening.objects.filter(school_id__in=school_ids)
     opening_counts = dict(openings.values_list("school_id").annotate(Count("id")))
     fits = get_best_fits(player, school_ids) if player else {}
@@ -47,8 +57,8 @@ def build_school_cards(schools: list[School], player: PlayerProfile | None) -> l
             "state": school.state,
             "verified": school.verified,
             "offers_scholarship": school.offers_scholarship,
-            "games": [game.id for game in school.games.all()],
-            "game_names": [game.name for game in school.games.all()],
+            "games": list(game_names[school.id]),
+            "game_names": list(game_names[school.id].values()),
             "opening_count": opening_counts.get(school.id, 0),
             "fit": fits.get(school.id),
             "is_followed": school.id in followed_ids,

@@ -47,7 +47,7 @@ class Tournament(UuidModel):
     created_at = models.DateTimeField(default=timezone.now)
 
     class Meta:
-        indexes = [models.Index(fields=["state", "starts_at"], name="tournament_by_state")]
+        indexes = [models.Index(fields=["state", "-starts_at", "id"], name="tournament_by_state")]
         constraints = [
             models.CheckConstraint(
                 condition=Q(capacity__in=CAPACITIES), name="tournament_capacity_power_of_2"
@@ -69,7 +69,9 @@ class RegistrationQuerySet(models.QuerySet["Registration"]):
 
 
 class Registration(UuidModel):
-    tournament = models.ForeignKey(Tournament, models.CASCADE, related_name="registrations")
+    tournament = models.ForeignKey(
+        Tournament, models.CASCADE, related_name="registrations", db_index=False
+    )
     player = models.ForeignKey(User, models.PROTECT, related_name="registrations")
     seed = models.PositiveSmallIntegerField(null=True)
     status = models.CharField(
@@ -83,6 +85,10 @@ class Registration(UuidModel):
     objects = RegistrationQuerySet.as_manager()
 
     class Meta:
+        indexes = [
+            # Gives a tournament's entrant count and its champion without a table lookup per row.
+            models.Index(fields=["tournament", "final_place", "status"], name="entrant_by_place"),
+        ]
         constraints = [
             models.UniqueConstraint(
                 fields=["tournament", "player"], name="one_registration_per_player"

@@ -53,7 +53,16 @@ class Migration(migrations.Migration):
                 ("deleted_at", models.DateTimeField(null=True)),
             ],
             options={
-                "abstract": False,
+                "indexes": [
+                    models.Index(
+                        condition=models.Q(("role", "organizer")), fields=["id"], name="organizers"
+                    ),
+                    models.Index(
+                        condition=models.Q(("status", "suspended")),
+                        fields=["id"],
+                        name="suspended_users",
+                    ),
+                ],
             },
         ),
         migrations.CreateModel(

@@ -135,6 +135,7 @@ class Migration(migrations.Migration):
                 (
                     "tournament",
                     models.ForeignKey(
+                        db_index=False,
                         on_delete=django.db.models.deletion.CASCADE,
                         related_name="registrations",
                         to="tournaments.tournament",
@@ -328,7 +329,7 @@ class Migration(migrations.Migration):
         ),
         migrations.AddIndex(
             model_name="tournament",
-            index=models.Index(fields=["state", "starts_at"], name="tournament_by_state"),
+            index=models.Index(fields=["state", "-starts_at", "id"], name="tournament_by_state"),
         ),
         migrations.AddConstraint(
             model_name="tournament",
@@ -363,6 +364,12 @@ class Migration(migrations.Migration):
             model_name="registration",
             constraint=models.UniqueConstraint(
                 fields=("tournament", "seed"), name="one_player_per_seed"
+            ),
+        ),
+        migrations.AddIndex(
+            model_name="registration",
+            index=models.Index(
+                fields=["tournament", "final_place", "status"], name="entrant_by_place"
             ),
         ),
         migrations.AddIndex(

@@ -36,11 +36,19 @@ CONDITION_BY_QUEUE: dict[str, Q] = {
 
 def get_queued_matches(tournament_id: UUID | None) -> QuerySet[Match]:
     """Return one tournament's matches, or else those of live tournaments and all disputed ones."""
-    matches = Match.objects.filter(tournament__state__in=BRACKET_STATES)
+    tournaments = Tournament.objects.filter(state__in=BRACKET_STATES)
     if tournament_id:
-        return matches.filter(tournament_id=tournament_id)
+        return Match.objects.filter(tournament__in=tournaments.filter(id=tournament_id))
+    is_disputed = Q(state=MatchState.DISPUTED)
     live_tournaments = Tournament.objects.filter(state=TournamentState.LIVE)
-    return matches.filter(Q(tournament__in=live_tournaments) | Q(state=MatchState.DISPUTED))
+    disputed_tournaments = tournaments.filter(
+        id__in=Match.objects.filter(is_disputed).values("tournament_id")
+    )
+    # Naming the few tournaments keeps SQLite from scanning the matches of every past one.
+    tournament_ids = live_tournaments.values("id").union(disputed_tournaments.values("id"))
+    return Match.objects.filter(
+        Q(tournament__in=live_tournaments) | is_disputed, tournament_id__in=tournament_ids
+    )
 
 
 def get_queue_page(organizer: User, query: dict[str, Any]) -> Page:

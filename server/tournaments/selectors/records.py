@@ -2,12 +2,11 @@
 
 from collections import Counter
 from collections.abc import Collection
-from dataclasses import dataclass
+from dataclasses import asdict, dataclass
 from typing import Any
 from uuid import UUID
 
-from django.db.models import F, Func, IntegerField, OuterRef, Q, QuerySet, Subquery
-from django.db.models.functions import Coalesce
+from django.db.models import Count, F, OuterRef, Q, QuerySet, Sum
 
 from accounts.models import User
 from core.pagination import Page, paginate
@@ -15,7 +14,7 @@ from players.models import ScoreEvent
 from players.selectors import get_visible_player
 from tournaments.choices import MatchOutcome
 from tournaments.models import Match, Registration
-from tournaments.selectors.match_rows import RowQuerySet
+from tournaments.selectors.match_rows import Row, RowQuerySet
 from tournaments.selectors.matches import filter_by_player
 from tournaments.selectors.tournaments import select_count
 
@@ -57,9 +56,6 @@ def get_head_to_head_wins(player_ids: Collection[UUID]) -> Counter[tuple[UUID, U
 
 def select_history_rows(player_id: UUID) -> RowQuerySet:
     tournament = OuterRef("tournament")
-    matches = filter_by_player(get_played_matches(), player_id).filter(tournament=tournament)
-    events = ScoreEvent.objects.filter(player_id=player_id, source_tournament=tournament)
-    point_sum = Func("delta", function="SUM", output_field=IntegerField())
     return Registration.objects.filter(player_id=player_id, seed__isnull=False).values(
         "tournament_id",
         "seed",
@@ -72,12 +68,23 @@ def select_history_rows(player_id: UUID) -> RowQuerySet:
         player_count=select_count(
             Registration.objects.filter(tournament=tournament, seed__isnull=False)
         ),
-        win_count=select_count(matches.filter(winner=player_id)),
-        loss_count=select_count(matches.exclude(winner=player_id)),
-        points=Coalesce(Subquery(events.values(point_sum=point_sum)), 0),
     )
+
+
+def add_history_totals(player_id: UUID, rows: list[Row]) -> None:
+    """Add win_count, loss_count and points. As subqueries they would scan each row's bracket."""
+    matches = filter_by_player(get_played_matches(), player_id).values_list("tournament_id")
+    match_counts = matches.annotate(total=Count("id"), wins=Count("id", filter=Q(winner=player_id)))
+    records = {id_: MatchRecord(wins, total - wins) for id_, total, wins in match_counts}
+    events = ScoreEvent.objects.filter(player_id=player_id)
+    points = dict(events.values_list("source_tournament").annotate(Sum("delta")))
+    for row in rows:
+        row |= asdict(records.get(row["tournament_id"], MatchRecord(0, 0)))
+        row["points"] = points.get(row["tournament_id"], 0)
 
 
 def get_history_page(viewer: User, player_id: UUID, query: dict[str, Any]) -> Page:
     player = get_visible_player(viewer, player_id)
-    return paginate(select_history_rows(player.user_id), ["-starts_at", "tournament_id"], query)
+    page = paginate(select_history_rows(player.user_id), ["-starts_at", "tournament_id"], query)
+    add_history_totals(player.user_id, page.rows)
+    return page

@@ -68,7 +68,7 @@ def require_visible_tournament(viewer: User, tournament_id: UUID) -> None:
 
 
 def select_count(rows: QuerySet[Any]) -> Subquery:
-    count = Func("id", function="COUNT", output_field=IntegerField())
+    count = Func(Value(1), function="COUNT", output_field=IntegerField())
     return Subquery(rows.values(row_count=count))
 
 
@@ -129,11 +129,16 @@ def get_tournament_page(viewer: User, query: dict[str, Any]) -> Page:
     if "game_id" in query:
         tournaments = tournaments.filter(game_id=query["game_id"])
     if query["registered"]:
-        tournaments = tournaments.filter(Exists(get_outer_entrants().filter(player=viewer)))
+        registrations = Registration.objects.exclude_withdrawn().filter(player=viewer)
+        tournaments = tournaments.filter(id__in=registrations.values("tournament_id"))
     start_order = "starts_at" if query.get("phase") == Phase.UPCOMING else "-starts_at"
-    page = paginate(select_cards(viewer, tournaments), [start_order, "id"], query)
-    add_viewer_fields(viewer, page.rows)
-    return page
+    ordering = [start_order, "id"]
+    # The page comes first, or SQLite would count the entrants of each tournament that it sorts.
+    page = paginate(tournaments.values("id", "starts_at"), ordering, query)
+    page_tournaments = Tournament.objects.filter(id__in=[row["id"] for row in page.rows])
+    cards = list(select_cards(viewer, annotate_current_state(page_tournaments)).order_by(*ordering))
+    add_viewer_fields(viewer, cards)
+    return Page(cards, page.next_cursor)
 
 
 def get_tournament_detail(viewer: User, tournament_id: UUID) -> Row:
