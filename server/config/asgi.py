@@ -1,11 +1,12 @@
 import os
 
-from django.core.asgi import get_asgi_application
+import django
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
-django_application = get_asgi_application()
+django.setup(set_prefix=False)
 
-# The routing module imports models, which need the set-up that get_asgi_application performs.
+# These modules import models, which need django.setup.
+from config.handler import ThreadPoolHandler  # noqa: E402
 from config.routing import build_application  # noqa: E402
 
-application = build_application(django_application)
+application = build_application(ThreadPoolHandler())
