@@ -7,12 +7,11 @@ from rest_framework import serializers
 from clips.links import get_site_name, parse_video_url
 from clips.models import MAX_CLIP_SIZE_BYTES, Clip
 from core.errors import BodyTooLargeError
+from core.fields import ProfileTextField, build_missing_messages
 from core.media import build_media_url
 from games.models import Game
-from players.fields import ProfileTextField
 
 CLIP_TOO_LARGE_MESSAGE = "That clip is too big. Pick one under 200 MB."
-MISSING_TITLE_MESSAGE = "Give your clip a title."
 MISSING_GAME_MESSAGE = "Choose the game in this clip."
 
 
@@ -56,11 +55,7 @@ class ClipSerializer(serializers.ModelSerializer[Clip]):
 
 class ClipDetailsSerializer(serializers.Serializer[Any]):
     title = ProfileTextField(
-        max_length=80,
-        error_messages={
-            "required": MISSING_TITLE_MESSAGE,
-            "blank": MISSING_TITLE_MESSAGE,
-        },
+        max_length=80, error_messages=build_missing_messages("Give your clip a title.")
     )
     game_id = serializers.PrimaryKeyRelatedField(
         source="game",

@@ -1,56 +1,17 @@
 """Serializer fields that accept profile values the way people type them."""
 
-import unicodedata
 from decimal import ROUND_HALF_UP, Decimal
 from typing import Any
 
 from django.utils import timezone
 from rest_framework import serializers
 
-from core.contact_info import validate_no_contact_info
 from core.states import STATE_NAMES
 from games.models import TIER_COUNT
 
 MAX_GPA = Decimal(4)
 MAX_YEARS_SINCE_GRADUATION = 2
 MAX_YEARS_UNTIL_GRADUATION = 7
-# Persian and Indic spelling and emoji sequences need these two invisible characters.
-JOINERS = "\N{ZERO WIDTH NON-JOINER}\N{ZERO WIDTH JOINER}"
-
-
-def remove_invisible_characters(text: str) -> str:
-    return "".join(
-        character
-        for character in text
-        if character.isspace()
-        or character in JOINERS
-        or unicodedata.category(character) not in ("Cc", "Cf")
-    )
-
-
-class ProfileTextField(serializers.CharField):
-    """Text that other users read, without invisible characters or contact information."""
-
-    default_error_messages = {
-        "max_length": "Use at most {max_length} characters.",
-        "min_length": "Use at least {min_length} characters.",
-    }
-
-    def __init__(self, *, is_multiline: bool = False, **kwargs: Any) -> None:
-        super().__init__(**kwargs)
-        self.is_multiline = is_multiline
-
-    def to_internal_value(self, data: Any) -> str:
-        text = remove_invisible_characters(super().to_internal_value(data))
-        text = unicodedata.normalize("NFC", text)
-        if self.is_multiline:
-            return "\n".join(text.strip().splitlines())
-        return " ".join(text.split())
-
-    def run_validators(self, value: Any) -> None:
-        # The length check comes first, so that the patterns never scan an oversized value.
-        super().run_validators(value)
-        validate_no_contact_info(value)
 
 
 class GpaField(serializers.DecimalField):

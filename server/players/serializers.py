@@ -5,11 +5,11 @@ from django.utils import timezone
 from rest_framework import serializers
 
 from accounts.serializers import AcceptsTermsField
+from core.fields import ProfileTextField
 from core.pagination import PageQuerySerializer
 from games.models import Game
 from players.fields import (
     GpaField,
-    ProfileTextField,
     RankTierField,
     StateField,
     validate_grad_year,

@@ -2,9 +2,10 @@ from typing import Any
 
 from rest_framework import serializers
 
+from core.fields import ProfileTextField
 from core.pagination import PageQuerySerializer
 from games.models import Game
-from players.fields import GpaField, ProfileTextField, RankTierField, validate_grad_year
+from players.fields import GpaField, RankTierField, validate_grad_year
 from schools.models import SCHOOL_STATE_NAMES
 
 MAX_OPENING_YEARS = 10

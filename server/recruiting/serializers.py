@@ -3,6 +3,7 @@ from uuid import UUID
 
 from rest_framework import serializers
 
+from core.fields import build_missing_messages
 from core.pagination import PageQuerySerializer
 from players.cards import PlayerCardSerializer
 from players.search import SearchCriteriaSerializer
@@ -76,7 +77,7 @@ class SavedFilterChangesSerializer(serializers.Serializer[Any]):
         max_length=60,
         error_messages={
             **LENGTH_MESSAGES,
-            **dict.fromkeys(["required", "blank"], "Name this search."),
+            **build_missing_messages("Name this search."),
         },
     )
     notify = serializers.BooleanField(default=True)

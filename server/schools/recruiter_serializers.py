@@ -3,21 +3,16 @@ from typing import Any
 from rest_framework import serializers
 
 from accounts.serializers import AcceptsTermsField
-from core.contact_info import validate_no_contact_info
+from core.fields import ProfileTextField, build_missing_messages
 from core.states import STATE_NAMES
 from schools.models import RecruiterProfile, School
 
 
-def build_text_field(blank_message: str, max_length: int, **options: Any) -> serializers.CharField:
-    return serializers.CharField(
+def build_name_field(missing_message: str, max_length: int, **options: Any) -> ProfileTextField:
+    return ProfileTextField(
         min_length=2,
         max_length=max_length,
-        error_messages={
-            "required": blank_message,
-            "blank": blank_message,
-            "min_length": "Use at least {min_length} characters.",
-            "max_length": "Use {max_length} characters or fewer.",
-        },
+        error_messages=build_missing_messages(missing_message),
         **options,
     )
 
@@ -34,19 +29,15 @@ class DirectorySchoolSerializer(serializers.ModelSerializer[School]):
 
 
 class SchoolRequestSerializer(serializers.Serializer[Any]):
-    name = build_text_field(
-        "Enter the school's full name.", 120, validators=[validate_no_contact_info]
-    )
+    name = build_name_field("Enter the school's full name.", 120)
     state = serializers.ChoiceField(
         list(STATE_NAMES), error_messages={"invalid_choice": "Pick the school's state."}
     )
 
 
 class UpdateRecruiterSerializer(serializers.Serializer[Any]):
-    display_name = build_text_field(
-        "Enter your name.", 40, required=False, validators=[validate_no_contact_info]
-    )
-    title = build_text_field("Enter your job title.", 60, validators=[validate_no_contact_info])
+    display_name = build_name_field("Enter your name.", 40, required=False)
+    title = build_name_field("Enter your job title.", 60)
     school_id = serializers.UUIDField(required=False)
     school_request = SchoolRequestSerializer(required=False)
 
@@ -100,7 +91,12 @@ class ApproveRecruiterSerializer(serializers.Serializer[Any]):
     school_id = serializers.UUIDField(
         required=False, help_text="When given, the recruiter must still be at this school."
     )
+    display_name = serializers.CharField(
+        required=False, help_text="When given, the recruiter must still have this name."
+    )
 
 
 class RejectionSerializer(serializers.Serializer[Any]):
-    reason = build_text_field("Say why. The recruiter will see it.", 500)
+    reason = serializers.CharField(
+        max_length=500, error_messages=build_missing_messages("Say why. The recruiter will see it.")
+    )

@@ -176,3 +176,13 @@ def test_gamer_tag_that_grows_when_normalized_is_saved():
     body = build_new_player_body(gamer_tag="\ufdfa" * 24)
 
     assert create_client(UserFactory()).post("/players", body).status_code == 201
+
+
+@pytest.mark.parametrize("suffix", ["\N{HANGUL FILLER}", "\N{VARIATION SELECTOR-16}"], ids=ascii)
+def test_invisible_suffix_does_not_make_a_taken_gamer_tag_free(suffix):
+    PlayerFactory(gamer_tag="mayflick")
+    body = build_new_player_body(gamer_tag=f"mayflick{suffix}")
+
+    response = create_client(UserFactory()).post("/players", body)
+
+    assert response.json()["code"] == "gamer_tag_taken"

@@ -2,6 +2,7 @@ from typing import Any
 
 from rest_framework import serializers
 
+from core.fields import build_missing_messages
 from core.pagination import PageQuerySerializer
 from tournaments.bracket.transitions import Score
 from tournaments.choices import ForfeitSide, MatchQueue
@@ -44,7 +45,7 @@ class MatchUpdateSerializer(serializers.Serializer[Any]):
 
 class DisputeInputSerializer(serializers.Serializer[Any]):
     reason = serializers.CharField(
-        max_length=500, error_messages=dict.fromkeys(["blank", "required"], "Say what went wrong.")
+        max_length=500, error_messages=build_missing_messages("Say what went wrong.")
     )
 
 
@@ -70,6 +71,6 @@ class RulingSerializer(serializers.Serializer[Any]):
 class ResolutionSerializer(RulingSerializer, MatchVersionSerializer):
     note = serializers.CharField(
         max_length=500,
-        error_messages=dict.fromkeys(["blank", "required"], "Add a note for the players."),
+        error_messages=build_missing_messages("Add a note for the players."),
     )
     void_later_results = serializers.BooleanField(required=False)
