@@ -7,6 +7,7 @@ from django.utils import timezone
 
 from clips import files, processing
 from clips.models import UNFINISHED_STATUSES, Clip, ClipStatus
+from core.failures import isolate_failure
 
 PROCESSING_TIMEOUT = timedelta(minutes=2)
 MAX_PROCESSING_ATTEMPTS = 3
@@ -25,19 +26,23 @@ def enqueue_processing(clip_id: UUID) -> None:
     )
 
 
+def resume_clip(clip: Clip) -> None:
+    if clip.status == ClipStatus.UPLOADING or clip.attempt_count >= MAX_PROCESSING_ATTEMPTS:
+        processing.fail_clip(clip, STALLED_MESSAGE)
+    else:
+        Clip.objects.filter(id=clip.id).update(progressed_at=timezone.now())
+        enqueue_processing(clip.id)
+
+
 @shared_task
 def resume_stalled_clips() -> None:
     """Requeue each clip whose task was lost, and fail those that cannot finish."""
-    now = timezone.now()
     stalled_clips = Clip.objects.filter(
-        status__in=UNFINISHED_STATUSES, progressed_at__lt=now - PROCESSING_TIMEOUT
+        status__in=UNFINISHED_STATUSES, progressed_at__lt=timezone.now() - PROCESSING_TIMEOUT
     )
     for clip in stalled_clips:
-        if clip.status == ClipStatus.UPLOADING or clip.attempt_count >= MAX_PROCESSING_ATTEMPTS:
-            processing.fail_clip(clip, STALLED_MESSAGE)
-        else:
-            Clip.objects.filter(id=clip.id).update(progressed_at=now)
-            enqueue_processing(clip.id)
+        with isolate_failure("resume_clip", clip.id):
+            resume_clip(clip)
 
 
 @shared_task

@@ -1,5 +1,6 @@
 from celery import shared_task
 
+from core.failures import isolate_failure
 from privacy.deletion import purge_user
 from privacy.models import PendingPurge
 
@@ -7,4 +8,5 @@ from privacy.models import PendingPurge
 @shared_task
 def purge_deleted_users() -> None:
     for user_id in list(PendingPurge.objects.values_list("user_id", flat=True)):
-        purge_user(user_id)
+        with isolate_failure("purge_user", user_id):
+            purge_user(user_id)

@@ -1,6 +1,7 @@
 from celery import shared_task
 
 from accounts.models import User, UserStatus
+from core.failures import isolate_failure
 from recruiting.match_notices import send_new_match_notice
 from recruiting.match_tracking import refresh_new_matches
 from recruiting.models import SavedFilter
@@ -17,11 +18,13 @@ def list_filter_owners() -> list[User]:
 def refresh_saved_filters() -> None:
     """Work through the player changes, of which a read handles only MAX_READ_BACKLOG."""
     for owner in list_filter_owners():
-        refresh_new_matches(owner)
+        with isolate_failure("refresh_new_matches", owner.id):
+            refresh_new_matches(owner)
 
 
 @shared_task
 def send_saved_filter_notices() -> None:
     for owner in list_filter_owners():
-        refresh_new_matches(owner)
-        send_new_match_notice(owner)
+        with isolate_failure("send_new_match_notice", owner.id):
+            refresh_new_matches(owner)
+            send_new_match_notice(owner)

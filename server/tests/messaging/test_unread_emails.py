@@ -1,5 +1,5 @@
 from datetime import timedelta
-from smtplib import SMTPRecipientsRefused
+from smtplib import SMTPDataError, SMTPRecipientsRefused
 from unittest.mock import patch
 
 import pytest
@@ -65,8 +65,9 @@ def test_message_after_a_read_one_sends_a_new_email(conversation, mailoutbox):
         lambda pair: Block.objects.create(blocker=pair.player, blocked=pair.recruiter),
         lambda pair: User.objects.filter(id=pair.player_id).update(status=UserStatus.DELETED),
         lambda pair: User.objects.filter(id=pair.recruiter_id).update(status=UserStatus.SUSPENDED),
+        lambda pair: User.objects.filter(id=pair.player_id).update(email=None),
     ],
-    ids=["read", "toggle_off", "blocked", "recipient_deleted", "sender_suspended"],
+    ids=["read", "toggle_off", "blocked", "recipient_deleted", "sender_suspended", "no_address"],
 )
 def test_no_email_when(conversation, mailoutbox, prevent_email):
     create_old_message(conversation)
@@ -87,13 +88,31 @@ def test_email_is_sent_by_the_run_after_an_smtp_outage(conversation, mailoutbox)
     assert len(mailoutbox) == 1
 
 
-def test_refused_address_does_not_delay_other_emails(conversation):
+@pytest.mark.parametrize(
+    "error",
+    [
+        SMTPRecipientsRefused({"a@example.com": (550, b"No mailbox")}),
+        SMTPDataError(554, b"Rejected"),
+        ValueError(),
+    ],
+    ids=["address", "content", "fault"],
+)
+def test_one_failed_email_does_not_delay_the_others(conversation, error):
     create_old_message(conversation)
     create_old_message(ConversationFactory())
 
-    with patch(
-        "messaging.tasks.EmailMessage.send", side_effect=[SMTPRecipientsRefused({}), 1]
-    ) as send_email:
+    with patch("messaging.tasks.EmailMessage.send", side_effect=[error, 1]) as send_email:
         send_unread_message_emails()
 
     assert send_email.call_count == 2
+
+
+def test_deferred_email_is_sent_by_the_next_run(conversation, mailoutbox):
+    create_old_message(conversation)
+    deferral = SMTPRecipientsRefused({conversation.player.email: (451, b"Try again later")})
+    with patch("messaging.tasks.EmailMessage.send", side_effect=deferral):
+        send_unread_message_emails()
+
+    send_unread_message_emails()
+
+    assert len(mailoutbox) == 1

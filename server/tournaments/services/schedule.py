@@ -6,6 +6,7 @@ from django.db import transaction
 from django.db.models import F, QuerySet
 from django.utils import timezone
 
+from core.failures import isolate_failure
 from tournaments.choices import UPCOMING_STATES, RegistrationStatus
 from tournaments.lifecycle import annotate_current_state, lock_tournament
 from tournaments.models import CHECK_IN_WINDOW, Tournament
@@ -17,7 +18,7 @@ def store_current_states() -> None:
     for tournament_id in list(
         upcoming.exclude(state=F("current_state")).values_list("id", flat=True)
     ):
-        with transaction.atomic():
+        with isolate_failure("lock_tournament", tournament_id), transaction.atomic():
             lock_tournament(tournament_id)
 
 
@@ -45,4 +46,5 @@ def announce_check_in(tournament_id: UUID) -> None:
 
 def announce_open_check_ins() -> None:
     for tournament_id in list(get_unannounced_check_ins().values_list("id", flat=True)):
-        announce_check_in(tournament_id)
+        with isolate_failure("announce_check_in", tournament_id):
+            announce_check_in(tournament_id)
