@@ -4,6 +4,7 @@ from django.db import transaction
 from django.utils import timezone
 
 from accounts.models import Role, User
+from accounts.sessions import require_active
 from core.errors import ConflictError
 from core.events import get_user_group, publish_frame
 
@@ -13,11 +14,20 @@ def announce_account_change(user_id: UUID) -> None:
     publish_frame(get_user_group(user_id), {"type": "account.updated"})
 
 
+def lock_active_user(user_id: UUID) -> User:
+    """Lock the user's row against suspension and deletion, or refuse if either came first.
+
+    Take this lock before any tournament's or player's.
+    """
+    return require_active(User.objects.select_for_update(no_key=True).filter(id=user_id).first())
+
+
+@transaction.atomic
 def complete_onboarding(user: User, role: Role) -> None:
     """Give user a role and record the acceptance of the terms. Only the first call succeeds."""
-    users_without_role = User.objects.filter(id=user.id, role=None)
-    if not users_without_role.update(role=role, terms_accepted_at=timezone.now()):
+    if lock_active_user(user.id).role is not None:
         raise ConflictError("Your account is already set up.", code="already_onboarded")
+    User.objects.filter(id=user.id).update(role=role, terms_accepted_at=timezone.now())
     user.refresh_from_db()
 
 

@@ -28,18 +28,22 @@ def issue_token(session: Session) -> str:
     return str(token)
 
 
-def require_not_suspended(user: User) -> None:
+def require_active(user: User | None) -> User:
+    """Return user, or raise UnauthenticatedError if the account is suspended, deleted or gone."""
+    if user is None or user.status == UserStatus.DELETED:
+        raise UnauthenticatedError(SESSION_ENDED_MESSAGE)
     if user.status == UserStatus.SUSPENDED:
         raise UnauthenticatedError(
             f"Your account is suspended. Reason: {user.suspension_reason}\n"
             f"To appeal, email {settings.SUPPORT_EMAIL}.",
             code="account_suspended",
         )
+    return user
 
 
 def start_session(user: User) -> str:
     """Create a session for user and return its token."""
-    require_not_suspended(user)
+    require_active(user)
     return issue_token(Session.objects.create(user=user))
 
 
@@ -60,10 +64,8 @@ def get_active_session(raw_token: Any) -> Session:
 
     session = Session.objects.select_related("user").filter(id=token["session_id"]).first()
     # Suspension deletes the user's sessions, and the refusal must still give its reason.
-    user = session.user if session else User.objects.filter(id=token["user_id"]).first()
-    if user is not None:
-        require_not_suspended(user)
-    if session is None or session.user.status != UserStatus.ACTIVE:
+    require_active(session.user if session else User.objects.filter(id=token["user_id"]).first())
+    if session is None:
         raise UnauthenticatedError(SESSION_ENDED_MESSAGE)
     return session
 

@@ -7,6 +7,7 @@ from django.utils import timezone
 from django.utils.text import Truncator
 
 from accounts.models import Role, User
+from accounts.services import lock_active_user
 from core.errors import ConflictError, NotFoundError
 from core.events import get_user_group, publish_frame
 from messaging import policy
@@ -48,7 +49,7 @@ def lock_conversation(member: User, conversation_id: UUID) -> Conversation:
     conversation = (
         get_member_conversations(member)
         .select_related("player", "recruiter__recruiter_profile")
-        .select_for_update(of=["self"])
+        .select_for_update(of=["self"], no_key=True)
         .filter(id=conversation_id)
         .first()
     )
@@ -86,6 +87,7 @@ def send_message(sender: User, *, conversation_id: UUID, client_id: UUID, body: 
     policy.MESSAGE_LIMIT.enforce(sender.id)
 
     with transaction.atomic():
+        sender = lock_active_user(sender.id)
         conversation = lock_conversation(sender, conversation_id)
         if sent_message := find_sent_message(sender, conversation_id, client_id):
             return sent_message
@@ -140,7 +142,7 @@ def block_user(blocker: User, user_id: UUID) -> Block:
     blocked = get_known_user(blocker, user_id)
     # Waits for a send in progress, so that no message is stored after the block.
     shared = get_member_conversations(blocker).filter(Q(player=blocked) | Q(recruiter=blocked))
-    shared.select_for_update().first()
+    shared.select_for_update(no_key=True).first()
     block, _ = Block.objects.get_or_create(blocker=blocker, blocked=blocked)
     publish_frame(get_user_group(blocker.id), {"type": "conversations.changed"})
     return block

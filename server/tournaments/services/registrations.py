@@ -6,6 +6,7 @@ from django.db import transaction
 from django.utils import timezone
 
 from accounts.models import User
+from accounts.services import lock_active_user
 from core.errors import ConflictError
 from players.models import GameEntry
 from tournaments.choices import (
@@ -27,6 +28,7 @@ def require_open_slot(tournament: Tournament) -> None:
 
 @transaction.atomic
 def register_player(player: User, tournament_id: UUID) -> None:
+    lock_active_user(player.id)
     tournament = lock_published_tournament(tournament_id)
     registration = tournament.registrations.filter(player=player).first()
     if registration and registration.is_disqualified:
