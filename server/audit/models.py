@@ -11,7 +11,7 @@ class AuditLogEntry(UuidModel):
     organizer = models.ForeignKey(User, models.PROTECT, related_name="audit_log_entries")
     # "<target type>.<verb>", such as "recruiter.approve".
     action = models.CharField(max_length=64)
-    target_id = models.UUIDField()
+    target_id = models.UUIDField(db_index=True)
     # A sentence for Organizers. It names no user: subject_user does, so that deletion hides it.
     summary = models.CharField(max_length=200)
     note = models.TextField(blank=True)

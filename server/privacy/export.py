@@ -7,6 +7,7 @@ from django.utils import timezone
 from limits import RateLimitItemPerHour
 
 from accounts.models import User
+from audit.models import AuditLogEntry
 from clips.models import Clip
 from clips.serializers import ClipSerializer
 from core.rate_limits import RateLimit
@@ -23,8 +24,10 @@ Row = dict[str, Any]
 
 
 def export_conversations(user: User) -> list[Row]:
-    conversations = get_member_conversations(user).select_related(
-        "player__player_profile", "recruiter__recruiter_profile"
+    conversations = (
+        get_member_conversations(user)
+        .exclude(last_message_at=None)
+        .select_related("player__player_profile", "recruiter__recruiter_profile")
     )
     return [
         {"id": conversation.id, "with": get_display_name(conversation.get_other_member(user))}
@@ -41,11 +44,18 @@ def export_saved_players(user: User) -> list[Any]:
     return list(get_saved_players(user).values("player__gamer_tag", "stage", "note", "created_at"))
 
 
+def export_account_actions(user: User) -> list[Any]:
+    """Leave out the handling of reports: its times and subjects would identify the reporter."""
+    entries = AuditLogEntry.objects.filter(subject_user=user).exclude(action__startswith="report.")
+    return list(entries.values("summary", "created_at"))
+
+
 def export_user_data(user: User) -> dict[str, Any]:
     """Return the account and each non-empty section, as a list of rows."""
     EXPORT_LIMIT.enforce(user.id)
     sections: dict[str, list[Row]] = defaultdict(
         list,
+        actions_on_your_account=export_account_actions(user),
         clips=export_clips(user),
         conversations=export_conversations(user),
         saved_players=export_saved_players(user),

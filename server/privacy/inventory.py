@@ -45,6 +45,12 @@ def clear_columns(*columns: str) -> Purge:
     return lambda rows: rows.update(**dict.fromkeys(columns, ""))
 
 
+def clear_match_text(matches: QuerySet[Any]) -> None:
+    # The audit log holds a copy of each ruling_note.
+    AuditLogEntry.objects.filter(target_id__in=matches.values("id")).update(note="")
+    matches.update(lobby_details="", ruling_note="")
+
+
 @dataclass(frozen=True)
 class UserRelation:
     model: type[Model]
@@ -64,7 +70,6 @@ class UserRelation:
 
 MATCH_COLUMNS = "id tournament__name round player_a player_b score_a score_b winner state outcome"
 MESSAGE_COLUMNS = "conversation_id sequence body sent_at read_at"
-PURGE_MATCH = clear_columns("lobby_details", "ruling_note")
 
 EXPORTED_RELATIONS: Sequence[UserRelation] = [
     UserRelation(Session, "user", delete_rows, "sessions", "renewed_at device__platform"),
@@ -105,8 +110,8 @@ EXPORTED_RELATIONS: Sequence[UserRelation] = [
         "registrations",
         "tournament__name status seed is_disqualified final_place registered_at",
     ),
-    UserRelation(Match, "player_a", PURGE_MATCH, "matches", MATCH_COLUMNS),
-    UserRelation(Match, "player_b", PURGE_MATCH, "matches", MATCH_COLUMNS),
+    UserRelation(Match, "player_a", clear_match_text, "matches", MATCH_COLUMNS),
+    UserRelation(Match, "player_b", clear_match_text, "matches", MATCH_COLUMNS),
     UserRelation(
         ScoreReport, "player", keep_rows, "score_reports", "match_id score_a score_b reported_at"
     ),
@@ -144,17 +149,11 @@ EXPORTED_RELATIONS: Sequence[UserRelation] = [
         Report, "reporter", keep_rows, "filed_reports", "target_type reason status created_at"
     ),
     UserRelation(AuditLogEntry, "organizer", keep_rows, "organizer_actions", "summary created_at"),
-    UserRelation(
-        AuditLogEntry,
-        "subject_user",
-        clear_columns("note"),
-        "actions_on_your_account",
-        "summary created_at",
-    ),
 ]
 
-# privacy.export builds these sections itself: they need signed URLs or other users' visibility.
+# privacy.export builds these sections itself: they need signed URLs or leave out some rows.
 CUSTOM_EXPORT_RELATIONS: Sequence[UserRelation] = [
+    UserRelation(AuditLogEntry, "subject_user", clear_columns("note")),
     UserRelation(Clip, "player", delete_rows),
     UserRelation(SavedPlayer, "recruiter", delete_rows),
     UserRelation(Conversation, "player", keep_rows),

@@ -24,7 +24,7 @@ class Migration(migrations.Migration):
                     ),
                 ),
                 ("action", models.CharField(max_length=64)),
-                ("target_id", models.UUIDField()),
+                ("target_id", models.UUIDField(db_index=True)),
                 ("summary", models.CharField(max_length=200)),
                 ("note", models.TextField(blank=True)),
                 ("created_at", models.DateTimeField(default=django.utils.timezone.now)),

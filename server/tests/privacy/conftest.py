@@ -66,6 +66,9 @@ def player(recruiter):
         note="Saw Zephyrine's transcript",
         subject_user_id=user.id,
     )
+    record_organizer_action(
+        OrganizerFactory(), "match.correct", match.id, "Corrected match 1", note="Zephyrine won"
+    )
     kind = NotificationKind.SAVED_SEARCH
     send_notifications(
         [NotificationDraft(recruiter.pk, kind, "zephyrine7 matches", named_user_ids=[user.id])]

@@ -2,6 +2,9 @@ import pytest
 
 from privacy.deletion import delete_account
 from tests.client import create_client
+from tests.factories.accounts import OrganizerFactory
+from tests.factories.messaging import ConversationFactory
+from tests.factories.moderation import create_message_report
 
 pytestmark = pytest.mark.django_db
 
@@ -50,3 +53,18 @@ def test_11th_export_in_an_hour_is_refused(recruiter):
     statuses = [get_export(recruiter).status_code for _ in range(11)]
 
     assert statuses == [200] * 10 + [429]
+
+
+def test_export_does_not_tell_a_user_that_they_were_reported():
+    report = create_message_report()
+    organizer_client = create_client(OrganizerFactory())
+    organizer_client.get(f"/reports/{report.id}")
+    organizer_client.post(f"/reports/{report.id}/resolve")
+
+    assert "report" not in get_export(report.reported_user).text
+
+
+def test_export_does_not_name_a_recruiter_who_opened_a_conversation_and_sent_nothing():
+    conversation = ConversationFactory()
+
+    assert "conversations" not in get_export(conversation.player).json()["sections"]
