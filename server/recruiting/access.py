@@ -14,9 +14,9 @@ from schools.models import RecruiterProfile
 Row = dict[str, Any]
 
 
-def lock_recruiter(viewer: User) -> None:
-    """Serialize changes to the viewer's saved records until the transaction ends."""
-    RecruiterProfile.objects.select_for_update(no_key=True).get(user_id=viewer.id)
+def lock_recruiter(viewer: User) -> RecruiterProfile:
+    """Serialize changes to the viewer's saved records, and return the current profile."""
+    return RecruiterProfile.objects.select_for_update(no_key=True).get(user_id=viewer.id)
 
 
 def build_visibility_condition(viewer: User) -> Exists:

@@ -23,7 +23,8 @@ def format_names(names: list[str], player_count: int) -> str:
 
 @transaction.atomic
 def send_new_match_notice(viewer: User) -> None:
-    lock_recruiter(viewer)
+    # The task loaded viewer earlier, and a revocation may have come since.
+    viewer.recruiter_profile = lock_recruiter(viewer)
     matches = NewMatch.objects.filter(recruiter_id=viewer.id, saved_filter__notify=True)
     notices = NotifiedPlayer.objects.filter(recruiter_id=viewer.id, player_id=OuterRef("user_id"))
     players = list(

@@ -115,6 +115,9 @@ def refresh_new_matches(viewer: User, *, max_backlog: int | None = None) -> None
     for saved_filter in saved_filters:
         # Verification reveals profiles that matched all along. They are not new.
         if saved_filter.is_baseline_verified != is_verified_recruiter(viewer):
+            if saved_filter.criteria.get("interested"):
+                # These matches name the followers of a school that viewer no longer represents.
+                saved_filter.new_matches.all().delete()
             store_baseline(viewer, saved_filter, list_matching_ids(viewer, saved_filter))
     apply_player_changes(viewer, saved_filters, max_backlog)
 

@@ -1,14 +1,22 @@
 """No list, count, notice, comparison or export reveals a hidden player or another's note."""
 
+from datetime import timedelta
+
 import pytest
+from django.utils import timezone
 
 from notifications.models import Notification
 from players.models import PlayerProfile, SchoolFollow, Visibility
-from recruiting.tasks import refresh_saved_filters, send_saved_filter_notices
+from recruiting.interest import follow_school
+from recruiting.match_notices import send_new_match_notice
+from recruiting.tasks import list_filter_owners, refresh_saved_filters, send_saved_filter_notices
+from schools import approval_services
 from schools.models import RecruiterStatus
 from tests.client import create_client
+from tests.factories.accounts import OrganizerFactory
+from tests.factories.players import PlayerFactory
 from tests.factories.recruiting import SavedPlayerFactory, create_filter
-from tests.factories.schools import RecruiterFactory
+from tests.factories.schools import RecruiterFactory, SchoolFactory
 
 pytestmark = pytest.mark.django_db
 
@@ -96,3 +104,26 @@ def test_note_of_a_colleague_is_in_no_reply(recruiter, path):
 
     assert response.status_code == 200
     assert b"Private opinion" not in response.content
+
+
+def test_followers_of_the_former_school_leave_the_new_matches(recruiter, recruiter_client):
+    create_filter(recruiter, {"interested": True})
+    follow_school(PlayerFactory().user, recruiter.school_id)
+    refresh_saved_filters()
+    PlayerProfile.objects.update(changed_at=timezone.now() - timedelta(days=1))
+
+    recruiter_client.patch(f"/recruiters/{recruiter.pk}", {"school_id": SchoolFactory().id})
+
+    assert recruiter_client.get("/new-matches").json()["results"] == []
+
+
+def test_notice_names_no_hidden_player_to_a_recruiter_revoked_during_the_run(recruiter):
+    create_filter(recruiter)
+    PlayerFactory(visibility="recruiters")
+    refresh_saved_filters()
+    [owner] = list_filter_owners()
+    approval_services.revoke_recruiter(OrganizerFactory(), recruiter.pk, reason="Left the school")
+
+    send_new_match_notice(owner)
+
+    assert not recruiter.user.notifications.filter(kind="saved_search").exists()
