@@ -110,7 +110,7 @@ def resolve_report(
     organizer: User, report_id: UUID, *, removes_content: bool, suspends_user: bool, note: str
 ) -> None:
     """Close a report. With neither action it is dismissed. The reported user sees note."""
-    report = get_object_or_404(Report.objects.select_for_update(), id=report_id)
+    report = get_object_or_404(Report.objects.select_for_update(no_key=True), id=report_id)
     if report.status != ReportStatus.OPEN:
         raise ConflictError("This report has already been resolved.", code="already_resolved")
     if removes_content and not can_remove_content(report):

@@ -8,6 +8,7 @@ from accounts.serializers import CurrentUserSerializer
 from audit.models import AuditLogEntry
 from clips.models import Clip
 from clips.serializers import ClipSerializer
+from core.fields import build_missing_messages
 from core.pagination import PageQuerySerializer
 from messaging.selectors import get_display_name
 from moderation.content_removal import can_remove_content
@@ -26,8 +27,10 @@ class UserSummarySerializer(serializers.ModelSerializer[User]):
         read_only_fields = fields
 
     def get_name(self, user: User) -> str:
-        has_profile = user.role in (Role.PLAYER, Role.RECRUITER)
-        return user.email if user.email and not has_profile else get_display_name(user)
+        if user.role in (Role.PLAYER, Role.RECRUITER) or user.status == UserStatus.DELETED:
+            return get_display_name(user)
+        # Sign in with Apple can create an account without an email.
+        return user.email or "New user"
 
 
 class UserSerializer(CurrentUserSerializer):
@@ -50,7 +53,7 @@ class UserQuerySerializer(PageQuerySerializer):
 
 class SuspensionSerializer(serializers.Serializer[Any]):
     reason = serializers.CharField(
-        max_length=500, error_messages=dict.fromkeys(["required", "blank"], MISSING_REASON_MESSAGE)
+        max_length=500, error_messages=build_missing_messages(MISSING_REASON_MESSAGE)
     )
 
 
@@ -59,7 +62,7 @@ class NewReportSerializer(serializers.Serializer[Any]):
     target_id = serializers.UUIDField()
     reason = serializers.CharField(
         max_length=1000,
-        error_messages=dict.fromkeys(["required", "blank"], "Tell us what's wrong."),
+        error_messages=build_missing_messages("Tell us what's wrong."),
     )
 
 

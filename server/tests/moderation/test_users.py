@@ -2,7 +2,7 @@ import pytest
 
 from core.events import get_user_group
 from tests.client import create_client
-from tests.factories.accounts import OrganizerFactory
+from tests.factories.accounts import OrganizerFactory, UserFactory
 from tests.factories.players import PlayerFactory
 from tests.factories.schools import RecruiterFactory
 from tests.factories.tournaments import RegistrationFactory
@@ -121,3 +121,13 @@ def test_suspended_users_can_be_listed(organizer_client):
     suspend_account(organizer_client, suspended_player)
 
     assert find_user_ids(organizer_client, status="suspended") == [str(suspended_player.pk)]
+
+
+def test_audit_log_names_a_user_without_email_or_profile():
+    user = UserFactory(email=None, apple_subject="apple-1")
+    client = create_client(OrganizerFactory())
+    client.post(f"/users/{user.id}/suspend", {"reason": "Spam"})
+
+    [entry] = client.get("/audit-log").json()["results"]
+
+    assert entry["subject_user"]["name"] == "New user"
