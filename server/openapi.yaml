@@ -2546,8 +2546,8 @@ paths:
   /recruiters/{recruiter_id}:
     patch:
       operationId: recruiters_partial_update
-      description: A change of school, or any save after a rejection, makes the recruiter
-        pending.
+      description: A new name or school, or any save after a rejection, makes the
+        recruiter pending.
       parameters:
       - in: path
         name: recruiter_id
@@ -4414,6 +4414,10 @@ components:
           type: string
           format: uuid
           description: When given, the recruiter must still be at this school.
+        display_name:
+          type: string
+          minLength: 1
+          description: When given, the recruiter must still have this name.
     AuditLogEntry:
       type: object
       properties:
@@ -7035,7 +7039,7 @@ components:
       properties:
         reason:
           type: string
-          minLength: 2
+          minLength: 1
           maxLength: 500
       required:
       - reason

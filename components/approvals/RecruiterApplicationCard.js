@@ -76,7 +76,7 @@ export function RecruiterApplicationCard({ application }) {
         approvalMessage={`They'll be able to see and message every player, and edit the profile of ${school.name}.${schoolEffect}`}
         rejectionMessage="They'll see your reason and can apply again."
         rejectionPresets={REJECTION_PRESETS}
-        onApprove={() => approval.mutateAsync({ recruiterId, schoolId: school.id })}
+        onApprove={() => approval.mutateAsync({ recruiterId, schoolId: school.id, name })}
         onReject={(reason) => rejection.mutateAsync({ recruiterId, reason })}
       />
     </Card>

@@ -13,9 +13,14 @@ export default function EditRecruiterScreen({ navigation }) {
   const { id: userId, recruiter } = useCurrentUser();
   const { school, display_name, title, status } = recruiter;
   const form = useForm({ defaultValues: { school, display_name, title } });
-  const pickedSchool = useWatch({ control: form.control, name: 'school' });
+  const [pickedSchool, typedName] = useWatch({
+    control: form.control,
+    name: ['school', 'display_name'],
+  });
   const isRejected = status === 'rejected';
-  const willLoseVerification = status === 'verified' && pickedSchool.id !== school.id;
+  const isNewSchool = pickedSchool.id !== school.id;
+  const isNewName = typedName.trim() !== display_name;
+  const willLoseVerification = status === 'verified' && (isNewSchool || isNewName);
 
   async function save(body) {
     const user = await updateRecruiter(userId, body);
@@ -41,7 +46,7 @@ export default function EditRecruiterScreen({ navigation }) {
       {willLoseVerification && (
         <Notice
           tone="warning"
-          title="A new school needs a new verification"
+          title={`A new ${isNewSchool ? 'school' : 'name'} needs a new verification`}
           message="You won't be able to message players until an organizer approves you again."
         />
       )}

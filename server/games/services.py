@@ -41,7 +41,7 @@ def update_game(
     organizer: User, game_id: UUID, game_fields: dict[str, Any], renamed_roles: dict[str, str]
 ) -> tuple[Game, RoleChanges]:
     """Replace the game's fields. The caller applies the role changes to the rows that use them."""
-    game = get_object_or_404(Game.objects.select_for_update(), id=game_id)
+    game = get_object_or_404(Game.objects.select_for_update(no_key=True), id=game_id)
     if not renamed_roles.keys() <= set(game.roles):
         raise ConflictError("This game's roles have changed since you opened it. Open it again.")
     removed_roles = {role: "" for role in game.roles if role not in game_fields["roles"]}

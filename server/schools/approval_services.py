@@ -22,14 +22,18 @@ STATUS_CONFLICT_MESSAGES = {
 
 def lock_recruiter(recruiter_id: UUID, expected_status: RecruiterStatus) -> RecruiterProfile:
     recruiters = RecruiterProfile.objects.exclude(user__status=UserStatus.DELETED)
-    recruiter = get_object_or_404(recruiters.select_for_update(of=["self"]), pk=recruiter_id)
+    recruiter = get_object_or_404(
+        recruiters.select_for_update(of=["self"], no_key=True), pk=recruiter_id
+    )
     if recruiter.status != expected_status:
         raise ConflictError(STATUS_CONFLICT_MESSAGES[expected_status], code="already_reviewed")
     return recruiter
 
 
 def lock_requested_school(school_id: UUID) -> School:
-    school = get_object_or_404(School.objects.select_for_update(), id=school_id, ipeds_id=None)
+    school = get_object_or_404(
+        School.objects.select_for_update(no_key=True), id=school_id, ipeds_id=None
+    )
     if school.verified or school.rejected:
         raise ConflictError("This school has already been reviewed.", code="already_reviewed")
     return school
@@ -63,12 +67,18 @@ def record_recruiter_decision(
 
 @transaction.atomic
 def approve_recruiter(
-    organizer: User, recruiter_id: UUID, *, school_id: UUID | None = None
+    organizer: User,
+    recruiter_id: UUID,
+    *,
+    school_id: UUID | None = None,
+    display_name: str | None = None,
 ) -> RecruiterProfile:
-    """Verify the recruiter and their school. school_id is the school that the Organizer saw."""
+    """Verify the recruiter and their school. The keywords are what the Organizer saw."""
     recruiter = lock_recruiter(recruiter_id, RecruiterStatus.PENDING)
     if school_id not in (None, recruiter.school_id):
         raise ConflictError("This recruiter has changed their school. Review them again.")
+    if display_name not in (None, recruiter.display_name):
+        raise ConflictError("This recruiter has changed their name. Review them again.")
     School.objects.filter(id=recruiter.school_id).update(verified=True)
     recruiter.status = RecruiterStatus.VERIFIED
     recruiter.save(update_fields=["status"])
@@ -117,7 +127,7 @@ def reject_school(organizer: User, school_id: UUID, *, reason: str) -> School:
         school_id=school_id, status=RecruiterStatus.PENDING
     )
     # Recruiters are locked before their school, as approve_recruiter and update_recruiter do.
-    list(pending_recruiters.select_for_update().order_by("pk"))
+    list(pending_recruiters.select_for_update(no_key=True).order_by("pk"))
     school = lock_requested_school(school_id)
     school.rejected = True
     school.save(update_fields=["rejected"])

@@ -24,7 +24,7 @@ def is_outdated(school: School, college: College) -> bool:
 @transaction.atomic
 def import_colleges(colleges: Sequence[College]) -> ImportCounts:
     """Add and update directory entries. A verified school belongs to its recruiters and is kept."""
-    imported_schools = School.objects.select_for_update().exclude(ipeds_id=None)
+    imported_schools = School.objects.select_for_update(no_key=True).exclude(ipeds_id=None)
     schools_by_ipeds_id = {school.ipeds_id: school for school in imported_schools}
     added_schools, updated_schools = [], []
     for college in colleges:

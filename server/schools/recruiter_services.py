@@ -42,7 +42,11 @@ def resolve_school(
         SCHOOL_REQUEST_LIMIT.enforce(user.id)
         return get_or_request_school(**school_request)
     # The lock orders this against an Organizer who is rejecting the school.
-    school = get_directory().select_for_update().filter(id=school_id).first() if school_id else None
+    school = (
+        get_directory().select_for_update(no_key=True).filter(id=school_id).first()
+        if school_id
+        else None
+    )
     if school is None:
         raise InvalidFieldError("school_id", "Pick your school from the list, or request it.")
     return school
@@ -73,18 +77,20 @@ def update_recruiter(
     school_id: UUID | None = None,
     school_request: SchoolRequest | None = None,
 ) -> RecruiterProfile:
-    """Save the given fields. A change of school, or any save after a rejection, applies again."""
-    recruiter = RecruiterProfile.objects.select_for_update().get(user=user)
+    """Save the given fields. A new name or school, or any save after a rejection, applies again."""
+    recruiter = RecruiterProfile.objects.select_for_update(no_key=True).get(user=user)
     # Without a new school, this refuses an application to a school that has been rejected.
     school = resolve_school(user, school_id or recruiter.school_id, school_request)
-    if school.id != recruiter.school_id or recruiter.status == RecruiterStatus.REJECTED:
+    display_name = display_name or recruiter.display_name
+    is_new_identity = (display_name, school.id) != (recruiter.display_name, recruiter.school_id)
+    if is_new_identity or recruiter.status == RecruiterStatus.REJECTED:
         recruiter.status = RecruiterStatus.PENDING
         recruiter.rejection_reason = ""
         recruiter.applied_at = timezone.now()
         delete_saved_search_notices(recruiter)
     recruiter.school = school
     recruiter.title = title or recruiter.title
-    recruiter.display_name = display_name or recruiter.display_name
+    recruiter.display_name = display_name
     recruiter.save()
     announce_account_change(user.id)
     return recruiter

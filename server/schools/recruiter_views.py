@@ -50,7 +50,7 @@ class RecruiterUpdateView(SignedInView):
 
     @extend_schema(request=UpdateRecruiterSerializer, responses=CurrentUserSerializer)
     def patch(self, request: Request, recruiter_id: UUID) -> Response:
-        """A change of school, or any save after a rejection, makes the recruiter pending."""
+        """A new name or school, or any save after a rejection, makes the recruiter pending."""
         if recruiter_id != self.viewer.id:
             raise ForbiddenError("You can only edit your own profile.")
         data = validate_data(UpdateRecruiterSerializer, request.data, partial=True)

@@ -6,9 +6,12 @@ export async function fetchApprovalQueue(queue, cursor) {
   return data;
 }
 
-/** The server refuses when the recruiter is no longer at `schoolId`. */
-export async function approveRecruiter({ recruiterId, schoolId }) {
-  await apiClient.post(`/recruiters/${recruiterId}/approve`, { school_id: schoolId });
+/** The server refuses when the recruiter no longer has this `name` and `schoolId`. */
+export async function approveRecruiter({ recruiterId, schoolId, name }) {
+  await apiClient.post(`/recruiters/${recruiterId}/approve`, {
+    school_id: schoolId,
+    display_name: name,
+  });
 }
 
 export async function rejectRecruiter({ recruiterId, reason }) {

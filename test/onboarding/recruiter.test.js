@@ -156,6 +156,14 @@ describe('after applying', () => {
     expect(screen.queryByText(/verify/)).toBeNull();
   });
 
+  it('warns a verified recruiter who types another name', async () => {
+    await renderApp({ user: buildRecruiterUser(), route: 'EditRecruiter' });
+
+    await fillField('Full name', 'Another Name');
+
+    expect(screen.getByText('A new name needs a new verification')).toBeOnTheScreen();
+  });
+
   it('warns a verified recruiter who picks another school', async () => {
     await renderApp({ user: buildRecruiterUser(), route: 'EditRecruiter' });
     await press('Change school');

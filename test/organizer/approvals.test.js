@@ -40,14 +40,17 @@ it.each([
   expect(isEmailAtDomain(email, getWebsiteDomain(website))).toBe(expected);
 });
 
-it('approves the recruiter for the school that was shown', async () => {
+it('approves the recruiter for the name and school that were shown', async () => {
   const { school } = await openQueue();
   await press('Approve Jun Nakamura');
 
   await press('Yes, approve');
 
   expect(await screen.findByText('No recruiters waiting')).toBeOnTheScreen();
-  expect(fakeApi.getRequests(APPROVE_ROUTE)[0].body).toEqual({ school_id: school.id });
+  expect(fakeApi.getRequests(APPROVE_ROUTE)[0].body).toEqual({
+    school_id: school.id,
+    display_name: 'Jun Nakamura',
+  });
 });
 
 it('approves nobody when the confirmation is cancelled', async () => {

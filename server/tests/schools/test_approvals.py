@@ -74,6 +74,15 @@ def test_approval_is_refused_when_the_school_changed_during_review(client):
     assert RecruiterProfile.objects.get().status == RecruiterStatus.PENDING
 
 
+def test_approval_is_refused_when_the_name_changed_during_review(client):
+    applicant = create_applicant()
+
+    response = client.post(f"/recruiters/{applicant.pk}/approve", {"display_name": "Old Name"})
+
+    assert response.status_code == 409
+    assert RecruiterProfile.objects.get().status == RecruiterStatus.PENDING
+
+
 @pytest.mark.parametrize(("decision", "status"), DECISIONS[1:])
 def test_recruiter_sees_the_reason(client, decision, status):
     recruiter = RecruiterFactory(status=status)

@@ -131,3 +131,23 @@ def test_sixth_school_request_in_a_day_is_refused():
     responses = [patch_profile(recruiter, school_request=SCHOOL_REQUEST) for _ in range(6)]
 
     assert [response.status_code for response in responses[-2:]] == [200, 429]
+
+
+def test_change_of_name_needs_a_new_approval():
+    response = patch_profile(RecruiterFactory(display_name="Rae Bell"), display_name="Jun Ito")
+
+    assert response.json()["recruiter"]["status"] == "pending"
+
+
+def test_same_name_with_other_spacing_keeps_the_verification():
+    response = patch_profile(RecruiterFactory(display_name="Rae Bell"), display_name=" Rae  Bell")
+
+    assert response.json()["recruiter"]["status"] == "verified"
+
+
+def test_name_loses_line_breaks_and_invisible_characters():
+    name = "Rae\n\N{RIGHT-TO-LEFT OVERRIDE}Bell"
+
+    user = post_application(school_request=SCHOOL_REQUEST, display_name=name).json()
+
+    assert user["recruiter"]["display_name"] == "Rae Bell"

@@ -51,12 +51,14 @@ function applyAsRecruiter(state, { display_name, title, school_id, school_reques
   const school = isSameSchool
     ? previous.school
     : (school_request ?? findOrRefuse(state.directorySchools, school_id));
+  const staysVerified =
+    isSameSchool && previous.status === 'verified' && previous.display_name === display_name;
   state.user = buildRecruiterUser({
     id: state.user.id,
     recruiter: {
       display_name,
       title,
-      status: isSameSchool && previous.status === 'verified' ? 'verified' : 'pending',
+      status: staysVerified ? 'verified' : 'pending',
       school: { id: school.id ?? randomUUID(), name: school.name, state: school.state },
     },
   });
