@@ -9,9 +9,10 @@ from messaging.models import Conversation
 from privacy.deletion import delete_account
 from privacy.models import PendingPurge
 from privacy.tasks import purge_deleted_users
+from scores.ranking import recompute_national_ranks
 from tests.client import create_client
 from tests.factories.accounts import UserFactory
-from tests.factories.players import build_new_player_body
+from tests.factories.players import RankablePlayerFactory, build_new_player_body
 
 pytestmark = pytest.mark.django_db
 
@@ -132,3 +133,12 @@ def test_purge_leaves_other_users_alone(player, recruiter):
     purge_deleted_users()
 
     assert User.objects.get(id=player.pk).player_profile.clips.count() == 1
+
+
+def test_profile_of_a_purged_player_who_is_in_the_current_ranking_answers_404(recruiter):
+    ranked_player = RankablePlayerFactory()
+    recompute_national_ranks()
+    delete_account(ranked_player.pk)
+    purge_deleted_users()
+
+    assert create_client(recruiter).get(f"/players/{ranked_player.pk}").status_code == 404
