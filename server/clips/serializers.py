@@ -9,10 +9,9 @@ from clips.models import MAX_CLIP_SIZE_BYTES, Clip
 from core.errors import BodyTooLargeError
 from core.fields import ProfileTextField, build_missing_messages
 from core.media import build_media_url
-from games.models import Game
+from games.fields import GameField
 
 CLIP_TOO_LARGE_MESSAGE = "That clip is too big. Pick one under 200 MB."
-MISSING_GAME_MESSAGE = "Choose the game in this clip."
 
 
 class ClipSerializer(serializers.ModelSerializer[Clip]):
@@ -57,12 +56,7 @@ class ClipDetailsSerializer(serializers.Serializer[Any]):
     title = ProfileTextField(
         max_length=80, error_messages=build_missing_messages("Give your clip a title.")
     )
-    game_id = serializers.PrimaryKeyRelatedField(
-        source="game",
-        queryset=Game.objects.all(),
-        pk_field=serializers.UUIDField(error_messages={"invalid": MISSING_GAME_MESSAGE}),
-        error_messages=dict.fromkeys(["required", "null", "does_not_exist"], MISSING_GAME_MESSAGE),
-    )
+    game_id = GameField(source="game")
 
 
 class ClipAttemptSerializer(ClipDetailsSerializer):

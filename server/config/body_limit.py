@@ -15,9 +15,9 @@ from clips.models import MAX_CLIP_SIZE_BYTES
 from clips.serializers import CLIP_TOO_LARGE_MESSAGE
 from core.errors import BodyTooLargeError, RefusalError
 from core.media import build_refusal_response
+from schools.logos import LOGO_TOO_LARGE_MESSAGE, MAX_LOGO_BYTES
 
 KILOBYTE = 1024
-MEGABYTE = 1024 * KILOBYTE
 MULTIPART_OVERHEAD_BYTES = 64 * KILOBYTE
 
 
@@ -33,7 +33,7 @@ UPLOAD_LIMITS = {
         MAX_CLIP_SIZE_BYTES + MULTIPART_OVERHEAD_BYTES, CLIP_TOO_LARGE_MESSAGE
     ),
     re.compile(r"/schools/[^/]+/logo"): BodyLimit(
-        5 * MEGABYTE + MULTIPART_OVERHEAD_BYTES, "That image is too big. Pick one under 5 MB."
+        MAX_LOGO_BYTES + MULTIPART_OVERHEAD_BYTES, LOGO_TOO_LARGE_MESSAGE
     ),
 }
 

@@ -7,7 +7,6 @@ urlpatterns = [
     path("", include("accounts.urls")),
     path("", include("notifications.urls")),
     path("", include("games.urls")),
-    path("", include("schools.recruiter_urls")),
     path("", include("schools.urls")),
     path("", include("players.urls")),
     path("", include("scores.urls")),
@@ -15,7 +14,6 @@ urlpatterns = [
     path("", include("tournaments.urls")),
     path("", include("recruiting.urls")),
     path("", include("messaging.urls")),
-    path("", include("moderation.game_urls")),
     path("", include("moderation.urls")),
     path("", include("privacy.urls")),
 ]

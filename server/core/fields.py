@@ -3,6 +3,7 @@ from typing import Any
 from rest_framework import serializers
 
 from core.contact_info import validate_no_contact_info
+from core.states import STATE_NAMES
 from core.text import normalize_display_text
 
 
@@ -28,6 +29,18 @@ class ProfileTextField(serializers.CharField):
         # The length check comes first, so that the patterns never scan an oversized value.
         super().run_validators(value)
         validate_no_contact_info(value)
+
+
+class StateField(serializers.ChoiceField):
+    """Reads a two-letter code of state_names, in any letter case."""
+
+    default_error_messages = {"invalid_choice": "Choose a US state or territory."}
+
+    def __init__(self, state_names: dict[str, str] = STATE_NAMES, **kwargs: Any) -> None:
+        super().__init__(choices=list(state_names), **kwargs)
+
+    def to_internal_value(self, data: Any) -> Any:
+        return super().to_internal_value(str(data).strip().upper())
 
 
 def build_missing_messages(message: str) -> dict[str, str]:

@@ -6,7 +6,8 @@ from django.shortcuts import get_object_or_404
 from django.utils import timezone
 from limits import RateLimitItemPerHour
 
-from accounts.models import Role, User, UserStatus
+from accounts.models import User, UserStatus
+from accounts.selectors import list_organizer_ids
 from audit.models import AuditLogEntry
 from audit.services import record_organizer_action
 from core.errors import ConflictError, RefusalError
@@ -27,13 +28,12 @@ READ_MESSAGES_ACTION = "report.read_messages"
 
 
 def notify_organizers(report: Report) -> None:
-    organizers = User.objects.filter(role=Role.ORGANIZER).values_list("id", flat=True)
     title = f"A {report.target_type} was reported"
     path = f"/reports/{report.id}"
     send_notifications(
         [
             NotificationDraft(organizer_id, NotificationKind.ACCOUNT, title, path=path)
-            for organizer_id in organizers
+            for organizer_id in list_organizer_ids()
         ]
     )
 

@@ -10,11 +10,9 @@ from audit.models import AuditLogEntry
 from messaging.selectors import PROFILE_RELATIONS
 from moderation.models import Report, ReportStatus
 from players.search import build_row_condition
-from players.search_terms import find_terms_starting_with, split_words
+from players.search_terms import find_terms_starting_with, split_query
 from schools.approval_selectors import get_pending_recruiters, get_requested_schools
 from schools.models import RecruiterProfile
-
-MAX_QUERY_WORD_COUNT = 4
 
 
 def list_profile_relations(*user_fields: str) -> list[str]:
@@ -44,7 +42,7 @@ def build_user_search_condition(text: str, row_limit: int) -> Q:
     if "@" in text:
         return Q(email=text.lower())
     is_matching_player = Q()
-    for word in split_words(text)[:MAX_QUERY_WORD_COUNT]:
+    for word in split_query(text):
         is_matching_player &= build_row_condition(find_terms_starting_with(word), row_limit)
     recruiters = RecruiterProfile.objects.filter(
         Q(display_name__icontains=text) | Q(school__name__icontains=text)

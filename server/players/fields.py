@@ -6,7 +6,6 @@ from typing import Any
 from django.utils import timezone
 from rest_framework import serializers
 
-from core.states import STATE_NAMES
 from games.models import TIER_COUNT
 
 MAX_GPA = Decimal(4)
@@ -35,16 +34,6 @@ class GpaField(serializers.DecimalField):
         if value > MAX_GPA:
             self.fail("max_value")
         return value
-
-
-class StateField(serializers.ChoiceField):
-    default_error_messages = {"invalid_choice": "Choose a US state or territory."}
-
-    def __init__(self, **kwargs: Any) -> None:
-        super().__init__(choices=list(STATE_NAMES), **kwargs)
-
-    def to_internal_value(self, data: Any) -> Any:
-        return super().to_internal_value(str(data).strip().upper())
 
 
 class RankTierField(serializers.IntegerField):

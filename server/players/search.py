@@ -9,14 +9,14 @@ from rest_framework import serializers
 
 from accounts.models import User
 from core.errors import ForbiddenError
-from players.fields import GpaField, RankTierField, StateField
+from core.fields import StateField
+from players.fields import GpaField, RankTierField
 from players.models import GameEntry, PlayerProfile, SchoolFollow
-from players.search_terms import find_terms_starting_with, split_words
+from players.search_terms import find_terms_starting_with, split_query
 from players.selectors import get_visible_players
 from schools.permissions import is_verified_recruiter
 
 SEARCH_ORDERING = ["-varsity_score", "user_id"]
-MAX_QUERY_WORD_COUNT = 4
 MAX_SCORE_FILTER = 1_000_000
 # Tunes the choice of query plan only. It limits nothing.
 EXPECTED_PLAYER_COUNT = 250_000
@@ -84,7 +84,7 @@ def list_required_rows(viewer: User, criteria: Mapping[str, Any]) -> list[QueryS
         required_rows.append(GameEntry.objects.filter(**entry_lookups))
     if name_query := criteria.get("q"):
         # A query without letters or digits stays as it is, and matches no term.
-        words = split_words(name_query)[:MAX_QUERY_WORD_COUNT] or [name_query]
+        words = split_query(name_query) or [name_query]
         required_rows += map(find_terms_starting_with, words)
     if criteria.get("interested"):
         if not is_verified_recruiter(viewer):

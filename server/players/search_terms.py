@@ -9,12 +9,17 @@ from django.db.models import QuerySet
 from core.text import normalize_search_text
 from players.models import MAX_SEARCH_TERM_LENGTH, PlayerProfile, SearchTerm
 
+MAX_QUERY_WORD_COUNT = 4
 # Splits "xX_NovaStrike99" into x, X, Nova, Strike and 99.
 WORD_PART_PATTERN = re.compile(r"[A-Z]?[a-z]+|[A-Z]+(?![a-z])|[0-9]+")
 
 
 def split_words(text: str) -> list[str]:
     return [word[:MAX_SEARCH_TERM_LENGTH] for word in normalize_search_text(text).split()]
+
+
+def split_query(query: str) -> list[str]:
+    return split_words(query)[:MAX_QUERY_WORD_COUNT]
 
 
 def build_search_terms(player: PlayerProfile) -> set[str]:

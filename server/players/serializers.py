@@ -5,13 +5,12 @@ from django.utils import timezone
 from rest_framework import serializers
 
 from accounts.serializers import AcceptsTermsField
-from core.fields import ProfileTextField
+from core.fields import ProfileTextField, StateField
 from core.pagination import PageQuerySerializer
-from games.models import Game
+from games.fields import GameField, validate_game_role
 from players.fields import (
     GpaField,
     RankTierField,
-    StateField,
     validate_grad_year,
 )
 from players.models import GameEntry, PlayerProfile, Visibility
@@ -33,12 +32,7 @@ class SearchCountSerializer(serializers.Serializer[Any]):
 
 
 class GameEntryInputSerializer(serializers.Serializer[Any]):
-    game_id = serializers.PrimaryKeyRelatedField(
-        source="game",
-        queryset=Game.objects.all(),
-        pk_field=serializers.UUIDField(),
-        error_messages={"does_not_exist": "Choose a game from the list."},
-    )
+    game_id = GameField(source="game")
     rank_tier = RankTierField(error_messages={"required": "Choose your rank."})
     rank_label = ProfileTextField(max_length=40, allow_blank=True, default="")
     role = serializers.CharField(max_length=40, allow_blank=True, allow_null=True, default="")
@@ -65,9 +59,7 @@ class GameEntryInputSerializer(serializers.Serializer[Any]):
         return dict(zip(names, stats.values(), strict=True))
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
-        game = attrs["game"]
-        if attrs["role"] and attrs["role"] not in game.roles:
-            raise serializers.ValidationError({"role": f"Choose one of {game.name}'s roles."})
+        validate_game_role(attrs["game"], attrs["role"])
         return attrs
 
 

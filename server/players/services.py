@@ -88,9 +88,9 @@ def update_profile(player_id: UUID, changes: dict[str, Any]) -> None:
     grant_profile_bonus_if_earned(player_id)
 
 
-def mark_player_changed(player_id: UUID) -> None:
-    """Set changed_at, which also locks the player's row until the transaction ends."""
-    PlayerProfile.objects.filter(user_id=player_id).update(changed_at=timezone.now())
+def mark_player_changed(player_id: UUID, **changes: Any) -> None:
+    """Write changes and changed_at. This locks the player's row until the transaction ends."""
+    PlayerProfile.objects.filter(user_id=player_id).update(changed_at=timezone.now(), **changes)
 
 
 @transaction.atomic

@@ -19,7 +19,7 @@ def lock_recruiter(viewer: User) -> RecruiterProfile:
     return RecruiterProfile.objects.select_for_update(no_key=True).get(user_id=viewer.id)
 
 
-def build_visibility_condition(viewer: User) -> Exists:
+def build_visible_row_condition(viewer: User) -> Exists:
     """Return the condition that viewer may see the player in a row's player_id column."""
     return Exists(get_visible_players(viewer).filter(user_id=OuterRef("player_id")))
 

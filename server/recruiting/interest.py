@@ -8,8 +8,9 @@ from django.db.models import QuerySet
 from django.utils import timezone
 
 from accounts.models import User
-from players.models import PlayerProfile, SchoolFollow
+from players.models import SchoolFollow
 from players.selectors import get_visible_player
+from players.services import mark_player_changed
 from recruiting.fit import get_best_fits
 from recruiting.models import ProfileView
 from recruiting.school_pages import get_viewing_player, summarize_school
@@ -21,29 +22,24 @@ PROFILE_VIEW_ORDERING = ["-viewed_at", "id"]
 SCOUTING_ORDERING = ["-created_at", "id"]
 
 
-def update_player(viewer: User, **changes: Any) -> None:
-    """Apply changes to the viewer's profile, and make saved filters evaluate it again."""
-    PlayerProfile.objects.filter(user_id=viewer.id).update(changed_at=timezone.now(), **changes)
-
-
 @transaction.atomic
 def follow_school(viewer: User, school_id: UUID) -> None:
     SchoolFollow.objects.get_or_create(player_id=viewer.id, school=get_verified_school(school_id))
-    update_player(viewer)
+    mark_player_changed(viewer.id)
 
 
 @transaction.atomic
 def unfollow_school(viewer: User, school_id: UUID) -> None:
     SchoolFollow.objects.filter(player_id=viewer.id, school_id=school_id).delete()
-    update_player(viewer)
+    mark_player_changed(viewer.id)
 
 
 def commit_to_school(viewer: User, school_id: UUID) -> None:
-    update_player(viewer, committed_school=get_verified_school(school_id))
+    mark_player_changed(viewer.id, committed_school=get_verified_school(school_id))
 
 
 def withdraw_commitment(viewer: User) -> None:
-    update_player(viewer, committed_school=None)
+    mark_player_changed(viewer.id, committed_school=None)
 
 
 def record_profile_view(viewer: User, player_id: UUID) -> None:

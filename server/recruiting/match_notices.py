@@ -2,6 +2,7 @@
 
 from django.db import transaction
 from django.db.models import Exists, OuterRef
+from django.utils.text import get_text_list
 
 from accounts.models import User
 from notifications.models import NotificationKind
@@ -17,8 +18,7 @@ MAX_NAMED_PLAYERS = 3
 def format_names(names: list[str], player_count: int) -> str:
     """Return text such as "Ana and Bo" or "Ana, Bo, Cy and 2 more"."""
     unnamed_count = player_count - len(names)
-    *first_parts, last_part = [*names, f"{unnamed_count:,} more"] if unnamed_count else names
-    return f"{', '.join(first_parts)} and {last_part}" if first_parts else last_part
+    return get_text_list([*names, f"{unnamed_count:,} more"] if unnamed_count else names, "and")
 
 
 @transaction.atomic

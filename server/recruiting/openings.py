@@ -2,6 +2,8 @@
 
 from typing import Any
 
+from django.utils.text import get_text_list
+
 from players.models import PlayerProfile
 from recruiting.fit import Fit, compute_fit, index_game_entries
 from recruiting.models import Opening
@@ -19,16 +21,11 @@ def build_search_criteria(opening: Opening) -> dict[str, Any]:
     return {name: value for name, value in criteria.items() if value not in (None, "", [])}
 
 
-def format_years(years: list[int]) -> str:
-    *first_years, last_year = map(str, years)
-    return f"{', '.join(first_years)} or {last_year}" if first_years else last_year
-
-
 def build_requirement_texts(opening: Opening) -> dict[str, str]:
     """Map the kind of each requirement that opening asks to its text."""
     texts = {}
     if opening.grad_years:
-        texts["grad_year"] = f"Class of {format_years(opening.grad_years)}"
+        texts["grad_year"] = f"Class of {get_text_list(opening.grad_years, 'or')}"
     if opening.min_rank_tier is None:
         texts["rank"] = f"Plays {opening.game.name}"
     else:

@@ -9,7 +9,7 @@ from django.db.models import Count, QuerySet
 from accounts.models import User
 from core.errors import ConflictError, NotFoundError
 from players.selectors import get_visible_player
-from recruiting.access import build_visibility_condition, lock_recruiter
+from recruiting.access import build_visible_row_condition, lock_recruiter
 from recruiting.models import SavedPlayer, Stage
 
 MAX_SAVED_PLAYERS = 2000
@@ -20,7 +20,7 @@ SAVED_PLAYER_COLUMNS = ["id", "player_id", "stage", "note", "created_at"]
 
 def get_saved_players(viewer: User) -> QuerySet[SavedPlayer]:
     """Return the viewer's saved players, without those whom the viewer can no longer see."""
-    return SavedPlayer.objects.filter(build_visibility_condition(viewer), recruiter_id=viewer.id)
+    return SavedPlayer.objects.filter(build_visible_row_condition(viewer), recruiter_id=viewer.id)
 
 
 def get_saved_player(viewer: User, player_id: UUID) -> SavedPlayer:

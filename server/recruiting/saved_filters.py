@@ -12,7 +12,7 @@ from accounts.models import User
 from core.encoding import encode_json
 from core.errors import ConflictError, NotFoundError
 from players.search import filter_players
-from recruiting.access import build_visibility_condition, lock_recruiter
+from recruiting.access import build_visible_row_condition, lock_recruiter
 from recruiting.match_tracking import mark_filter_seen, store_baseline
 from recruiting.models import NewMatch, SavedFilter
 
@@ -33,7 +33,7 @@ class RowCount(Subquery):
 def get_saved_filters(viewer: User) -> QuerySet[SavedFilter]:
     """Return the viewer's saved filters, each with its new_player_count."""
     new_matches = NewMatch.objects.filter(
-        build_visibility_condition(viewer), saved_filter_id=OuterRef("id")
+        build_visible_row_condition(viewer), saved_filter_id=OuterRef("id")
     )
     return SavedFilter.objects.filter(recruiter_id=viewer.id).annotate(
         new_player_count=RowCount(new_matches.values("id")[:MAX_COUNTED_PLAYERS])
@@ -91,7 +91,7 @@ def get_new_matches(viewer: User, saved_filter_id: UUID | None = None) -> QueryS
         matches = matches.filter(~Exists(later_matches))
     else:
         matches = matches.filter(saved_filter=get_saved_filter(viewer, saved_filter_id))
-    return matches.filter(build_visibility_condition(viewer)).values("id", "player_id")
+    return matches.filter(build_visible_row_condition(viewer)).values("id", "player_id")
 
 
 def add_filter_names(viewer: User, rows: list[dict[str, Any]]) -> list[dict[str, Any]]:

@@ -2,28 +2,19 @@ from typing import Any
 
 from rest_framework import serializers
 
-from core.fields import ProfileTextField
+from core.fields import ProfileTextField, StateField
 from core.pagination import PageQuerySerializer
-from games.models import Game
+from games.fields import GameField, validate_game_role
 from players.fields import GpaField, RankTierField, validate_grad_year
 from schools.models import SCHOOL_STATE_NAMES
 
 MAX_OPENING_YEARS = 10
 
 
-def build_game_field(**options: Any) -> serializers.PrimaryKeyRelatedField[Game]:
-    return serializers.PrimaryKeyRelatedField(
-        queryset=Game.objects.all(),
-        pk_field=serializers.UUIDField(),
-        error_messages=dict.fromkeys(["required", "null", "does_not_exist"], "Choose a game."),
-        **options,
-    )
-
-
 class SchoolQuerySerializer(PageQuerySerializer):
     q = serializers.CharField(required=False, allow_blank=True, max_length=120)
     game_id = serializers.UUIDField(required=False)
-    state = serializers.ChoiceField(list(SCHOOL_STATE_NAMES), required=False)
+    state = StateField(SCHOOL_STATE_NAMES, required=False)
     offers_scholarship = serializers.BooleanField(required=False)
     followed = serializers.BooleanField(default=False)
     sort = serializers.ChoiceField(["name", "fit"], default="name")
@@ -89,7 +80,7 @@ class SchoolProfileSerializer(SchoolCardSerializer):
 
 class SchoolChangesSerializer(serializers.Serializer[Any]):
     city = ProfileTextField(max_length=60, allow_blank=True)
-    games = serializers.ListField(child=build_game_field(), max_length=100)
+    games = serializers.ListField(child=GameField(), max_length=100)
     offers_scholarship = serializers.BooleanField()
     scholarship_note = ProfileTextField(max_length=500, allow_blank=True, is_multiline=True)
     looking_for = ProfileTextField(max_length=1000, allow_blank=True, is_multiline=True)
@@ -105,7 +96,7 @@ class SchoolChangesSerializer(serializers.Serializer[Any]):
 
 
 class OpeningInputSerializer(serializers.Serializer[Any]):
-    game_id = build_game_field(source="game")
+    game_id = GameField(source="game")
     role = serializers.CharField(max_length=40, allow_blank=True, default="")
     grad_years = serializers.ListField(
         child=serializers.IntegerField(), max_length=MAX_OPENING_YEARS, default=list
@@ -119,9 +110,7 @@ class OpeningInputSerializer(serializers.Serializer[Any]):
         return sorted(set(grad_years))
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
-        game = attrs["game"]
-        if attrs["role"] and attrs["role"] not in game.roles:
-            raise serializers.ValidationError({"role": f"Choose one of {game.name}'s roles."})
+        validate_game_role(attrs["game"], attrs["role"])
         return attrs
 
 

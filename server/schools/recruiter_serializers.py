@@ -3,8 +3,7 @@ from typing import Any
 from rest_framework import serializers
 
 from accounts.serializers import AcceptsTermsField
-from core.fields import ProfileTextField, build_missing_messages
-from core.states import STATE_NAMES
+from core.fields import ProfileTextField, StateField, build_missing_messages
 from schools.models import RecruiterProfile, School
 
 
@@ -30,9 +29,7 @@ class DirectorySchoolSerializer(serializers.ModelSerializer[School]):
 
 class SchoolRequestSerializer(serializers.Serializer[Any]):
     name = build_name_field("Enter the school's full name.", 120)
-    state = serializers.ChoiceField(
-        list(STATE_NAMES), error_messages={"invalid_choice": "Pick the school's state."}
-    )
+    state = StateField(error_messages={"invalid_choice": "Pick the school's state."})
 
 
 class UpdateRecruiterSerializer(serializers.Serializer[Any]):

@@ -2,8 +2,8 @@ from typing import Any
 
 from rest_framework import serializers
 
+from core.fields import StateField
 from core.pagination import PageQuerySerializer
-from players.fields import StateField
 from players.models import ScoreEvent
 
 

@@ -55,7 +55,7 @@ class ForfeitSide(TextChoices):
     BOTH = "both"
 
 
-class ReportStatus(TextChoices):
+class ScoreReportStatus(TextChoices):
     """How the two players' score reports compare."""
 
     NONE = "none"

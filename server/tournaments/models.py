@@ -15,7 +15,7 @@ from tournaments.choices import (
     MatchOutcome,
     MatchState,
     RegistrationStatus,
-    ReportStatus,
+    ScoreReportStatus,
     TournamentFormat,
     TournamentState,
 )
@@ -132,7 +132,9 @@ class Match(UuidModel):
     # Readable only by the two players and Organizers.
     lobby_details = models.CharField(max_length=500, blank=True)
     ruling_note = models.CharField(max_length=500, blank=True)
-    report_status = models.CharField(max_length=16, choices=ReportStatus, default=ReportStatus.NONE)
+    report_status = models.CharField(
+        max_length=16, choices=ScoreReportStatus, default=ScoreReportStatus.NONE
+    )
 
     class Meta:
         indexes = [models.Index(fields=["state", "tournament"], name="match_by_state")]

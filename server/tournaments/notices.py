@@ -3,7 +3,7 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from accounts.models import Role, User
+from accounts.selectors import list_organizer_ids
 from notifications.models import NotificationKind
 from notifications.services import NotificationDraft, send_notifications
 from tournaments.bracket.structure import BracketMatch, get_round_name
@@ -45,8 +45,9 @@ def notify_match_players(match: Match, title: str) -> None:
 
 
 def notify_organizers(match: Match, title: str) -> None:
-    organizer_ids = User.objects.filter(role=Role.ORGANIZER).values_list("id", flat=True)
-    send_notifications([build_match_draft(match, user_id, title) for user_id in organizer_ids])
+    send_notifications(
+        [build_match_draft(match, user_id, title) for user_id in list_organizer_ids()]
+    )
 
 
 def describe_result(match: BracketMatch, player_id: UUID) -> str:

@@ -20,7 +20,7 @@ def get_entrants(tournament_id: UUID) -> QuerySet[Registration]:
     return Registration.objects.exclude_withdrawn().filter(tournament_id=tournament_id)
 
 
-def match_gamer_tag(user_field: str, text: str) -> Q:
+def build_gamer_tag_condition(user_field: str, text: str) -> Q:
     return Q(
         **{f"{user_field}__player_profile__gamer_tag_key__contains": build_gamer_tag_key(text)}
     )
@@ -45,7 +45,7 @@ def get_entrant_page(viewer: User, tournament_id: UUID, query: dict[str, Any]) -
     require_visible_tournament(viewer, tournament_id)
     registrations = get_entrants(tournament_id)
     if "q" in query:
-        registrations = registrations.filter(match_gamer_tag("player", query["q"]))
+        registrations = registrations.filter(build_gamer_tag_condition("player", query["q"]))
     rows = select_entrant_rows(registrations).annotate(
         place_order=Coalesce("final_place", 0), seed_order=Coalesce("seed", 0)
     )

@@ -10,24 +10,22 @@ from core.pagination import Page
 from tournaments.choices import (
     BRACKET_STATES,
     PLAYABLE_MATCH_STATES,
-    UNFINISHED_STATES,
     MatchOutcome,
     MatchQueue,
     MatchState,
-    ReportStatus,
+    ScoreReportStatus,
     TournamentState,
 )
-from tournaments.lifecycle import annotate_current_state
 from tournaments.models import Match, Tournament
-from tournaments.selectors.entrants import match_gamer_tag
+from tournaments.selectors.entrants import build_gamer_tag_condition
 from tournaments.selectors.matches import get_match_page, select_detail_rows
 
 CONDITION_BY_QUEUE: dict[str, Q] = {
     MatchQueue.DISPUTED: Q(state=MatchState.DISPUTED),
     MatchQueue.CONFLICTING: Q(
-        state__in=PLAYABLE_MATCH_STATES, report_status=ReportStatus.CONFLICTING
+        state__in=PLAYABLE_MATCH_STATES, report_status=ScoreReportStatus.CONFLICTING
     ),
-    MatchQueue.AGREED: Q(state__in=PLAYABLE_MATCH_STATES, report_status=ReportStatus.AGREED),
+    MatchQueue.AGREED: Q(state__in=PLAYABLE_MATCH_STATES, report_status=ScoreReportStatus.AGREED),
     MatchQueue.READY: Q(state=MatchState.READY),
     MatchQueue.LIVE: Q(state=MatchState.LIVE),
     MatchQueue.DONE: Q(state=MatchState.DONE) & ~Q(outcome=MatchOutcome.BYE),
@@ -59,7 +57,8 @@ def get_queue_page(organizer: User, query: dict[str, Any]) -> Page:
     if "q" in query:
         text = query["q"]
         matches = matches.filter(
-            match_gamer_tag("player_a", text) | match_gamer_tag("player_b", text)
+            build_gamer_tag_condition("player_a", text)
+            | build_gamer_tag_condition("player_b", text)
         )
     is_done_queue = query.get("queue") == MatchQueue.DONE
     ordering = ["-completed_at", "id"] if is_done_queue else ["tournament_id", "round", "slot"]
@@ -73,12 +72,4 @@ def count_queued_matches(tournament_id: UUID | None = None) -> dict[str, int]:
             str(queue): Count("id", filter=condition)
             for queue, condition in CONDITION_BY_QUEUE.items()
         }
-    )
-
-
-def count_unfinished_tournaments() -> dict[str, int]:
-    """Return the number of tournaments in each unfinished state. A closed one awaits seeding."""
-    tournaments = annotate_current_state(Tournament.objects.filter(state__in=UNFINISHED_STATES))
-    return tournaments.aggregate(
-        **{state.value: Count("id", filter=Q(current_state=state)) for state in UNFINISHED_STATES}
     )

@@ -6,7 +6,7 @@ from tournaments.choices import (
     DisputeStatus,
     MatchOutcome,
     MatchState,
-    ReportStatus,
+    ScoreReportStatus,
     TournamentState,
 )
 
@@ -68,7 +68,7 @@ class MatchDetailSerializer(MatchSerializer):
     )
     lobby_details = serializers.CharField(allow_null=True, allow_blank=True)
     ruling_note = serializers.CharField(allow_null=True, allow_blank=True)
-    report_status = serializers.ChoiceField(ReportStatus.choices, allow_null=True)
+    report_status = serializers.ChoiceField(ScoreReportStatus.choices, allow_null=True)
     score_reports = ScoreReportSerializer(many=True)
     disputes = DisputeSerializer(many=True)
 

@@ -12,7 +12,7 @@ from core.errors import ConflictError, ForbiddenError, NotFoundError
 from tournaments.bracket import transitions
 from tournaments.bracket.structure import BracketMatch, get_match_number
 from tournaments.bracket.transitions import Result, Score
-from tournaments.choices import BRACKET_STATES, MatchState, ReportStatus, TournamentState
+from tournaments.choices import BRACKET_STATES, MatchState, ScoreReportStatus, TournamentState
 from tournaments.events import publish_match_updates
 from tournaments.lifecycle import lock_tournament, require_state
 from tournaments.models import Match
@@ -132,11 +132,11 @@ def update_match_details(organizer: User, match_id: UUID, **fields: Any) -> None
     record_match_action(organizer, match, "update", "Changed the time or lobby of")
 
 
-def compare_reports(match: Match) -> ReportStatus:
+def compare_reports(match: Match) -> ScoreReportStatus:
     scores = list(match.score_reports.values_list("score_a", "score_b"))
     if len(scores) < 2:
-        return ReportStatus.PARTIAL
-    return ReportStatus.AGREED if scores[0] == scores[1] else ReportStatus.CONFLICTING
+        return ScoreReportStatus.PARTIAL
+    return ScoreReportStatus.AGREED if scores[0] == scores[1] else ScoreReportStatus.CONFLICTING
 
 
 @transaction.atomic

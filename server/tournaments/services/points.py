@@ -55,7 +55,9 @@ def update_placement_awards(
     tournament: Tournament, matches: Sequence[BracketMatch], places: dict[UUID, int]
 ) -> None:
     """Reverse the standing awards that places no longer earns, and pay those that are missing."""
-    played_ids = {id_ for match in matches if match.is_played for id_ in match.player_ids}
+    played_ids = {
+        player_id for match in matches if match.is_played for player_id in match.player_ids
+    }
     earned_awards = {
         player_id: AWARD_BY_FINAL_PLACE[final_place]
         for player_id, final_place in places.items()
@@ -65,8 +67,16 @@ def update_placement_awards(
         source_tournament=tournament.id, reason__in=AWARD_BY_FINAL_PLACE.values(), reversal=None
     )
     paid_awards = dict(standing_awards.values_list("player_id", "reason"))
-    outdated_ids = [id_ for id_ in paid_awards if paid_awards[id_] != earned_awards.get(id_)]
-    unpaid_ids = [id_ for id_ in earned_awards if earned_awards[id_] != paid_awards.get(id_)]
+    outdated_ids = [
+        player_id
+        for player_id in paid_awards
+        if paid_awards[player_id] != earned_awards.get(player_id)
+    ]
+    unpaid_ids = [
+        player_id
+        for player_id in earned_awards
+        if earned_awards[player_id] != paid_awards.get(player_id)
+    ]
 
     reverse_events(standing_awards.filter(player_id__in=outdated_ids))
     for player_id in lock_existing_players(unpaid_ids):

@@ -12,7 +12,7 @@ from accounts.models import UserStatus
 from notifications.services import send_notifications
 from tournaments.bracket.structure import BracketMatch, get_final_places
 from tournaments.bracket.transitions import settle_bracket
-from tournaments.choices import MatchState, ReportStatus, TournamentState
+from tournaments.choices import MatchState, ScoreReportStatus, TournamentState
 from tournaments.events import publish_bracket_changed, publish_match_updates
 from tournaments.lifecycle import change_state
 from tournaments.models import Match, Tournament
@@ -99,7 +99,7 @@ def clear_pairing_records(change: MatchChange) -> None:
     if has_lost_player:
         match.lobby_details = ""
     if has_lost_player or (before.is_finished and not after.is_finished):
-        match.report_status = ReportStatus.NONE
+        match.report_status = ScoreReportStatus.NONE
         match.ruling_note = ""
         match.scheduled_at = None
         match.score_reports.all().delete()
