@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from django.db import transaction
+from django.db import connection, transaction
 from django.utils import timezone
 
 from accounts.models import SignInCode, UserStatus
@@ -46,3 +46,10 @@ def purge_user(user_id: UUID) -> None:
         relation.purge(relation.get_rows(user_id))
     Conversation.objects.filter(player=user_id, recruiter__status=UserStatus.DELETED).delete()
     Conversation.objects.filter(recruiter=user_id, player__status=UserStatus.DELETED).delete()
+
+
+def truncate_write_ahead_log() -> None:
+    """Empty SQLite's log file, which holds earlier versions of the erased rows."""
+    if connection.vendor == "sqlite":
+        with connection.cursor() as cursor:
+            cursor.execute("PRAGMA wal_checkpoint(TRUNCATE)")
