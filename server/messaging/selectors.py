@@ -114,6 +114,11 @@ def get_known_user(viewer: User, user_id: UUID) -> User:
 
 
 def get_listed_blocks(blocker: User) -> QuerySet[Block]:
-    return blocker.blocks.exclude(blocked__status=UserStatus.DELETED).select_related(
-        *(f"blocked__{relation}" for relation in PROFILE_RELATIONS)
+    """Return the blocks of blocker, except those that would name a hidden or deleted user."""
+    is_named = (
+        Q(blocked__role=Role.RECRUITER)
+        | Exists(get_member_conversations(blocker).filter(player=OuterRef("blocked")))
+        | Exists(get_visible_players(blocker).filter(user_id=OuterRef("blocked")))
     )
+    blocks = blocker.blocks.filter(is_named).exclude(blocked__status=UserStatus.DELETED)
+    return blocks.select_related(*(f"blocked__{relation}" for relation in PROFILE_RELATIONS))

@@ -7,6 +7,7 @@ from schools.models import RecruiterProfile, RecruiterStatus
 from tests.client import create_client
 from tests.factories.messaging import create_message
 from tests.factories.players import PlayerFactory
+from tests.factories.schools import RecruiterFactory
 
 
 @pytest.fixture
@@ -83,3 +84,14 @@ def test_blocking_does_not_reveal_a_hidden_player(conversation):
     client = create_client(conversation.player)
 
     assert client.post("/blocks", {"user_id": hidden_player.pk}).status_code == 404
+
+
+@pytest.mark.django_db
+def test_list_does_not_name_a_blocked_stranger_whose_profile_became_hidden():
+    client = create_client(RecruiterFactory(status="pending"))
+    player = PlayerFactory()
+    client.post("/blocks", {"user_id": player.pk})
+
+    create_client(player).patch(f"/players/{player.pk}", {"visibility": "recruiters"})
+
+    assert client.get("/blocks").json()["results"] == []
