@@ -16,9 +16,8 @@ from notifications.services import (
     delete_notifications_naming,
     send_notifications,
 )
-from players.gamer_tags import build_gamer_tag_key
 from players.ledger import lock_player
-from players.search_terms import index_player_names
+from players.services import save_profile
 
 NOTICE_TITLES: dict[str, str] = {
     TargetType.USER: "We reset your name, gamer tag and bio",
@@ -42,11 +41,9 @@ def can_remove_content(report: Report) -> bool:
 def reset_profile_text(player_id: UUID) -> None:
     player = lock_player(player_id)
     player.gamer_tag = f"player-{secrets.token_hex(5)}"
-    player.gamer_tag_key = build_gamer_tag_key(player.gamer_tag)
     player.display_name = "Player"
     player.bio = ""
-    player.save(update_fields=["gamer_tag", "gamer_tag_key", "display_name", "bio"])
-    index_player_names([player])
+    save_profile(player)
     delete_notifications_naming(player.user)
     announce_account_change(player_id)
 

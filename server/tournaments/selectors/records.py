@@ -75,7 +75,10 @@ def add_history_totals(player_id: UUID, rows: list[Row]) -> None:
     """Add win_count, loss_count and points. As subqueries they would scan each row's bracket."""
     matches = filter_by_player(get_played_matches(), player_id).values_list("tournament_id")
     match_counts = matches.annotate(total=Count("id"), wins=Count("id", filter=Q(winner=player_id)))
-    records = {id_: MatchRecord(wins, total - wins) for id_, total, wins in match_counts}
+    records = {
+        tournament_id: MatchRecord(wins, total - wins)
+        for tournament_id, total, wins in match_counts
+    }
     events = ScoreEvent.objects.filter(player_id=player_id)
     points = dict(events.values_list("source_tournament").annotate(Sum("delta")))
     for row in rows:
