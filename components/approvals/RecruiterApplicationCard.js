@@ -1,6 +1,7 @@
 import { openBrowserAsync } from 'expo-web-browser';
 
-import { useApproveRecruiterMutation, useRejectRecruiterMutation } from '../../hooks/approvals';
+import { useOrganizerMutation } from '../../hooks/organizer/useOrganizerMutation';
+import { approveRecruiter, rejectRecruiter } from '../../services/api/approvals';
 import { showErrorToast } from '../../stores/toast';
 import {
   formatSchoolLocation,
@@ -52,8 +53,8 @@ function Evidence({ email, school }) {
 
 export function RecruiterApplicationCard({ application }) {
   const { id: recruiterId, display_name: name, email, school } = application;
-  const approval = useApproveRecruiterMutation();
-  const rejection = useRejectRecruiterMutation();
+  const sendApproval = useOrganizerMutation(approveRecruiter);
+  const sendRejection = useOrganizerMutation(rejectRecruiter);
   const schoolEffect = school.verified ? '' : ' This also verifies the school.';
 
   return (
@@ -76,8 +77,8 @@ export function RecruiterApplicationCard({ application }) {
         approvalMessage={`They'll be able to see and message every player, and edit the profile of ${school.name}.${schoolEffect}`}
         rejectionMessage="They'll see your reason and can apply again."
         rejectionPresets={REJECTION_PRESETS}
-        onApprove={() => approval.mutateAsync({ recruiterId, schoolId: school.id, name })}
-        onReject={(reason) => rejection.mutateAsync({ recruiterId, reason })}
+        onApprove={() => sendApproval({ recruiterId, schoolId: school.id, name })}
+        onReject={(reason) => sendRejection({ recruiterId, reason })}
       />
     </Card>
   );

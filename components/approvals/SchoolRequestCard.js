@@ -1,4 +1,5 @@
-import { useApproveSchoolMutation, useRejectSchoolMutation } from '../../hooks/approvals';
+import { useOrganizerMutation } from '../../hooks/organizer/useOrganizerMutation';
+import { approveSchool, rejectSchool } from '../../services/api/approvals';
 import { formatSchoolLocation } from '../../utils/schoolDirectory';
 import { Card, Divider } from '../ui';
 import { ApplicationDetail, ApplicationHeading } from './ApplicationParts';
@@ -13,8 +14,8 @@ const REJECTION_PRESETS = [
 ];
 
 export function SchoolRequestCard({ school }) {
-  const approval = useApproveSchoolMutation();
-  const rejection = useRejectSchoolMutation();
+  const sendApproval = useOrganizerMutation(approveSchool);
+  const sendRejection = useOrganizerMutation(rejectSchool);
 
   return (
     <Card>
@@ -41,8 +42,8 @@ export function SchoolRequestCard({ school }) {
         approvalMessage="It will appear under Schools. Its recruiters still need their own approval."
         rejectionMessage="Its waiting recruiters are rejected too. They'll see your reason and can pick another school."
         rejectionPresets={REJECTION_PRESETS}
-        onApprove={() => approval.mutateAsync({ schoolId: school.id })}
-        onReject={(reason) => rejection.mutateAsync({ schoolId: school.id, reason })}
+        onApprove={() => sendApproval({ schoolId: school.id })}
+        onReject={(reason) => sendRejection({ schoolId: school.id, reason })}
       />
     </Card>
   );

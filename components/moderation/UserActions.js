@@ -1,13 +1,14 @@
 import { useState } from 'react';
 
 import { SUSPENSION_PRESETS } from '../../constants/reports';
-import { useRevokeRecruiterMutation } from '../../hooks/approvals';
 import {
-  useReinstateUserMutation,
-  useSuspendUserMutation,
-} from '../../hooks/moderation/useModeration';
+  useOrganizerAction,
+  useOrganizerMutation,
+} from '../../hooks/organizer/useOrganizerMutation';
 import { useConfirm } from '../../hooks/useConfirm';
-import { showErrorToast, showToast } from '../../stores/toast';
+import { revokeRecruiter } from '../../services/api/approvals';
+import { reinstateUser, suspendUser } from '../../services/api/moderation';
+import { showToast } from '../../stores/toast';
 import { getAccountName } from '../../utils/accounts';
 import { ReasonDialog } from '../forms';
 import { ListRow, RowGroup } from '../ui';
@@ -39,9 +40,9 @@ function ReasonRow({ icon, label, successMessage, onSubmit, ...dialogProps }) {
 
 export function UserActions({ user }) {
   const confirm = useConfirm();
-  const suspension = useSuspendUserMutation();
-  const reinstatement = useReinstateUserMutation();
-  const revocation = useRevokeRecruiterMutation();
+  const sendSuspension = useOrganizerMutation(suspendUser);
+  const sendReinstatement = useOrganizerAction(reinstateUser);
+  const sendRevocation = useOrganizerMutation(revokeRecruiter);
   const name = getAccountName(user);
 
   async function reinstate() {
@@ -50,11 +51,7 @@ export function UserActions({ user }) {
       message: 'They can sign in again and their profile returns. Forfeited matches stand.',
       confirmLabel: 'Reinstate',
     });
-    if (!isConfirmed) return;
-    reinstatement.mutate(user.id, {
-      onSuccess: () => showToast('Account reinstated'),
-      onError: showErrorToast,
-    });
+    if (isConfirmed) await sendReinstatement(user.id, 'Account reinstated');
   }
 
   return (
@@ -68,7 +65,7 @@ export function UserActions({ user }) {
           submitLabel="Revoke"
           presets={REVOCATION_PRESETS}
           successMessage="Verification revoked"
-          onSubmit={(reason) => revocation.mutateAsync({ recruiterId: user.id, reason })}
+          onSubmit={(reason) => sendRevocation({ recruiterId: user.id, reason })}
         />
       )}
       {user.status === 'suspended' ? (
@@ -82,7 +79,7 @@ export function UserActions({ user }) {
           submitLabel="Suspend"
           presets={SUSPENSION_PRESETS}
           successMessage="Account suspended"
-          onSubmit={(reason) => suspension.mutateAsync({ userId: user.id, reason })}
+          onSubmit={(reason) => sendSuspension({ userId: user.id, reason })}
         />
       )}
     </RowGroup>

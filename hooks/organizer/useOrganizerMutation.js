@@ -3,8 +3,8 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { showErrorToast, showToast } from '../../stores/toast';
 
 /**
- * Sends an Organizer's change to a tournament. One can move brackets, scores and counts, and a
- * refusal often means that the screen is out of date, so either way everything is refetched.
+ * Sends an Organizer's change. One can move brackets, scores, queues and counts, and a refusal
+ * often means that another Organizer acted first, so either way everything is refetched.
  *
  * @returns The function that sends it, and rejects with the refusal.
  */

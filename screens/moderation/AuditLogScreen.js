@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '../../components/layout';
 import { AppText, Card, EmptyState, IconTile, PagedList } from '../../components/ui';
-import { useAuditLogQuery } from '../../hooks/moderation/useModeration';
+import { useAuditLogQuery } from '../../hooks/moderation/useModerationQueries';
 import { spacing } from '../../styles';
 import { formatDateTime } from '../../utils/dates';
 

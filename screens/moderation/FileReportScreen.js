@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { ChoiceField, FormScreen, TextField } from '../../components/forms';
 import { Notice } from '../../components/ui';
 import { REPORT_TARGETS } from '../../constants/reports';
-import { useFileReportMutation } from '../../hooks/moderation/useModeration';
+import { fileReport } from '../../services/api/moderation';
 import { showToast } from '../../stores/toast';
 
 const MAX_DETAILS_LENGTH = 900;
@@ -11,12 +11,11 @@ const MAX_DETAILS_LENGTH = 900;
 export default function FileReportScreen({ navigation, route }) {
   const { targetType, targetId } = route.params;
   const target = REPORT_TARGETS[targetType];
-  const mutation = useFileReportMutation();
   const form = useForm({ defaultValues: { category: null, details: '' } });
 
   async function sendReport({ category, details }) {
     const reason = [category, details.trim()].filter(Boolean).join(': ');
-    await mutation.mutateAsync({ target_type: targetType, target_id: targetId, reason });
+    await fileReport({ target_type: targetType, target_id: targetId, reason });
     showToast("Report sent. We'll tell you once we've looked at it.");
     navigation.goBack();
   }

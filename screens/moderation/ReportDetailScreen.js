@@ -17,8 +17,10 @@ import {
   Section,
   SkeletonCards,
 } from '../../components/ui';
-import { useReportQuery, useResolveReportMutation } from '../../hooks/moderation/useModeration';
+import { useReportQuery } from '../../hooks/moderation/useModerationQueries';
+import { useOrganizerMutation } from '../../hooks/organizer/useOrganizerMutation';
 import { useConfirm } from '../../hooks/useConfirm';
+import { resolveReport } from '../../services/api/moderation';
 import { showErrorToast, showToast } from '../../stores/toast';
 import { formatRole } from '../../utils/accounts';
 
@@ -40,11 +42,11 @@ function PersonRow({ user, label }) {
 function ResolutionButtons({ report }) {
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const mutation = useResolveReportMutation();
+  const sendResolution = useOrganizerMutation(resolveReport);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
 
   async function resolve(resolution) {
-    await mutation.mutateAsync({ reportId: report.id, ...resolution });
+    await sendResolution({ reportId: report.id, ...resolution });
     showToast('Report resolved');
     navigation.goBack();
   }

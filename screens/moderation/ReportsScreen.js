@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Screen } from '../../components/layout';
 import { ReportCard } from '../../components/moderation/ReportCard';
 import { EmptyState, PagedList, SegmentedTabs, SkeletonCards } from '../../components/ui';
-import { useReportsQuery } from '../../hooks/moderation/useModeration';
+import { useReportsQuery } from '../../hooks/moderation/useModerationQueries';
 
 const STATUS_OPTIONS = [
   { value: 'open', label: 'Open' },

@@ -11,7 +11,7 @@ import {
   RowGroup,
   SkeletonCards,
 } from '../../components/ui';
-import { useUserQuery } from '../../hooks/moderation/useModeration';
+import { useUserQuery } from '../../hooks/moderation/useModerationQueries';
 import { formatDate } from '../../utils/dates';
 import { formatNumber } from '../../utils/numbers';
 

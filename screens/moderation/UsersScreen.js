@@ -11,7 +11,7 @@ import {
   SearchField,
   SectionHeading,
 } from '../../components/ui';
-import { useUsersQuery } from '../../hooks/moderation/useModeration';
+import { useUsersQuery } from '../../hooks/moderation/useModerationQueries';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { describeAccount, getAccountName } from '../../utils/accounts';
 

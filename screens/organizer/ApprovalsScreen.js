@@ -2,7 +2,7 @@ import { RecruiterApplicationCard } from '../../components/approvals/RecruiterAp
 import { SchoolRequestCard } from '../../components/approvals/SchoolRequestCard';
 import { Screen } from '../../components/layout';
 import { EmptyState, PagedList, SegmentedTabs, SkeletonCards } from '../../components/ui';
-import { useApprovalQueueQuery } from '../../hooks/approvals';
+import { useApprovalQueueQuery } from '../../hooks/organizer/useApprovalQueueQuery';
 
 const TABS = [
   { value: 'recruiters', label: 'Recruiters' },

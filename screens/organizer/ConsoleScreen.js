@@ -10,7 +10,7 @@ import {
   Section,
   SkeletonCards,
 } from '../../components/ui';
-import { useConsoleCountsQuery } from '../../hooks/moderation/useModeration';
+import { useConsoleCountsQuery } from '../../hooks/moderation/useModerationQueries';
 import { useRefetchActiveQueries } from '../../hooks/useRefetchActiveQueries';
 
 const TOOLS = [

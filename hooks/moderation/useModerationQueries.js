@@ -1,7 +1,6 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
 import * as moderationApi from '../../services/api/moderation';
-import { useDecisionMutation } from '../approvals';
 import { usePagedQuery } from '../usePagedQuery';
 
 // Other Organizers' actions send no event, so these queries refetch whenever their screen opens.
@@ -50,8 +49,3 @@ export function useAuditLogQuery(filters) {
     staleTime,
   });
 }
-
-export const useFileReportMutation = () => useMutation({ mutationFn: moderationApi.fileReport });
-export const useResolveReportMutation = () => useDecisionMutation(moderationApi.resolveReport);
-export const useSuspendUserMutation = () => useDecisionMutation(moderationApi.suspendUser);
-export const useReinstateUserMutation = () => useDecisionMutation(moderationApi.reinstateUser);
