@@ -3,8 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { updateClip } from '../../services/api/clips';
 import { cacheEditedClip } from '../../services/clipCache';
-import { FormError } from '../forms';
-import { Button, Dialog } from '../ui';
+import { FormDialog } from '../forms';
 import { ClipTitleField } from './ClipTitleField';
 
 export function RenameClipDialog({ clip, onClose }) {
@@ -15,19 +14,14 @@ export function RenameClipDialog({ clip, onClose }) {
   });
 
   return (
-    <Dialog
-      visible
+    <FormDialog
+      control={form.control}
       title="Rename clip"
+      submitLabel="Save"
+      onSubmit={submit}
       onClose={onClose}
-      actions={
-        <>
-          <Button label="Save" onPress={submit} />
-          <Button label="Cancel" variant="secondary" onPress={onClose} />
-        </>
-      }
     >
       <ClipTitleField control={form.control} autoFocus onSubmitEditing={submit} />
-      <FormError control={form.control} />
-    </Dialog>
+    </FormDialog>
   );
 }

@@ -1,38 +1,22 @@
 import { useForm } from 'react-hook-form';
 
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { Button, Chip, Dialog, Row } from '../ui';
-import { FormError } from './FormError';
+import { Chip, Row } from '../ui';
+import { FormDialog } from './FormDialog';
 import { TextField } from './TextField';
 
-/** Mount it to show it. `presets` are `{ label, reason }`, and `onSubmit(reason)` is awaited. */
+/** A FormDialog for one reason. `presets` are `{ label, reason }`. It awaits `onSubmit(reason)`. */
 export function ReasonDialog({
-  title,
-  message,
-  submitLabel,
-  cancelLabel = 'Cancel',
   requiredMessage = 'Say why. They will see it.',
   presets,
   onSubmit,
-  onClose,
+  ...dialogProps
 }) {
   const form = useForm({ defaultValues: { reason: '' } });
   const submit = useFormSubmit(form, ({ reason }) => onSubmit(reason));
 
   return (
-    <Dialog
-      visible
-      title={title}
-      message={message}
-      onClose={onClose}
-      actions={
-        <>
-          <FormError control={form.control} />
-          <Button variant="danger" label={submitLabel} onPress={submit} />
-          <Button variant="secondary" label={cancelLabel} onPress={onClose} />
-        </>
-      }
-    >
+    <FormDialog control={form.control} submitVariant="danger" onSubmit={submit} {...dialogProps}>
       <Row wrap>
         {presets.map(({ label, reason }) => (
           <Chip
@@ -50,6 +34,6 @@ export function ReasonDialog({
         maxLength={500}
         multiline
       />
-    </Dialog>
+    </FormDialog>
   );
 }

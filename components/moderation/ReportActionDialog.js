@@ -2,8 +2,8 @@ import { useForm } from 'react-hook-form';
 
 import { REPORT_TARGETS } from '../../constants/reports';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { CheckboxField, FormError, TextField } from '../forms';
-import { Button, Column, Dialog } from '../ui';
+import { CheckboxField, FormDialog, TextField } from '../forms';
+import { Column } from '../ui';
 
 const requireAnAction = (_, values) =>
   values.removes_content || values.suspends_user || 'Choose at least one action.';
@@ -16,17 +16,13 @@ export function ReportActionDialog({ report, onSubmit, onClose }) {
   const submit = useFormSubmit(form, onSubmit);
 
   return (
-    <Dialog
-      visible
+    <FormDialog
+      control={form.control}
       title="Take action"
+      submitLabel="Confirm"
+      submitVariant="danger"
+      onSubmit={submit}
       onClose={onClose}
-      actions={
-        <>
-          <FormError control={form.control} />
-          <Button variant="danger" label="Confirm" onPress={submit} />
-          <Button variant="secondary" label="Cancel" onPress={onClose} />
-        </>
-      }
     >
       <Column gap="xs">
         {report.can_remove_content && (
@@ -55,6 +51,6 @@ export function ReportActionDialog({ report, onSubmit, onClose }) {
         maxLength={500}
         multiline
       />
-    </Dialog>
+    </FormDialog>
   );
 }

@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import { SUSPENSION_PRESETS } from '../../constants/reports';
 import {
   useOrganizerAction,
@@ -8,35 +6,14 @@ import {
 import { useConfirm } from '../../hooks/useConfirm';
 import { revokeRecruiter } from '../../services/api/approvals';
 import { reinstateUser, suspendUser } from '../../services/api/moderation';
-import { showToast } from '../../stores/toast';
 import { getAccountName } from '../../utils/accounts';
-import { ReasonDialog } from '../forms';
+import { ReasonRow } from '../forms';
 import { ListRow, RowGroup } from '../ui';
 
 const REVOCATION_PRESETS = [
   { label: 'Left the school', reason: 'You no longer recruit for this school.' },
   { label: "Couldn't confirm", reason: "Your school couldn't confirm your role." },
 ];
-
-/** A destructive row that asks for a reason, then awaits `onSubmit(reason)`. */
-function ReasonRow({ icon, label, successMessage, onSubmit, ...dialogProps }) {
-  const [isOpen, setIsOpen] = useState(false);
-
-  async function submit(reason) {
-    await onSubmit(reason);
-    setIsOpen(false);
-    showToast(successMessage);
-  }
-
-  return (
-    <>
-      <ListRow destructive icon={icon} title={label} onPress={() => setIsOpen(true)} />
-      {isOpen && (
-        <ReasonDialog {...dialogProps} onSubmit={submit} onClose={() => setIsOpen(false)} />
-      )}
-    </>
-  );
-}
 
 export function UserActions({ user }) {
   const confirm = useConfirm();

@@ -1,4 +1,4 @@
-import { Controller, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { STATE_OPTIONS } from '../../constants/states';
@@ -11,8 +11,8 @@ import {
   getTierOptions,
 } from '../../utils/players';
 import { GPA_RULES, parseNumber } from '../../utils/profileForm';
-import { ChoiceField, SelectField, TextField } from '../forms';
-import { Row, RowGroup, SwitchRow } from '../ui';
+import { ChoiceField, SelectField, SwitchField, TextField } from '../forms';
+import { Row, RowGroup } from '../ui';
 
 const MAX_SCORE_FILTER = 1_000_000;
 
@@ -25,18 +25,6 @@ function validateScore(text) {
 function validateScoreOrder(text, values) {
   const isInverted = (parseNumber(text) ?? Infinity) < parseNumber(values.min_score);
   return !isInverted || "This can't be below the lowest score.";
-}
-
-function FilterSwitch({ control, name, ...rowProps }) {
-  return (
-    <Controller
-      control={control}
-      name={name}
-      render={({ field }) => (
-        <SwitchRow value={field.value} onChange={field.onChange} {...rowProps} />
-      )}
-    />
-  );
 }
 
 /** Every search filter. `form` holds the values of `getFilterValues`. */
@@ -129,18 +117,14 @@ export function SearchFilterFields({ form }) {
       </Row>
       <RowGroup>
         {isVerified && (
-          <FilterSwitch
+          <SwitchField
             control={control}
             name="interested"
             title="Interested in you"
             subtitle="Only players who follow your school"
           />
         )}
-        <FilterSwitch
-          control={control}
-          name="include_committed"
-          title="Include committed players"
-        />
+        <SwitchField control={control} name="include_committed" title="Include committed players" />
       </RowGroup>
     </>
   );

@@ -1,8 +1,8 @@
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { FormError, TextField } from '../forms';
-import { AppText, Button, RowGroup, Sheet, SwitchRow } from '../ui';
+import { FormError, SwitchField, TextField } from '../forms';
+import { AppText, Button, RowGroup, Sheet } from '../ui';
 
 export const MAX_FILTER_NAME_LENGTH = 60;
 
@@ -34,20 +34,14 @@ export function SavedFilterSheet({ title, summary, values, onSubmit, footer, ...
         maxLength={MAX_FILTER_NAME_LENGTH}
         rules={{ validate: (name) => name.trim() !== '' || 'Name this search.' }}
       />
-      <Controller
-        control={form.control}
-        name="notify"
-        render={({ field }) => (
-          <RowGroup>
-            <SwitchRow
-              title="Notify me"
-              subtitle="About new matches, at most hourly"
-              value={field.value}
-              onChange={field.onChange}
-            />
-          </RowGroup>
-        )}
-      />
+      <RowGroup>
+        <SwitchField
+          control={form.control}
+          name="notify"
+          title="Notify me"
+          subtitle="About new matches, at most hourly"
+        />
+      </RowGroup>
     </Sheet>
   );
 }

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 
-import { ReasonDialog } from '../../components/forms';
+import { ReasonRow } from '../../components/forms';
 import { Screen } from '../../components/layout';
 import { QueueTiles } from '../../components/organizer/QueueTiles';
 import { TournamentSummaryCard } from '../../components/organizer/TournamentSummaryCard';
@@ -22,7 +21,6 @@ import { useTournamentQuery } from '../../hooks/tournaments/useTournamentQuery';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useRefetchActiveQueries } from '../../hooks/useRefetchActiveQueries';
 import { cancelTournament, closeRegistration } from '../../services/api/organizerTournaments';
-import { showToast } from '../../stores/toast';
 import { formatDateTime } from '../../utils/dates';
 import { formatCount } from '../../utils/numbers';
 
@@ -91,37 +89,22 @@ function NextStepButton({ tournament }) {
 }
 
 function CancelRow({ tournament }) {
-  const [isConfirming, setIsConfirming] = useState(false);
   const sendCancellation = useOrganizerMutation(cancelTournament);
 
-  async function cancelWithReason(reason) {
-    await sendCancellation({ tournamentId: tournament.id, reason });
-    setIsConfirming(false);
-    showToast('Tournament cancelled');
-  }
-
   return (
-    <>
-      <RowGroup>
-        <ListRow
-          destructive
-          icon="cancel"
-          title="Cancel tournament"
-          onPress={() => setIsConfirming(true)}
-        />
-      </RowGroup>
-      {isConfirming && (
-        <ReasonDialog
-          title={`Cancel ${tournament.name}?`}
-          message="This can't be undone. Players keep their match points, and no awards are paid. Everyone sees your reason."
-          presets={CANCELLATION_PRESETS}
-          submitLabel="Yes, cancel it"
-          cancelLabel="Keep tournament"
-          onSubmit={cancelWithReason}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
-    </>
+    <RowGroup>
+      <ReasonRow
+        icon="cancel"
+        label="Cancel tournament"
+        title={`Cancel ${tournament.name}?`}
+        message="This can't be undone. Players keep their match points, and no awards are paid. Everyone sees your reason."
+        presets={CANCELLATION_PRESETS}
+        submitLabel="Yes, cancel it"
+        cancelLabel="Keep tournament"
+        successMessage="Tournament cancelled"
+        onSubmit={(reason) => sendCancellation({ tournamentId: tournament.id, reason })}
+      />
+    </RowGroup>
   );
 }
 

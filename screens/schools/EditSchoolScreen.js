@@ -1,9 +1,9 @@
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 
-import { ChoiceField, FormScreen, TextField } from '../../components/forms';
+import { ChoiceField, FormScreen, SwitchField, TextField } from '../../components/forms';
 import { LogoField } from '../../components/schools/LogoField';
 import { OwnSchoolLoader } from '../../components/schools/OwnSchoolLoader';
-import { ListRow, RowGroup, SwitchRow } from '../../components/ui';
+import { ListRow, RowGroup } from '../../components/ui';
 import { getStateName } from '../../constants/states';
 import { useSchoolMutation } from '../../hooks/schools/useSchoolMutation';
 import { updateSchool } from '../../services/api/schools';
@@ -49,19 +49,13 @@ function SchoolForm({ school, games, onSaved }) {
         label="Games you compete in"
         options={getGameOptions(games)}
       />
-      <Controller
-        control={control}
-        name="offers_scholarship"
-        render={({ field }) => (
-          <RowGroup>
-            <SwitchRow
-              title="We offer esports scholarships"
-              value={field.value}
-              onChange={field.onChange}
-            />
-          </RowGroup>
-        )}
-      />
+      <RowGroup>
+        <SwitchField
+          control={control}
+          name="offers_scholarship"
+          title="We offer esports scholarships"
+        />
+      </RowGroup>
       <TextField
         optional
         multiline
