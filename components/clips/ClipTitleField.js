@@ -1,7 +1,7 @@
 import { MAX_CLIP_TITLE_LENGTH } from '../../constants/clips';
 import { TextField } from '../forms';
 
-const RULES = { validate: (title) => title.trim() !== '' || 'Give your clip a title.' };
+const RULES = { required: 'Give your clip a title.' };
 
 export function ClipTitleField(props) {
   return (

@@ -4,9 +4,23 @@ import { formatNumber } from '../../utils/numbers';
 import { AppText, Input } from '../ui';
 import { Field } from './Field';
 
+function buildRules({ validate, ...rules } = {}, maxLength) {
+  return {
+    ...rules,
+    maxLength: maxLength && {
+      value: maxLength,
+      message: `Use ${formatNumber(maxLength)} characters or fewer.`,
+    },
+    validate: {
+      ...(rules.required && { isNotBlank: (text) => text.trim() !== '' || rules.required }),
+      ...(typeof validate === 'function' ? { validate } : validate),
+    },
+  };
+}
+
 /**
- * `maxLength` is a validation rule, so pasted text is never cut. With `multiline` it also shows a
- * counter. Other props go to TextInput.
+ * `rules.required` is a message, and also refuses blank text. `maxLength` is a validation rule, so
+ * pasted text is never cut. With `multiline` it also shows a counter. Other props go to TextInput.
  */
 export function TextField({
   control,
@@ -19,13 +33,10 @@ export function TextField({
   style,
   ...inputProps
 }) {
-  const lengthRule = maxLength && {
-    maxLength: { value: maxLength, message: `Use ${formatNumber(maxLength)} characters or fewer.` },
-  };
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error, invalid },
-  } = useController({ control, name, rules: { ...lengthRule, ...rules } });
+  } = useController({ control, name, rules: buildRules(rules, maxLength) });
   const text = String(value ?? '');
   const counter = inputProps.multiline && maxLength && (
     <AppText variant="caption" color={text.length > maxLength ? 'error' : 'dim'}>

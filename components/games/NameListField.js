@@ -8,7 +8,7 @@ import { Button, Column, IconButton } from '../ui';
 const MAX_ROW_COUNT = 20;
 
 export const NAME_INPUT_PROPS = {
-  rules: { validate: (text) => text.trim() !== '' || 'Enter a name.' },
+  rules: { required: 'Enter a name.' },
   maxLength: 40,
   autoCorrect: false,
 };

@@ -81,7 +81,7 @@ export function TournamentForm({ form, tournament, ...screenProps }) {
         placeholder="Winter Open"
         autoCapitalize="words"
         maxLength={60}
-        rules={{ validate: (name) => name.trim() !== '' || 'Give the tournament a name.' }}
+        rules={{ required: 'Give the tournament a name.' }}
       />
       {state === 'live' ? (
         <AppText variant="caption" color="dim">

@@ -32,7 +32,7 @@ export function SavedFilterSheet({ title, summary, values, onSubmit, footer, ...
         name="name"
         label="Name"
         maxLength={MAX_FILTER_NAME_LENGTH}
-        rules={{ validate: (name) => name.trim() !== '' || 'Name this search.' }}
+        rules={{ required: 'Name this search.' }}
       />
       <RowGroup>
         <SwitchField

@@ -126,7 +126,7 @@ function RulingForm({ openedMatch, onSaved }) {
         hint="Both players see this."
         multiline
         maxLength={500}
-        rules={{ validate: (note) => note.trim() !== '' || 'Add a note for the players.' }}
+        rules={{ required: 'Add a note for the players.' }}
       />
     </FormScreen>
   );
