@@ -1,11 +1,12 @@
 import { OUTCOME_LABELS } from './matches';
+import { LIVE_BADGE } from './tournaments';
 
 /** Badge props for each tournament state, as Organizers see it. */
 export const MANAGED_STATE_BADGES = {
   draft: { label: 'Draft', tone: 'neutral' },
   open: { label: 'Open', tone: 'success' },
   closed: { label: 'Not seeded', tone: 'warning' },
-  live: { label: 'Live', tone: 'danger', icon: 'access-point' },
+  live: LIVE_BADGE,
   complete: { label: 'Complete', tone: 'info' },
   cancelled: { label: 'Cancelled', tone: 'neutral' },
 };

@@ -31,13 +31,6 @@ export function getTournamentValues(tournament) {
   return { name, game_id, capacity, reg_opens, reg_closes, starts_at, rules };
 }
 
-/** Sending only these keeps an edit from overwriting what another Organizer has changed. */
-export function pickChangedValues(values, initialValues) {
-  return Object.fromEntries(
-    Object.entries(values).filter(([name, value]) => value !== initialValues[name]),
-  );
-}
-
 export const SCHEDULE_RULES = {
   reg_opens: { deps: ['reg_closes'] },
   reg_closes: {

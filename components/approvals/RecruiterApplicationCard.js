@@ -3,11 +3,7 @@ import { openBrowserAsync } from 'expo-web-browser';
 import { useOrganizerMutation } from '../../hooks/organizer/useOrganizerMutation';
 import { approveRecruiter, rejectRecruiter } from '../../services/api/approvals';
 import { showErrorToast } from '../../stores/toast';
-import {
-  formatSchoolLocation,
-  getWebsiteDomain,
-  isEmailAtDomain,
-} from '../../utils/schoolDirectory';
+import { formatSchoolLocation, getWebsiteDomain, isEmailAtDomain } from '../../utils/schools';
 import { Badge, Card, Divider, Row, TextLink } from '../ui';
 import { ApplicationDetail, ApplicationHeading } from './ApplicationParts';
 import { DecisionButtons } from './DecisionButtons';

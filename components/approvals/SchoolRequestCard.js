@@ -1,6 +1,6 @@
 import { useOrganizerMutation } from '../../hooks/organizer/useOrganizerMutation';
 import { approveSchool, rejectSchool } from '../../services/api/approvals';
-import { formatSchoolLocation } from '../../utils/schoolDirectory';
+import { formatSchoolLocation } from '../../utils/schools';
 import { Card, Divider } from '../ui';
 import { ApplicationDetail, ApplicationHeading } from './ApplicationParts';
 import { DecisionButtons } from './DecisionButtons';

@@ -2,6 +2,7 @@ import { getStringAsync } from 'expo-clipboard';
 import { useWatch } from 'react-hook-form';
 
 import { useGamesQuery } from '../../hooks/useGamesQuery';
+import { getGameOptions } from '../../utils/players';
 import { FormScreen, SelectField, TextField } from '../forms';
 import { Notice, QueryView, SegmentedTabs, SkeletonCards, TextLink } from '../ui';
 import { ClipFileField } from './ClipFileField';
@@ -79,7 +80,7 @@ export function ClipForm({ form, failedClip, onSubmit }) {
             name="game_id"
             label="Game"
             placeholder="Choose the game"
-            options={games.map(({ id, name }) => ({ value: id, label: name }))}
+            options={getGameOptions(games)}
             rules={{ required: 'Choose the game in this clip.' }}
           />
         )}

@@ -7,7 +7,7 @@ import { ActionSheet, AppText, Avatar, Row, Touchable } from '../ui';
 
 const SETTINGS_LINK = { label: 'Settings', icon: 'cog', route: 'Settings' };
 
-function describeAccount({ id, email, player, recruiter }) {
+function getMenuContent({ id, email, player, recruiter }) {
   if (player) {
     return {
       name: player.display_name,
@@ -43,7 +43,7 @@ function describeAccount({ id, email, player, recruiter }) {
 export function AccountMenu({ user }) {
   const navigation = useNavigation();
   const [isOpen, setIsOpen] = useState(false);
-  const { name, detail, links } = describeAccount(user);
+  const { name, detail, links } = getMenuContent(user);
 
   return (
     <>

@@ -5,12 +5,13 @@ import { getPagedResults } from '../../hooks/usePagedQuery';
 import { formatDateTime } from '../../utils/dates';
 import { formatCount } from '../../utils/numbers';
 import { MANAGED_STATE_BADGES } from '../../utils/organizerLabels';
-import { Badge, EmptyState, GameGlyph, ListRow, QueryView, RowGroup, Section } from '../ui';
+import { TournamentRow } from '../tournaments/TournamentRow';
+import { Badge, EmptyState, QueryView, RowGroup, Section } from '../ui';
 
 const LIVE_FILTERS = { phase: 'live' };
 const UPCOMING_FILTERS = { phase: 'upcoming', limit: 5 };
 
-function TournamentRow({ tournament, onPress }) {
+function ManagedTournamentRow({ tournament }) {
   const { state, registered_count: playerCount } = tournament;
   const subtitle =
     state === 'live'
@@ -18,12 +19,11 @@ function TournamentRow({ tournament, onPress }) {
       : `${formatDateTime(tournament.starts_at)} · ${playerCount}/${tournament.capacity}`;
 
   return (
-    <ListRow
-      leading={<GameGlyph gameName={tournament.game_name} />}
-      title={tournament.name}
+    <TournamentRow
+      tournament={tournament}
+      routeName="ManageTournament"
       subtitle={subtitle}
       trailing={<Badge {...MANAGED_STATE_BADGES[state]} />}
-      onPress={onPress}
     />
   );
 }
@@ -50,11 +50,7 @@ export function ManagedTournamentsSection() {
     return (
       <RowGroup>
         {tournaments.map((tournament) => (
-          <TournamentRow
-            key={tournament.id}
-            tournament={tournament}
-            onPress={() => navigation.navigate('ManageTournament', { tournamentId: tournament.id })}
-          />
+          <ManagedTournamentRow key={tournament.id} tournament={tournament} />
         ))}
       </RowGroup>
     );

@@ -3,12 +3,13 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../styles';
 import { formatDateTime } from '../../utils/dates';
 import { MANAGED_STATE_BADGES } from '../../utils/organizerLabels';
+import { hasBracket } from '../../utils/tournaments';
 import { AppText, Badge, Card, Column, GameBanner, Row, StatColumns } from '../ui';
 
 export function TournamentSummaryCard({ tournament }) {
   const stats = [
     { label: 'Entrants', value: `${tournament.registered_count}/${tournament.capacity}` },
-    tournament.round_count > 0
+    hasBracket(tournament)
       ? { label: 'Rounds', value: tournament.round_count }
       : { label: 'Checked in', value: tournament.checked_in_count },
     { label: 'Scouting', value: tournament.scouting_count },

@@ -1,4 +1,4 @@
-import { formatSchoolLocation } from '../../utils/schoolDirectory';
+import { formatSchoolLocation } from '../../utils/schools';
 import { Avatar, ListRow, RowGroup } from '../ui';
 
 /** Other props go to ListRow. */

@@ -1,5 +1,5 @@
+import { isFullFit } from '../../utils/schools';
 import { Badge } from '../ui';
-import { isFullFit } from './schoolText';
 
 /** `fit` is `{ met_count, requirement_count }`. */
 export function FitBadge({ fit }) {

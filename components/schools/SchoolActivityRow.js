@@ -1,8 +1,8 @@
 import { openScreen } from '../../navigation/navigationRef';
 import { formatTimeAgo } from '../../utils/dates';
+import { isFullFit } from '../../utils/schools';
 import { Avatar, ListRow } from '../ui';
 import { FitBadge } from './FitBadge';
-import { isFullFit } from './schoolText';
 
 /** `activity` is a row of GET /me/profile-views or of GET /me/scouting-schools. */
 export function SchoolActivityRow({ activity }) {

@@ -1,6 +1,6 @@
 import {
   useProfileViewsQuery,
-  useScoutingSchoolsQuery,
+  useScoutingActivityQuery,
 } from '../../hooks/schools/useSchoolQueries';
 import { getPagedResults } from '../../hooks/usePagedQuery';
 import { openScreen } from '../../navigation/navigationRef';
@@ -43,7 +43,7 @@ function ActivityRows({ rows }) {
 /** The section of Player Home. */
 export function SchoolActivitySection() {
   const viewsQuery = useProfileViewsQuery();
-  const scoutingQuery = useScoutingSchoolsQuery();
+  const scoutingQuery = useScoutingActivityQuery();
   const rows = selectPreviewRows(
     getPagedResults(viewsQuery.data),
     getPagedResults(scoutingQuery.data),

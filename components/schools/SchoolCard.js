@@ -2,9 +2,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { openScreen } from '../../navigation/navigationRef';
 import { formatCount } from '../../utils/numbers';
+import { formatSchoolLocation } from '../../utils/schools';
 import { AppText, Avatar, Badge, Card, Icon, Row } from '../ui';
 import { FitBadge } from './FitBadge';
-import { formatSchoolLocation } from './schoolText';
 
 export function SchoolCard({ school }) {
   const hasBadges = school.is_committed || school.offers_scholarship || school.opening_count > 0;

@@ -43,18 +43,22 @@ export function useTournamentButtons(tournament) {
   const navigation = useNavigation();
   const { role, recruiter } = useCurrentUser();
   const actions = useTournamentActions(tournament);
-  const openScreen = (name) => navigation.navigate(name, { tournamentId: tournament.id });
+  const openTournamentScreen = (name) => navigation.navigate(name, { tournamentId: tournament.id });
 
   const buttons = [];
   if (role === 'player') buttons.push(...getPlayerButtons(tournament, actions));
   if (role === 'recruiter') buttons.push(...getRecruiterButtons(tournament, actions, recruiter));
   if (role === 'organizer') {
     const variant = hasBracket(tournament) ? 'secondary' : 'primary';
-    const onPress = () => openScreen('ManageTournament');
+    const onPress = () => openTournamentScreen('ManageTournament');
     buttons.push({ label: 'Manage', icon: 'cog', variant, onPress });
   }
   if (hasBracket(tournament)) {
-    buttons.push({ label: 'Bracket', icon: 'tournament', onPress: () => openScreen('Bracket') });
+    buttons.push({
+      label: 'Bracket',
+      icon: 'tournament',
+      onPress: () => openTournamentScreen('Bracket'),
+    });
   }
   return buttons;
 }

@@ -4,7 +4,7 @@ import {
   fetchProfileViews,
   fetchSchool,
   fetchSchools,
-  fetchScoutingSchools,
+  fetchScoutingActivity,
 } from '../../services/api/schools';
 import { usePagedQuery } from '../usePagedQuery';
 
@@ -38,10 +38,10 @@ export function useProfileViewsQuery() {
   });
 }
 
-export function useScoutingSchoolsQuery() {
+export function useScoutingActivityQuery() {
   return usePagedQuery({
     queryKey: schoolKeys.scouting,
-    fetchPage: (cursor) => fetchScoutingSchools({ cursor }),
+    fetchPage: (cursor) => fetchScoutingActivity({ cursor }),
     meta: { persist: true },
   });
 }

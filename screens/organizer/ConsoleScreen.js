@@ -1,7 +1,7 @@
 import { Screen, ScreenTitle } from '../../components/layout';
 import { CountTiles } from '../../components/organizer/CountTiles';
 import { ManagedTournamentsSection } from '../../components/organizer/ManagedTournamentsSection';
-import { MatchDaySection } from '../../components/organizer/MatchDaySection';
+import { QueueTiles } from '../../components/organizer/QueueTiles';
 import {
   IconTile,
   ListRow,
@@ -67,7 +67,9 @@ export default function ConsoleScreen({ navigation }) {
           {(counts) => <CountTiles tiles={buildReviewTiles(counts, navigation)} />}
         </QueryView>
       </Section>
-      <MatchDaySection />
+      <Section title="Match day">
+        <QueueTiles />
+      </Section>
       <ManagedTournamentsSection />
       <Section title="Tools">
         <RowGroup>

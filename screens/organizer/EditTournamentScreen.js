@@ -7,7 +7,8 @@ import { useOrganizerMutation } from '../../hooks/organizer/useOrganizerMutation
 import { useTournamentQuery } from '../../hooks/tournaments/useTournamentQuery';
 import { updateTournament } from '../../services/api/organizerTournaments';
 import { showToast } from '../../stores/toast';
-import { getTournamentValues, pickChangedValues } from '../../utils/tournamentForm';
+import { pickChangedValues } from '../../utils/forms';
+import { getTournamentValues } from '../../utils/tournamentForm';
 
 const TITLE = 'Edit tournament';
 

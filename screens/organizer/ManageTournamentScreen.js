@@ -23,13 +23,12 @@ import { useRefetchActiveQueries } from '../../hooks/useRefetchActiveQueries';
 import { cancelTournament, closeRegistration } from '../../services/api/organizerTournaments';
 import { formatDateTime } from '../../utils/dates';
 import { formatCount } from '../../utils/numbers';
+import { hasBracket, hasEnded } from '../../utils/tournaments';
 
 const CANCELLATION_PRESETS = [
   { label: 'Too few players', reason: 'Not enough players entered.' },
   { label: 'Game outage', reason: "The game's servers are down." },
 ];
-
-const isFinished = ({ state }) => state === 'complete' || state === 'cancelled';
 
 function getStatusNotice(tournament) {
   const checkInText = `Check-in opens: ${formatDateTime(tournament.check_in_opens)}.`;
@@ -64,7 +63,7 @@ function NextStepButton({ tournament }) {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const sendClose = useOrganizerAction(closeRegistration);
-  const openScreen = (name) => () => navigation.navigate(name, { tournamentId: tournament.id });
+  const createOpener = (name) => () => navigation.navigate(name, { tournamentId: tournament.id });
 
   async function confirmClose() {
     const isConfirmed = await confirm({
@@ -76,13 +75,13 @@ function NextStepButton({ tournament }) {
   }
 
   const props = {
-    draft: { label: 'Edit draft', icon: 'pencil', onPress: openScreen('EditTournament') },
+    draft: { label: 'Edit draft', icon: 'pencil', onPress: createOpener('EditTournament') },
     open: { label: 'Close registration', icon: 'lock-outline', onPress: confirmClose },
-    closed: { label: 'Seed bracket', icon: 'tournament', onPress: openScreen('SeedTournament') },
+    closed: { label: 'Seed bracket', icon: 'tournament', onPress: createOpener('SeedTournament') },
     live: {
       label: 'Open match queue',
       icon: 'format-list-checks',
-      onPress: openScreen('MatchQueue'),
+      onPress: createOpener('MatchQueue'),
     },
   }[tournament.state];
   return <Button {...props} />;
@@ -111,7 +110,7 @@ function CancelRow({ tournament }) {
 function TournamentControls({ tournament }) {
   const navigation = useNavigation();
   const notice = getStatusNotice(tournament);
-  const openScreen = (name) => () => navigation.navigate(name, { tournamentId: tournament.id });
+  const createOpener = (name) => () => navigation.navigate(name, { tournamentId: tournament.id });
 
   return (
     <>
@@ -123,29 +122,29 @@ function TournamentControls({ tournament }) {
         </Section>
       )}
       <RowGroup>
-        {tournament.round_count > 0 && (
-          <ListRow icon="tournament" title="Bracket" onPress={openScreen('Bracket')} />
+        {hasBracket(tournament) && (
+          <ListRow icon="tournament" title="Bracket" onPress={createOpener('Bracket')} />
         )}
         <ListRow
           icon="account-multiple-outline"
           title="Entrants"
           value={tournament.registered_count}
-          onPress={openScreen('TournamentEntrants')}
+          onPress={createOpener('TournamentEntrants')}
         />
-        {!isFinished(tournament) && (
+        {!hasEnded(tournament) && (
           <ListRow
             icon="pencil-outline"
             title="Edit details"
-            onPress={openScreen('EditTournament')}
+            onPress={createOpener('EditTournament')}
           />
         )}
         <ListRow
           icon="eye-outline"
           title="Tournament page"
-          onPress={openScreen('TournamentDetail')}
+          onPress={createOpener('TournamentDetail')}
         />
       </RowGroup>
-      {!isFinished(tournament) && <CancelRow tournament={tournament} />}
+      {!hasEnded(tournament) && <CancelRow tournament={tournament} />}
     </>
   );
 }
@@ -153,7 +152,7 @@ function TournamentControls({ tournament }) {
 export default function ManageTournamentScreen({ route }) {
   const query = useTournamentQuery(route.params.tournamentId);
   const refetchActiveQueries = useRefetchActiveQueries();
-  const hasNextStep = query.data && !isFinished(query.data);
+  const hasNextStep = query.data && !hasEnded(query.data);
 
   return (
     <Screen

@@ -128,7 +128,9 @@ export default function MatchQueueScreen({ route }) {
       {(counts) => (
         <MatchQueue
           tournamentId={tournamentId}
-          initialQueue={queue in MATCH_QUEUES ? queue : (findMostUrgentQueue(counts) ?? 'ready')}
+          initialQueue={
+            QUEUE_NAMES.includes(queue) ? queue : (findMostUrgentQueue(counts) ?? 'ready')
+          }
           counts={counts}
         />
       )}

@@ -8,7 +8,7 @@ import { useOrganizerMutation } from '../../hooks/organizer/useOrganizerMutation
 import { useFreshMatchQuery } from '../../hooks/organizer/usePinnedMatch';
 import { updateMatch } from '../../services/api/organizerMatches';
 import { showToast } from '../../stores/toast';
-import { pickChangedValues } from '../../utils/tournamentForm';
+import { pickChangedValues } from '../../utils/forms';
 
 const TITLE = 'Time and lobby';
 

@@ -9,6 +9,7 @@ import { useSheetTarget } from '../../hooks/organizer/useSheetTarget';
 import { useTournamentQuery } from '../../hooks/tournaments/useTournamentQuery';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { formatCount } from '../../utils/numbers';
+import { hasBracket } from '../../utils/tournaments';
 
 const TITLE = 'Entrants';
 
@@ -20,7 +21,7 @@ function EntrantList({ tournament, onBack }) {
   const summary = [
     tournament.name,
     formatCount(tournament.registered_count, 'entrant'),
-    tournament.round_count === 0 && `${tournament.checked_in_count} checked in`,
+    !hasBracket(tournament) && `${tournament.checked_in_count} checked in`,
   ];
   const emptyProps = searchText
     ? {

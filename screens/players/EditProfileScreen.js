@@ -19,6 +19,7 @@ import { useOwnProfileQuery } from '../../hooks/players/usePlayerQuery';
 import { useProfileMutation } from '../../hooks/players/useProfileMutation';
 import { updatePlayer } from '../../services/api/players';
 import { showToast } from '../../stores/toast';
+import { pickChangedValues } from '../../utils/forms';
 import { buildProfileBody, getProfileValues } from '../../utils/profileForm';
 
 const TITLE = 'Edit profile';
@@ -57,11 +58,11 @@ function ProfileForm({ profile }) {
     },
   });
 
-  /** Leaves out unchanged fields, so that a change made on another device is not overwritten. */
   function getChanges(values) {
-    const originalBody = buildProfileBody(form.formState.defaultValues);
-    const entries = Object.entries(buildProfileBody(values));
-    return Object.fromEntries(entries.filter(([name, value]) => value !== originalBody[name]));
+    return pickChangedValues(
+      buildProfileBody(values),
+      buildProfileBody(form.formState.defaultValues),
+    );
   }
 
   async function saveProfile(values) {

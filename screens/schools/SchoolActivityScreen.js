@@ -5,7 +5,7 @@ import { SchoolActivityRow } from '../../components/schools/SchoolActivityRow';
 import { EmptyState, PagedList, RowGroup, SegmentedTabs } from '../../components/ui';
 import {
   useProfileViewsQuery,
-  useScoutingSchoolsQuery,
+  useScoutingActivityQuery,
 } from '../../hooks/schools/useSchoolQueries';
 import { openScreen } from '../../navigation/navigationRef';
 
@@ -30,7 +30,7 @@ const EMPTY_STATES = {
 
 export default function SchoolActivityScreen() {
   const [tab, setTab] = useState('views');
-  const query = { views: useProfileViewsQuery(), scouting: useScoutingSchoolsQuery() }[tab];
+  const query = { views: useProfileViewsQuery(), scouting: useScoutingActivityQuery() }[tab];
 
   return (
     <Screen title="School activity" scroll={false} updatedAt={query.dataUpdatedAt}>

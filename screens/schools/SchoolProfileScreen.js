@@ -2,11 +2,11 @@ import { ProfileHeader, Screen, ScreenHeader } from '../../components/layout';
 import { FollowSchoolButton } from '../../components/schools/FollowSchoolButton';
 import { MessageSchoolButton } from '../../components/schools/MessageSchoolButton';
 import { SchoolDetails } from '../../components/schools/SchoolDetails';
-import { formatSchoolLocation } from '../../components/schools/schoolText';
 import { Avatar, Button, hasDisplayableData, QueryView, SkeletonCards } from '../../components/ui';
 import { useSchoolQuery } from '../../hooks/schools/useSchoolQueries';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { gradients } from '../../styles';
+import { formatSchoolLocation } from '../../utils/schools';
 
 function SchoolHero({ school }) {
   return (

@@ -29,7 +29,7 @@ function getTimeRow({ completed_at: completedAt, scheduled_at: scheduledAt }) {
 
 function DetailsSection({ match }) {
   const navigation = useNavigation();
-  const openScreen = (name) =>
+  const openTournamentScreen = (name) =>
     navigation.navigate(name, { tournamentId: match.tournament_id }, { pop: true });
 
   return (
@@ -40,9 +40,13 @@ function DetailsSection({ match }) {
           leading={<GameGlyph gameName={match.game_name} size={22} />}
           title={match.tournament_name}
           subtitle={`${match.game_name} · Rules and schedule`}
-          onPress={() => openScreen('TournamentDetail')}
+          onPress={() => openTournamentScreen('TournamentDetail')}
         />
-        <ListRow icon="tournament" title="View bracket" onPress={() => openScreen('Bracket')} />
+        <ListRow
+          icon="tournament"
+          title="View bracket"
+          onPress={() => openTournamentScreen('Bracket')}
+        />
       </RowGroup>
     </Section>
   );

@@ -52,7 +52,7 @@ export async function fetchProfileViews(params) {
   return data;
 }
 
-export async function fetchScoutingSchools(params) {
+export async function fetchScoutingActivity(params) {
   const { data } = await apiClient.get('/me/scouting-schools', { params });
   return data;
 }

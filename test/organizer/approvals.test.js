@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { getWebsiteDomain, isEmailAtDomain } from '../../utils/schoolDirectory';
+import { getWebsiteDomain, isEmailAtDomain } from '../../utils/schools';
 import {
   buildApplication,
   buildDirectorySchool,

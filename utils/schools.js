@@ -15,3 +15,8 @@ export function isEmailAtDomain(email, domain) {
   const emailDomain = email.split('@').at(-1);
   return `.${emailDomain}`.endsWith(`.${domain}`) || domain.endsWith(`.${emailDomain}`);
 }
+
+/** `fit` is `{ met_count, requirement_count }`, or null for a school without openings. */
+export function isFullFit(fit) {
+  return fit !== null && fit.met_count === fit.requirement_count;
+}
