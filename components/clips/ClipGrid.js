@@ -1,8 +1,8 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useOpenClip } from '../../hooks/clips/useOpenClip';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useSheetTarget } from '../../hooks/useSheetTarget';
 import { radii, spacing } from '../../styles';
 import { Skeleton, SkeletonGroup } from '../ui';
 import { CLIP_ASPECT_RATIO } from './ClipArt';
@@ -12,9 +12,9 @@ import { ClipTile } from './ClipTile';
 export function ClipGrid({ clips, isOwner }) {
   const user = useCurrentUser();
   const openClip = useOpenClip();
-  const [menu, setMenu] = useState({ clientId: null, isVisible: false });
-  const menuClip = clips.find((clip) => clip.client_id === menu.clientId);
-  const openMenu = (clip) => setMenu({ clientId: clip.client_id, isVisible: true });
+  const menu = useSheetTarget();
+  const menuClip = clips.find((clip) => clip.client_id === menu.target);
+  const openMenu = (clip) => menu.open(clip.client_id);
 
   return (
     <View style={styles.grid}>
@@ -30,8 +30,8 @@ export function ClipGrid({ clips, isOwner }) {
       <ClipMenu
         clip={menuClip}
         isOwner={isOwner}
-        visible={menu.isVisible && Boolean(menuClip)}
-        onClose={() => setMenu((current) => ({ ...current, isVisible: false }))}
+        visible={menu.isOpen && Boolean(menuClip)}
+        onClose={menu.close}
       />
     </View>
   );

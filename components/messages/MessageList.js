@@ -1,11 +1,11 @@
 import { isSameDay } from 'date-fns/isSameDay';
-import { useCallback, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useMessagesQuery } from '../../hooks/messages/useConversationQueries';
 import { useMarkMessagesRead } from '../../hooks/messages/useMarkMessagesRead';
 import { getPagedResults } from '../../hooks/usePagedQuery';
+import { useSheetTarget } from '../../hooks/useSheetTarget';
 import { useOutboxStore } from '../../stores/outbox';
 import { spacing } from '../../styles';
 import { formatDay } from '../../utils/dates';
@@ -62,8 +62,7 @@ export function MessageList({ conversation, ref }) {
   const query = useMessagesQuery(conversationId);
   const messages = getPagedResults(query.data);
   const rows = useRows(conversationId, messages, member);
-  const [menu, setMenu] = useState({ message: null, visible: false });
-  const openMenu = useCallback((message) => setMenu({ message, visible: true }), []);
+  const menu = useSheetTarget();
   useMarkMessagesRead(conversationId, messages);
 
   const isOwn = (row) => row.sender_id !== member.id;
@@ -83,7 +82,7 @@ export function MessageList({ conversation, ref }) {
             isOwn={isOwn(item)}
             senderName={isOwn(item) ? 'You' : member.display_name}
             dayLabel={getDayLabel(item, rows[index + 1])}
-            onSelect={openMenu}
+            onSelect={menu.open}
           />
         )}
         ListFooterComponent={
@@ -97,10 +96,11 @@ export function MessageList({ conversation, ref }) {
         contentContainerStyle={styles.content}
       />
       <MessageMenu
-        {...menu}
+        message={menu.target}
+        visible={menu.isOpen}
         member={member}
         canEdit={!conversation.send_refusal}
-        onClose={() => setMenu({ ...menu, visible: false })}
+        onClose={menu.close}
       />
     </>
   );

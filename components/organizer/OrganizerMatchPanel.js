@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useMatchActions } from '../../hooks/organizer/useMatchActions';
-import { useSheetTarget } from '../../hooks/organizer/useSheetTarget';
+import { useSheetTarget } from '../../hooks/useSheetTarget';
 import { hasBothPlayers, isPlayable } from '../../utils/matches';
 import { getForfeitOptions } from '../../utils/organizerLabels';
 import { ActionSheet, ListRow, RowGroup, Section } from '../ui';

@@ -22,7 +22,6 @@ import {
   EmptyState,
   Notice,
   PagedList,
-  PullToRefresh,
   RemovableChip,
   Row,
   SearchField,
@@ -116,7 +115,7 @@ export function PlayerSearch({ tabs, criteria, onChange }) {
         // A new search starts at the top.
         key={JSON.stringify(appliedCriteria)}
         query={query}
-        refreshControl={<PullToRefresh onRefresh={refetchActiveQueries} />}
+        onRefresh={refetchActiveQueries}
         header={<ResultsHeader criteria={appliedCriteria} />}
         empty={
           <NoResults

@@ -21,7 +21,6 @@ import {
   EmptyState,
   IconButton,
   PagedList,
-  PullToRefresh,
   Row,
   SkeletonCards,
   TextLink,
@@ -165,7 +164,7 @@ export function PipelineList({ tabs, stage, onStageChange }) {
         header={header}
         empty={<NoSavedPlayers stage={stage} onShowAll={() => onStageChange(null)} />}
         skeleton={<SkeletonCards count={4} />}
-        refreshControl={<PullToRefresh onRefresh={refetchActiveQueries} />}
+        onRefresh={refetchActiveQueries}
         extraData={pickedIds}
         renderItem={({ item }) => (
           <SavedPlayerCard savedPlayer={item} {...(pickedIds && getPickerProps(item.player))} />

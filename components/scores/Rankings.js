@@ -10,15 +10,15 @@ import {
   useRankingsQuery,
 } from '../../hooks/scores/useRankingsQuery';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { useGamesQuery } from '../../hooks/useGamesQuery';
 import { getPagedResults } from '../../hooks/usePagedQuery';
 import { useRefetchActiveQueries } from '../../hooks/useRefetchActiveQueries';
 import { openScreen } from '../../navigation/navigationRef';
 import { spacing } from '../../styles';
 import { formatDateTime, formatTime } from '../../utils/dates';
-import { getGameOptions, getGradYearOptions } from '../../utils/players';
+import { getGradYearOptions } from '../../utils/players';
+import { GameFilterChip } from '../games/GameFilterChip';
 import { Screen, ScreenTitle } from '../layout';
-import { AppText, ChipRow, Column, EmptyState, FilterChip, PagedList, PullToRefresh } from '../ui';
+import { AppText, ChipRow, Column, EmptyState, FilterChip, PagedList } from '../ui';
 import { OwnRankingRow } from './OwnRankingRow';
 import { Podium, PODIUM_SIZE } from './Podium';
 import { RankingRow } from './RankingRow';
@@ -33,7 +33,6 @@ function UpdatedTime({ computedAt }) {
 }
 
 function RankingFilters({ filters, onChange }) {
-  const games = useGamesQuery().data;
   const bindFilter = (name) => ({
     value: filters[name],
     onChange: (value) => onChange({ ...filters, [name]: value }),
@@ -41,12 +40,7 @@ function RankingFilters({ filters, onChange }) {
 
   return (
     <ChipRow>
-      <FilterChip
-        label="Game"
-        placeholder="All games"
-        options={getGameOptions(games)}
-        {...bindFilter('game_id')}
-      />
+      <GameFilterChip {...bindFilter('game_id')} />
       <FilterChip
         label="Class"
         placeholder="Any year"
@@ -107,7 +101,7 @@ export function Rankings({ tabs }) {
         // New filters start at the top.
         key={JSON.stringify(filters)}
         query={query}
-        refreshControl={<PullToRefresh onRefresh={refetchActiveQueries} />}
+        onRefresh={refetchActiveQueries}
         items={hasPodium ? rows.slice(PODIUM_SIZE) : rows}
         header={hasPodium && <Podium rows={rows} viewerId={user.id} onPressRow={openProfile} />}
         empty={

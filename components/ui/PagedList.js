@@ -49,6 +49,7 @@ export function PagedList({
   empty,
   skeleton,
   gap = 'sm',
+  onRefresh = query.refetch,
   renderItem,
   ...listProps
 }) {
@@ -70,7 +71,7 @@ export function PagedList({
       }
       onEndReached={() => loadNextPage(query)}
       onEndReachedThreshold={1}
-      refreshControl={<PullToRefresh onRefresh={query.refetch} />}
+      refreshControl={<PullToRefresh onRefresh={onRefresh} />}
       maintainVisibleContentPosition={NO_POSITION_ANCHOR}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

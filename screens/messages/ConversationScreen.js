@@ -2,13 +2,12 @@ import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
-import { Screen } from '../../components/layout';
+import { QueryScreen, Screen } from '../../components/layout';
 import { Composer } from '../../components/messages/Composer';
 import { ConversationHeader } from '../../components/messages/ConversationHeader';
 import { MessageList } from '../../components/messages/MessageList';
 import { MessagesSkeleton } from '../../components/messages/MessagesSkeleton';
 import { Notice } from '../../components/ui';
-import { hasDisplayableData, QueryFallback } from '../../components/ui/QueryView';
 import { useConversationQuery } from '../../hooks/messages/useConversationQueries';
 import { useBottomInset } from '../../hooks/useBottomInset';
 
@@ -47,12 +46,10 @@ function Conversation({ conversation }) {
 export default function ConversationScreen({ route }) {
   const query = useConversationQuery(route.params.conversationId);
 
-  if (hasDisplayableData(query))
-    return <Conversation key={query.data.id} conversation={query.data} />;
   return (
-    <Screen title="Conversation">
-      <QueryFallback query={query} skeleton={<MessagesSkeleton />} />
-    </Screen>
+    <QueryScreen title="Conversation" query={query} skeleton={<MessagesSkeleton />}>
+      {(conversation) => <Conversation key={conversation.id} conversation={conversation} />}
+    </QueryScreen>
   );
 }
 

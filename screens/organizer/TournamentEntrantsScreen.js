@@ -5,9 +5,9 @@ import { EntrantRow } from '../../components/organizer/EntrantRow';
 import { EntrantSheet } from '../../components/organizer/EntrantSheet';
 import { AppText, EmptyState, PagedList, SearchField } from '../../components/ui';
 import { useEntrantsQuery } from '../../hooks/organizer/useEntrants';
-import { useSheetTarget } from '../../hooks/organizer/useSheetTarget';
 import { useTournamentQuery } from '../../hooks/tournaments/useTournamentQuery';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useSheetTarget } from '../../hooks/useSheetTarget';
 import { formatCount } from '../../utils/numbers';
 import { hasBracket } from '../../utils/tournaments';
 

@@ -3,18 +3,11 @@ import { useForm } from 'react-hook-form';
 
 import { HighlightsSection } from '../../components/clips/HighlightsSection';
 import { FormScreen, TextField } from '../../components/forms';
-import { Screen } from '../../components/layout';
+import { QueryScreen } from '../../components/layout';
 import { ProfileFields } from '../../components/players/ProfileFields';
 import { VisibilityField } from '../../components/players/VisibilityField';
 import { CommitmentSection } from '../../components/schools/CommitmentSection';
-import {
-  GameGlyph,
-  ListRow,
-  QueryFallback,
-  RowGroup,
-  Section,
-  SkeletonCards,
-} from '../../components/ui';
+import { GameGlyph, ListRow, RowGroup, Section, SkeletonCards } from '../../components/ui';
 import { useOwnProfileQuery } from '../../hooks/players/usePlayerQuery';
 import { useProfileMutation } from '../../hooks/players/useProfileMutation';
 import { updatePlayer } from '../../services/api/players';
@@ -116,11 +109,10 @@ function ProfileForm({ profile }) {
 
 export default function EditProfileScreen() {
   const query = useOwnProfileQuery();
-  if (query.data) return <ProfileForm profile={query.data} />;
 
   return (
-    <Screen title={TITLE}>
-      <QueryFallback query={query} skeleton={<SkeletonCards count={6} height={72} />} />
-    </Screen>
+    <QueryScreen title={TITLE} query={query} skeleton={<SkeletonCards count={6} height={72} />}>
+      {(profile) => <ProfileForm profile={profile} />}
+    </QueryScreen>
   );
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { GameFilterChip } from '../../components/games/GameFilterChip';
 import { Screen, ScreenTitle } from '../../components/layout';
 import { SchoolCard } from '../../components/schools/SchoolCard';
 import {
@@ -16,8 +17,6 @@ import { STATE_OPTIONS } from '../../constants/states';
 import { useSchoolsQuery } from '../../hooks/schools/useSchoolQueries';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { useGamesQuery } from '../../hooks/useGamesQuery';
-import { getGameOptions } from '../../utils/players';
 
 const NO_FILTERS = { game_id: null, state: null, offers_scholarship: null, followed: null };
 const MAX_QUERY_LENGTH = 120;
@@ -35,7 +34,6 @@ function SortLink({ sort, onChange }) {
 }
 
 function FilterChips({ filters, canFollow, onChange }) {
-  const { data: games } = useGamesQuery();
   const bindValue = (name) => ({
     value: filters[name],
     onChange: (value) => onChange({ ...filters, [name]: value }),
@@ -47,12 +45,7 @@ function FilterChips({ filters, canFollow, onChange }) {
 
   return (
     <ChipRow>
-      <FilterChip
-        label="Game"
-        placeholder="All games"
-        options={getGameOptions(games)}
-        {...bindValue('game_id')}
-      />
+      <GameFilterChip {...bindValue('game_id')} />
       <Chip label="Scholarships" {...bindFlag('offers_scholarship')} />
       <FilterChip
         label="State"

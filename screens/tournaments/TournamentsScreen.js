@@ -1,20 +1,18 @@
 import { useState } from 'react';
 
+import { GameFilterChip } from '../../components/games/GameFilterChip';
 import { Screen } from '../../components/layout';
 import { TournamentCard } from '../../components/tournaments/TournamentCard';
 import {
   Chip,
   ChipRow,
   EmptyState,
-  FilterChip,
   PagedList,
   SegmentedTabs,
   SkeletonCards,
 } from '../../components/ui';
 import { useTournamentsQuery } from '../../hooks/tournaments/useTournamentsQuery';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { useGamesQuery } from '../../hooks/useGamesQuery';
-import { getGameOptions } from '../../utils/players';
 
 const PHASES = [
   {
@@ -44,7 +42,6 @@ const NO_FILTERS = { game_id: null, registered: null };
 
 export default function TournamentsScreen({ navigation, route }) {
   const { role } = useCurrentUser();
-  const { data: games } = useGamesQuery();
   const [filters, setFilters] = useState(NO_FILTERS);
   const phase = PHASES.find(({ value }) => value === route.params?.phase) ?? PHASES[0];
   const query = useTournamentsQuery({ phase: phase.value, ...filters });
@@ -55,10 +52,7 @@ export default function TournamentsScreen({ navigation, route }) {
     <>
       <SegmentedTabs options={PHASES} value={phase.value} onChange={setPhase} />
       <ChipRow>
-        <FilterChip
-          label="Game"
-          placeholder="All games"
-          options={getGameOptions(games)}
+        <GameFilterChip
           value={filters.game_id}
           onChange={(gameId) => setFilters({ ...filters, game_id: gameId })}
         />
