@@ -1,6 +1,4 @@
-import { openBrowserAsync } from 'expo-web-browser';
-
-import { showErrorToast } from '../stores/toast';
+import { openInBrowser } from '../services/browser';
 import { useServices } from './useServices';
 
 export const LEGAL_PAGES = [
@@ -12,5 +10,5 @@ export const LEGAL_PAGES = [
 /** Returns a function that opens one of LEGAL_PAGES, by slug, in the in-app browser. */
 export function useOpenLegalPage() {
   const { config } = useServices();
-  return (slug) => openBrowserAsync(`${config.apiUrl}/legal/${slug}`).catch(showErrorToast);
+  return (slug) => openInBrowser(`${config.apiUrl}/legal/${slug}`);
 }

@@ -1,8 +1,6 @@
-import { openBrowserAsync } from 'expo-web-browser';
-
 import { useOrganizerMutation } from '../../hooks/organizer/useOrganizerMutation';
 import { approveRecruiter, rejectRecruiter } from '../../services/api/approvals';
-import { showErrorToast } from '../../stores/toast';
+import { openInBrowser } from '../../services/browser';
 import { formatSchoolLocation, getWebsiteDomain, isEmailAtDomain } from '../../utils/schools';
 import { Badge, Card, Divider, Row, TextLink } from '../ui';
 import { ApplicationDetail, ApplicationHeading } from './ApplicationParts';
@@ -41,7 +39,7 @@ function Evidence({ email, school }) {
         role="link"
         label="Website"
         icon="open-in-new"
-        onPress={() => openBrowserAsync(`https://${domain}`).catch(showErrorToast)}
+        onPress={() => openInBrowser(`https://${domain}`)}
       />
     </Row>
   );

@@ -1,12 +1,5 @@
-import * as Clipboard from 'expo-clipboard';
-
-import { showToast } from '../../stores/toast';
+import { copyText } from '../../services/clipboard';
 import { AppText, Button, Card, Section } from '../ui';
-
-async function copyLobbyDetails(details) {
-  await Clipboard.setStringAsync(details);
-  showToast('Lobby details copied');
-}
 
 /** `details` is empty until an Organizer shares them. */
 export function LobbySection({ details }) {
@@ -26,7 +19,7 @@ export function LobbySection({ details }) {
               icon="content-copy"
               label="Copy"
               aria-label="Copy lobby details"
-              onPress={() => copyLobbyDetails(details)}
+              onPress={() => copyText(details, 'Lobby details copied')}
             />
           </>
         )}

@@ -1,15 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import * as Clipboard from 'expo-clipboard';
 
+import { copyText } from '../../services/clipboard';
 import { getDraft, setDraft } from '../../stores/drafts';
 import { outbox } from '../../stores/outbox';
-import { showToast } from '../../stores/toast';
 import { ActionSheet } from '../ui';
-
-async function copyBody(message) {
-  await Clipboard.setStringAsync(message.body);
-  showToast('Copied');
-}
 
 function moveToDraft({ client_id: clientId, conversation_id: conversationId, body }) {
   setDraft(conversationId, [body, getDraft(conversationId)].filter(Boolean).join('\n'));
@@ -34,7 +28,11 @@ export function MessageMenu({ message, member, canEdit, visible, onClose }) {
         },
         isRefused &&
           canEdit && { label: 'Edit', icon: 'pencil', onPress: () => moveToDraft(message) },
-        { label: 'Copy text', icon: 'content-copy', onPress: () => copyBody(message) },
+        {
+          label: 'Copy text',
+          icon: 'content-copy',
+          onPress: () => copyText(message.body, 'Copied'),
+        },
         isRefused && {
           label: 'Discard',
           icon: 'delete',

@@ -1,9 +1,8 @@
-import { setStringAsync } from 'expo-clipboard';
 import { Linking } from 'react-native';
 
 import { useSupportEmail } from '../../hooks/settings/usePrivacy';
 import { LEGAL_PAGES, useOpenLegalPage } from '../../hooks/useOpenLegalPage';
-import { showToast } from '../../stores/toast';
+import { copyText } from '../../services/clipboard';
 import { ListRow, RowGroup, Section } from '../ui';
 
 const ICONS_BY_SLUG = {
@@ -17,8 +16,7 @@ async function composeEmail(address) {
     await Linking.openURL(`mailto:${address}`);
   } catch {
     // The phone has no mail app.
-    await setStringAsync(address);
-    showToast('Email address copied');
+    await copyText(address, 'Email address copied');
   }
 }
 
