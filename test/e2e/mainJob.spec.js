@@ -1,17 +1,12 @@
 import fs from 'node:fs';
 
-import { expect, generateEmail, generateName, test } from './support';
+import { expect, generateEmail, generateName, sendMessage, test } from './support';
 import { fillRecruiterDetails, onboardPlayer, signInByEmail } from './support/entry';
 
 const DIRECTORY_CSV = `UNITID,INSTNM,CITY,STABBR,WEBADDR,SECTOR,UGOFFER,DEGGRANT,CYACTIVE
 900001,Larkspur State University,Larkspur,OH,www.larkspur.example/,1,1,1,1
 900002,Larkspur Community College,Larkspur,OH,www.lcc.example/,4,1,1,1
 `;
-
-async function sendMessage(page, text) {
-  await page.getByRole('textbox', { name: 'Message' }).fill(text);
-  await page.getByRole('button', { name: 'Send' }).click();
-}
 
 /** The queue is shared with other tests and lists the oldest first, so this may scroll. */
 async function findInQueue(page, locator) {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { connectSocket, expect, goOffline, goOnline, test as base } from './support';
+import { connectSocket, expect, goOffline, goOnline, sendMessage, test as base } from './support';
 
 const test = base.extend({
   /** A player and a verified recruiter, with a conversation that has no messages yet. */
@@ -11,11 +11,6 @@ const test = base.extend({
     await provide({ player, recruiter, conversationId: id, path: `/conversations/${id}` });
   },
 });
-
-async function sendMessage(page, text) {
-  await page.getByRole('textbox', { name: 'Message' }).fill(text);
-  await page.getByRole('button', { name: 'Send' }).click();
-}
 
 async function sendFromSocket(stack, user, conversationId, body) {
   const socket = await connectSocket(stack.socketUrl, user);

@@ -1,4 +1,4 @@
-import { expect, generateName, test } from './support';
+import { clickButton, expect, generateName, test } from './support';
 import { createLiveTournament, createTournament, registerPlayers } from './support/tournaments';
 
 const LIVE_UPDATE_TIMEOUT_MS = 3000;
@@ -12,10 +12,6 @@ const getTag = (user) => user.player.gamer_tag;
 async function fetchScores(players) {
   const users = await Promise.all(players.map((player) => player.api.get('/me')));
   return users.map((user) => user.player.varsity_score);
-}
-
-async function clickButton(page, name) {
-  await page.getByRole('button', { name, exact: true }).click();
 }
 
 function getMatchCard(page, number) {

@@ -1,15 +1,11 @@
 import fs from 'node:fs';
 
-import { expect, findGame, generateName, test } from './support';
+import { clickButton, expect, findGame, generateName, getButton, test } from './support';
 
 const PNG_PIXEL = Buffer.from(
   'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mP8z8BQDwAEhQGAhKmMIQAAAABJRU5ErkJggg==',
   'base64',
 );
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 function getSchoolPath(recruiter) {
   return `/schools/${recruiter.recruiter.school.id}`;
@@ -38,7 +34,7 @@ test('acceptance 11: school filters', async ({
   await expect(schools).toHaveCount(3);
 
   await page.getByRole('checkbox', { name: 'Scholarships' }).click();
-  await getButton(page, 'Game: All games').click();
+  await clickButton(page, 'Game: All games');
   await page.getByRole('radio', { name: 'Overwatch' }).click();
 
   await expect(schools).toHaveText([new RegExp(`${prefix} Both`)]);
@@ -65,16 +61,16 @@ test("a coach's path: opening, search, save, compare, message, export", async ({
   const page = await openApp(coach, getSchoolPath(coach));
 
   await test.step('list an opening', async () => {
-    await getButton(page, 'Add opening').click();
+    await clickButton(page, 'Add opening');
     await page.getByLabel('Game', { exact: true }).selectOption({ label: game.name });
     await page.getByLabel('Minimum rank').selectOption({ label: game.tier_names[8] });
-    await getButton(page, 'Save').click();
+    await clickButton(page, 'Save');
   });
 
   await test.step('search and save', async () => {
-    await getButton(page, `Find players for the ${game.name} opening`).click();
+    await clickButton(page, `Find players for the ${game.name} opening`);
     for (const name of [firstName, secondName]) {
-      await getButton(page, `Save ${name}`).click();
+      await clickButton(page, `Save ${name}`);
       await expect(getButton(page, `Remove ${name} from Saved`)).toBeVisible();
     }
     await expect(page.getByText(lowName)).toHaveCount(0);
@@ -82,18 +78,18 @@ test("a coach's path: opening, search, save, compare, message, export", async ({
 
   await test.step('compare', async () => {
     await page.getByRole('tab', { name: 'Saved' }).click();
-    await getButton(page, 'Compare').click();
+    await clickButton(page, 'Compare');
     await page.getByRole('checkbox', { name: firstName }).click();
     await page.getByRole('checkbox', { name: secondName }).click();
-    await getButton(page, 'Compare 2 players').click();
+    await clickButton(page, 'Compare 2 players');
     await expect(page.getByLabel(`${firstName}, Rank: ${game.tier_names[9]}, best`)).toBeVisible();
   });
 
   await test.step('message', async () => {
     await page.getByRole('button', { name: firstName }).click();
-    await getButton(page, 'Message').click();
+    await clickButton(page, 'Message');
     await page.getByRole('textbox', { name: 'Message' }).fill('We would love to talk.');
-    await getButton(page, 'Send').click();
+    await clickButton(page, 'Send');
     await expect(page.getByText('Delivered')).toBeVisible();
     for (let depth = 3; depth > 0; depth -= 1) await getButton(page, 'Back').last().click();
     await expect(page.getByRole('radio', { name: 'Contacted 1' })).toBeVisible();
@@ -101,7 +97,7 @@ test("a coach's path: opening, search, save, compare, message, export", async ({
 
   await test.step('export', async () => {
     const download = page.waitForEvent('download');
-    await getButton(page, 'Export CSV').click();
+    await clickButton(page, 'Export CSV');
     const csv = fs.readFileSync(await (await download).path(), 'utf8');
     expect(csv).toMatch(/^\uFEFFName,Gamer tag,Stage/);
     expect(csv).toContain(`${firstName},${players[0].player.gamer_tag},Contacted`);
@@ -127,9 +123,9 @@ test('a player who ranks up is new on Recruiter Home until the coach looks', asy
   const page = await openApp(coach, '/');
   await expect(page.getByText('New in Top tier')).toBeVisible();
 
-  await getButton(page, 'See all new players').click();
+  await clickButton(page, 'See all new players');
   await expect(page.getByText(/Newly matching since you last looked/)).toBeVisible();
-  await getButton(page, 'Back').click();
+  await clickButton(page, 'Back');
 
   await expect(page.getByText("You're all caught up")).toBeVisible();
 });
@@ -141,7 +137,7 @@ test('a follow reaches the coach, and the coach’s look reaches the player', as
 }) => {
   const [coach, user] = [await createVerifiedRecruiter(), await createPlayer()];
   const playerPage = await openApp(user, getSchoolPath(coach));
-  await getButton(playerPage, 'Follow').click();
+  await clickButton(playerPage, 'Follow');
   await expect(playerPage.getByText(/Its coaches can see your interest/)).toBeVisible();
 
   const coachPage = await openApp(coach, '/');
@@ -165,7 +161,7 @@ test('a coach is refused a non-image, then uploads a logo', async ({
   const page = await openApp(await createVerifiedRecruiter(), '/my-school/edit');
   async function pickLogo(buffer) {
     const fileChooser = page.waitForEvent('filechooser');
-    await getButton(page, 'Add logo').click();
+    await clickButton(page, 'Add logo');
     await (await fileChooser).setFiles({ name: 'logo.png', mimeType: 'image/png', buffer });
   }
 

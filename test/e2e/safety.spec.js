@@ -3,14 +3,13 @@ import fs from 'node:fs';
 import path from 'node:path';
 
 import { uploadClip, waitForProcessing, writeVideo } from '../stack/clips';
-import { connectSocket, expect, generateName, goOffline, test } from './support';
+import { clickButton, connectSocket, expect, generateName, goOffline, test } from './support';
 import { createLiveTournament } from './support/tournaments';
 
-const pressButton = (page, name) => page.getByRole('button', { name }).click();
 const getVisibleText = (page, text) => page.getByText(text).filter({ visible: true }).first();
 
 /** Resolves to the conversation's path. */
-async function sendMessage(stack, sender, recipient, body) {
+async function startConversation(stack, sender, recipient, body) {
   const { id } = await sender.api.post('/conversations', { member_id: recipient.id });
   const socket = await connectSocket(stack.socketUrl, sender);
   socket.send({ type: 'message.send', client_id: randomUUID(), conversation_id: id, body });
@@ -34,7 +33,7 @@ test('acceptance 12: account deletion', async ({
   const { matches } = await createLiveTournament(organizer, [player, await createPlayer()]);
   await organizer.api.post(`/matches/${matches[0].id}/result`, { score_a: 2, score_b: 0 });
   await runManageCommand('recompute_national_ranks');
-  await sendMessage(stack, player, recruiter, 'Thanks for your time');
+  await startConversation(stack, player, recruiter, 'Thanks for your time');
   const listPlayerIds = async (route) =>
     (await recruiter.api.get(route, { state: 'GU' })).results.map((row) => row.id);
   expect(await listPlayerIds('/rankings')).toContain(player.id);
@@ -43,9 +42,9 @@ test('acceptance 12: account deletion', async ({
   await expect(getVisibleText(recruiterPage, player.player.display_name)).toBeVisible();
 
   const page = await openApp(player, '/settings');
-  await pressButton(page, 'Delete account');
+  await clickButton(page, 'Delete account');
   await page.getByRole('checkbox').click();
-  await pressButton(page, 'Delete my account');
+  await clickButton(page, 'Delete my account');
 
   await expect(page.getByText('Your account is deleted')).toBeVisible();
   await expect(getVisibleText(recruiterPage, 'Deleted user')).toBeVisible();
@@ -64,24 +63,24 @@ test('a reported message leads to a suspension, whose reason the sender sees', a
   const player = await createPlayer();
   const name = generateName('Coach');
   const recruiter = await createVerifiedRecruiter({ display_name: name });
-  const conversationPath = await sendMessage(stack, recruiter, player, 'Pay me for a tryout');
+  const conversationPath = await startConversation(stack, recruiter, player, 'Pay me for a tryout');
   const recruiterPage = await openApp(recruiter);
 
   const page = await openApp(player, conversationPath);
-  await pressButton(page, /Pay me for a tryout/);
-  await pressButton(page, /Report/);
+  await clickButton(page, /Pay me for a tryout/);
+  await clickButton(page, /Report/);
   await page.getByRole('radio', { name: 'Scam or spam' }).click();
-  await pressButton(page, 'Send report');
+  await clickButton(page, 'Send report');
   await expect(page.getByText(/Report sent/)).toBeVisible();
 
   const organizerPage = await openApp(organizer, '/reports');
-  await pressButton(organizerPage, name);
+  await clickButton(organizerPage, name);
   await expect(organizerPage.getByText('Pay me for a tryout')).toBeVisible();
-  await pressButton(organizerPage, 'Take action');
+  await clickButton(organizerPage, 'Take action');
   await organizerPage.getByRole('checkbox', { name: 'Remove the message' }).click();
   await organizerPage.getByRole('checkbox', { name: /Suspend/ }).click();
   await organizerPage.getByRole('textbox', { name: 'Reason' }).fill('Asking a player for money');
-  await pressButton(organizerPage, 'Confirm');
+  await clickButton(organizerPage, 'Confirm');
 
   await expect(recruiterPage.getByText(/Asking a player for money/)).toBeVisible();
   await expect(getVisibleText(page, 'Removed by FirstPick')).toBeVisible();
@@ -92,7 +91,7 @@ test('a player exports their data', async ({ createPlayer, openApp }) => {
   const page = await openApp(player, '/settings');
 
   const downloadPromise = page.waitForEvent('download');
-  await pressButton(page, /Export my data/);
+  await clickButton(page, /Export my data/);
 
   const dataExport = JSON.parse(fs.readFileSync(await (await downloadPromise).path(), 'utf8'));
   expect(dataExport.sections.player_profile[0].gamer_tag).toBe(player.player.gamer_tag);
@@ -108,9 +107,9 @@ test('the deletion page works without the app', async ({
   await page.goto(`${stack.apiUrl}/legal/delete-account`);
 
   await page.getByLabel('The email you sign in with').fill(player.email);
-  await pressButton(page, 'Email me a code');
+  await clickButton(page, 'Email me a code');
   await page.getByLabel('Code').fill(await getSignInCode(player.email));
-  await pressButton(page, 'Delete my account');
+  await clickButton(page, 'Delete my account');
 
   await expect(page.getByRole('heading', { name: 'Your account is deleted' })).toBeVisible();
   expect((await player.api.request('GET', '/me')).status).toBe(401);
@@ -122,7 +121,7 @@ test('deleting offline says so and keeps the account', async ({ createPlayer, op
   await page.getByRole('checkbox').click();
   await goOffline(page);
 
-  await pressButton(page, 'Delete my account');
+  await clickButton(page, 'Delete my account');
 
   await expect(page.getByRole('alert').filter({ hasText: "You're offline" }).last()).toBeVisible();
   expect((await player.api.request('GET', '/me')).status).toBe(200);

@@ -1,7 +1,5 @@
-import { expect, goOffline, goOnline, test } from './support';
+import { clickButton, expect, goOffline, goOnline, test } from './support';
 import { createLiveTournament, createTournament } from './support/tournaments';
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 test('acceptance 6: registration needs a game entry', async ({
   createPlayer,
@@ -13,16 +11,16 @@ test('acceptance 6: registration needs a game entry', async ({
   const path = `/tournaments/${tournament.id}`;
   const page = await openApp(player, path);
 
-  await getButton(page, 'Register').click();
+  await clickButton(page, 'Register');
 
   await expect(page.getByText('Add Valorant to register')).toBeVisible();
   expect((await player.api.get(path)).registration).toBeNull();
 
-  await getButton(page, 'Add Valorant').click();
+  await clickButton(page, 'Add Valorant');
   await page.getByLabel('Rank', { exact: true }).selectOption({ label: 'Gold' });
-  await getButton(page, 'Save game').click();
-  await getButton(page, 'Register').click();
-  await getButton(page, 'Confirm registration').click();
+  await clickButton(page, 'Save game');
+  await clickButton(page, 'Register');
+  await clickButton(page, 'Confirm registration');
 
   await expect(page.getByText("You're registered", { exact: true })).toBeVisible();
   expect((await player.api.get(path)).registration.status).toBe('registered');
@@ -38,9 +36,9 @@ test("a player sees the opponent's score report arrive", async ({
   const path = `/matches/${matches[0].id}`;
   const page = await openApp(player, path);
 
-  await getButton(page, 'Report score').click();
+  await clickButton(page, 'Report score');
   await page.getByRole('textbox', { name: `Score of ${matches[0].gamer_tag_a}` }).fill('2');
-  await getButton(page, 'Send score').click();
+  await clickButton(page, 'Send score');
   await expect(page.getByText('Your score is in')).toBeVisible();
   await opponent.api.post(`${path}/score-report`, { score_a: 2, score_b: 0 });
 

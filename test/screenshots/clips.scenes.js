@@ -2,13 +2,21 @@ import fs from 'node:fs';
 
 import { fillClipDetails, pickVideo } from '../e2e/support/clips';
 import { writeVideo } from '../stack/clips';
-import { capture, expect, goOffline, restoreApi, stallApi, stubApi, test } from './support';
+import {
+  capture,
+  clickFirstButton,
+  expect,
+  goOffline,
+  restoreApi,
+  stallApi,
+  stubApi,
+  test,
+} from './support';
 
 const CLIPS_API = /^\/players\/[^/]+\/clips$/;
 const LONG_TITLE = 'The most unbelievable one-versus-five retake of the whole regional qualifier';
 
 const listClips = async (user) => (await user.api.get(`/players/${user.id}/clips`)).results;
-const pressButton = (page, name) => page.getByRole('button', { name }).click();
 
 test('highlights', async ({ captureStates, demo }) => {
   await captureStates('highlights', {
@@ -44,25 +52,25 @@ test('tiles and menus', async ({ demo, openApp }) => {
   });
   await capture(page, 'tiles');
 
-  await pressButton(page, /Upload failed$/);
+  await clickFirstButton(page, /Upload failed$/);
   await capture(page, 'menu-failed');
-  await pressButton(page, 'Close');
+  await clickFirstButton(page, 'Close');
 
-  await pressButton(page, `Options for ${LONG_TITLE}`);
-  await pressButton(page, 'Rename');
+  await clickFirstButton(page, `Options for ${LONG_TITLE}`);
+  await clickFirstButton(page, 'Rename');
   await capture(page, 'rename');
 });
 
 test('playback', async ({ demo, openApp }) => {
   const page = await openApp(demo.recruiter, `/players/${demo.player.id}/clips`);
-  await pressButton(page, /^Play 1v4/);
+  await clickFirstButton(page, /^Play 1v4/);
   await expect(page.locator('video')).toHaveJSProperty('paused', false);
   await page.locator('video').evaluate((video) => video.pause());
   await capture(page, 'playback');
 
-  await pressButton(page, 'Back');
+  await clickFirstButton(page, 'Back');
   await stubApi(page, /^\/media\//, {}, 404);
-  await pressButton(page, /^Play Opening/);
+  await clickFirstButton(page, /^Play Opening/);
   await expect(page.getByText("This clip won't play")).toBeVisible();
   await capture(page, 'playback-error');
 });
@@ -80,7 +88,7 @@ test('upload form', async ({ demo, openApp }) => {
   await page.getByLabel('Video link').fill('youtu.be/aB3_dE6-gH9');
   await fillClipDetails(page);
   await goOffline(page);
-  await pressButton(page, 'Add clip');
+  await clickFirstButton(page, 'Add clip');
   await capture(page, 'link-offline');
 });
 
@@ -91,19 +99,19 @@ test('upload progress', async ({ createPlayer, demo, openApp }) => {
   await pickVideo(page, { name: 'ace.mp4', mimeType: 'video/mp4', buffer });
   await fillClipDetails(page);
   await stallApi(page, '/clips');
-  await pressButton(page, 'Upload clip');
+  await clickFirstButton(page, 'Upload clip');
   await expect(page.getByRole('heading', { name: 'Uploading' })).toBeVisible();
   await capture(page, 'upload-progress');
 
-  await pressButton(page, 'Cancel upload');
+  await clickFirstButton(page, 'Cancel upload');
   await restoreApi(page);
   await stubApi(page, '/clips', {}, 500);
-  await pressButton(page, 'Upload clip');
+  await clickFirstButton(page, 'Upload clip');
   await expect(page.getByText('Upload failed')).toBeVisible();
   await capture(page, 'upload-failed');
 
   await restoreApi(page);
-  await pressButton(page, 'Retry upload');
+  await clickFirstButton(page, 'Retry upload');
   await expect(page.getByText('+50', { exact: true }).filter({ visible: true })).toBeVisible();
   await capture(page, 'upload-ready');
 });

@@ -1,18 +1,16 @@
 import * as entry from '../e2e/support/entry';
-import { capture, expect, generateName, stubApi, test } from './support';
-
-const clickButton = (page, name) => page.getByRole('button', { name }).click();
+import { capture, clickFirstButton, expect, generateName, stubApi, test } from './support';
 
 test('sign-in', async ({ openApp }) => {
   const page = await openApp(null);
   await capture(page, 'welcome');
 
-  await clickButton(page, 'Continue with email');
+  await clickFirstButton(page, 'Continue with email');
   await capture(page, 'email');
 
   await stubApi(page, '/auth/code/request', null, 204);
   await page.getByRole('textbox', { name: 'Email' }).fill('maya.okafor@example.com');
-  await clickButton(page, 'Send code');
+  await clickFirstButton(page, 'Send code');
   await entry.getCodeInput(page).fill('482');
   await capture(page, 'code');
 
@@ -39,7 +37,7 @@ test('player onboarding', async ({ openApp, signIn, demo }) => {
   const page = await openApp(await signIn());
   await capture(page, 'role');
 
-  await clickButton(page, /I'm a player/);
+  await clickFirstButton(page, /I'm a player/);
   await capture(page, 'player-birth');
 
   await entry.fillBirthStep(page);
@@ -73,15 +71,15 @@ test('recruiter onboarding', async ({ openApp, signIn }) => {
   await expect(page.getByText('No college matches')).toBeVisible();
   await capture(page, 'school-picker-empty');
 
-  await clickButton(page, 'Request this school');
+  await clickFirstButton(page, 'Request this school');
   await capture(page, 'school-request');
 
-  await clickButton(page, 'Close');
+  await clickFirstButton(page, 'Close');
   await searchBox.fill('larks');
   await expect(page.getByText('Larkspur Community College')).toBeVisible();
   await capture(page, 'school-picker-results');
 
-  await clickButton(page, /Eastgate Campus/);
+  await clickFirstButton(page, /Eastgate Campus/);
   await entry.fillRecruiterDetails(page, 'Riley Bell');
   await capture(page, 'recruiter-details');
 });
@@ -91,7 +89,7 @@ test('application status', async ({ openApp, demo }) => {
 
   const page = await openApp(demo.rejectedRecruiter);
   await capture(page, 'recruiter-rejected');
-  await clickButton(page, 'Apply again');
+  await clickFirstButton(page, 'Apply again');
   await capture(page, 'recruiter-apply-again');
 });
 
@@ -105,8 +103,8 @@ test('approvals', async ({ captureStates, openApp, demo }) => {
 
   const page = await openApp(demo.organizer, '/approvals?tab=schools');
   await capture(page, 'approvals-schools');
-  await clickButton(page, /Reject Pinnacle/);
-  await clickButton(page, 'Not a college');
+  await clickFirstButton(page, /Reject Pinnacle/);
+  await clickFirstButton(page, 'Not a college');
   await capture(page, 'approvals-reject');
 });
 
@@ -114,7 +112,7 @@ test('games', async ({ captureStates, openApp, demo }) => {
   await captureStates('games', { user: demo.organizer, path: '/games', api: '/games' });
 
   const page = await openApp(demo.organizer, '/games');
-  await clickButton(page, /Valorant/);
+  await clickFirstButton(page, /Valorant/);
   await capture(page, 'game-editor');
   await page.getByRole('button', { name: 'Add a role' }).scrollIntoViewIfNeeded();
   await capture(page, 'game-editor-roles');

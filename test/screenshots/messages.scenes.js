@@ -1,14 +1,9 @@
-import { capture, expect, goOffline, goOnline, stubApi, test } from './support';
+import { capture, expect, goOffline, goOnline, sendMessage, stubApi, test } from './support';
 
 async function findConversation(user, memberName) {
   const { results } = await user.api.get('/conversations');
   const { id } = results.find(({ member }) => member.display_name === memberName);
   return `/conversations/${id}`;
-}
-
-async function sendMessage(page, text) {
-  await page.getByRole('textbox', { name: 'Message' }).fill(text);
-  await page.getByRole('button', { name: 'Send' }).click();
 }
 
 test('inbox', async ({ captureStates, demo, openApp }) => {

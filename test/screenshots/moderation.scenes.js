@@ -1,6 +1,4 @@
-import { capture, test } from './support';
-
-const pressButton = (page, name) => page.getByRole('button', { name }).first().click();
+import { capture, clickFirstButton, test } from './support';
 
 async function getReportPath(organizer, targetType) {
   const { results } = await organizer.api.get('/reports', { status: 'open' });
@@ -13,8 +11,8 @@ test('console', async ({ captureStates, organizer }) => {
 
 test('file a report', async ({ demo, openApp }) => {
   const page = await openApp(demo.recruiter, `/players/${demo.player.id}`);
-  await pressButton(page, /More/);
-  await pressButton(page, /Report/);
+  await clickFirstButton(page, /More/);
+  await clickFirstButton(page, /Report/);
   await page.getByRole('radio', { name: 'Fake profile or stats' }).click();
   await capture(page, 'file-report');
 });
@@ -33,7 +31,7 @@ test('report', async ({ captureStates, openApp, organizer }) => {
   await captureStates('report', { user: organizer, path, api: path });
   const page = await openApp(organizer, await getReportPath(organizer, 'clip'));
   await capture(page, 'report-clip');
-  await pressButton(page, 'Take action');
+  await clickFirstButton(page, 'Take action');
   await capture(page, 'report-action');
 });
 
@@ -51,7 +49,7 @@ test('user', async ({ captureStates, demo, openApp, organizer }) => {
   await captureStates('user', { user: organizer, path, api: path });
   const page = await openApp(organizer, `/users/${demo.recruiter.id}`);
   await capture(page, 'user-recruiter');
-  await pressButton(page, 'Suspend account');
+  await clickFirstButton(page, 'Suspend account');
   await capture(page, 'user-suspend');
 });
 

@@ -1,8 +1,6 @@
-import { capture, expect, findGame, test } from './support';
+import { capture, clickFirstButton, expect, findGame, test } from './support';
 
 const EMPTY_RANKINGS = { results: [], next: null, computed_at: null };
-
-const pressButton = (page, name) => page.getByRole('button', { name }).first().click();
 
 async function findLongNamePlayer(recruiter) {
   const { results } = await recruiter.api.get('/players', { q: 'Maximiliano' });
@@ -32,7 +30,7 @@ test('score history', async ({ captureStates, demo, openApp }) => {
     empty: true,
   });
   const page = await openApp(demo.player, '/score');
-  await pressButton(page, 'How scoring works');
+  await clickFirstButton(page, 'How scoring works');
   await capture(page, 'score-rules');
 });
 
@@ -59,13 +57,13 @@ test('search', async ({ captureStates, demo }) => {
 
 test('search filters', async ({ demo, openApp }) => {
   const page = await openApp(demo.recruiter, '/players');
-  await pressButton(page, 'Filters');
+  await clickFirstButton(page, 'Filters');
   await page.getByLabel('Game', { exact: true }).selectOption({ label: 'Valorant' });
   await page.getByLabel('Minimum rank').selectOption({ label: 'Ascendant' });
   await page.getByLabel('Minimum GPA').fill('3');
   await expect(page.getByRole('button', { name: /^Show \d/ })).toBeVisible();
   await capture(page, 'search-filters');
-  await pressButton(page, /^Show/);
+  await clickFirstButton(page, /^Show/);
   await capture(page, 'search-filtered');
 });
 
@@ -87,7 +85,7 @@ test('profile editor', async ({ demo, openApp }) => {
   await capture(page, 'edit-profile');
   await page.getByRole('button', { name: 'Add a game' }).scrollIntoViewIfNeeded();
   await capture(page, 'edit-profile-games');
-  await pressButton(page, 'Preview what a coach sees');
+  await clickFirstButton(page, 'Preview what a coach sees');
   await capture(page, 'profile-preview');
 });
 

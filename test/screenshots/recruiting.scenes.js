@@ -1,8 +1,4 @@
-import { capture, stubApi, test } from './support';
-
-function clickButton(page, name) {
-  return page.getByRole('button', { name }).first().click();
-}
+import { capture, clickFirstButton, stubApi, test } from './support';
 
 async function captureFrom(page, heading, name) {
   const element = page.getByRole('heading', { name: heading }).first();
@@ -29,7 +25,7 @@ test('school profile', async ({ captureStates, demo, openApp }) => {
 
   const page = await openApp(demo.player, path);
   await captureFrom(page, 'Recruiters', 'school-end');
-  await clickButton(page, 'Message');
+  await clickFirstButton(page, 'Message');
   await capture(page, 'school-recruiter-chooser');
 });
 
@@ -43,7 +39,7 @@ test('school without recruiters', async ({ demo, openApp }) => {
 test('my school', async ({ demo, openApp }) => {
   const page = await openApp(demo.recruiter, getSchoolPath(demo.recruiter));
   await captureFrom(page, 'Openings', 'my-school');
-  await clickButton(page, 'Edit the Valorant opening');
+  await clickFirstButton(page, 'Edit the Valorant opening');
   await capture(page, 'opening-editor');
   await capture(await openApp(demo.recruiter, '/my-school/edit'), 'school-editor');
   await capture(
@@ -85,12 +81,12 @@ test('pipeline', async ({ captureStates, demo, openApp }) => {
 
 test('compare', async ({ demo, openApp }) => {
   const page = await openApp(demo.recruiter, '/saved');
-  await clickButton(page, 'Compare');
+  await clickFirstButton(page, 'Compare');
   await page.getByRole('checkbox').first().click();
   await page.getByRole('checkbox').nth(1).click();
   await capture(page, 'compare-picker');
   await page.getByRole('checkbox').nth(2).click();
-  await clickButton(page, 'Compare 3 players');
+  await clickFirstButton(page, 'Compare 3 players');
   await capture(page, 'compare');
   await captureFrom(page, 'Head to head', 'compare-games');
 });
@@ -98,13 +94,13 @@ test('compare', async ({ demo, openApp }) => {
 test('saved searches', async ({ demo, openApp }) => {
   const page = await openApp(demo.recruiter, '/saved?view=searches');
   await capture(page, 'searches');
-  await clickButton(page, 'Edit Rocket League seniors');
+  await clickFirstButton(page, 'Edit Rocket League seniors');
   await capture(page, 'search-editor');
   await capture(await openApp(demo.newRecruiter, '/saved?view=searches'), 'searches-empty');
 
   const schoolPage = await openApp(demo.recruiter, getSchoolPath(demo.recruiter));
-  await clickButton(schoolPage, 'Find players for the Valorant opening');
+  await clickFirstButton(schoolPage, 'Find players for the Valorant opening');
   await capture(schoolPage, 'opening-search');
-  await clickButton(schoolPage, 'Save search');
+  await clickFirstButton(schoolPage, 'Save search');
   await capture(schoolPage, 'save-search');
 });

@@ -3,9 +3,7 @@ import {
   createTournament,
   registerPlayers,
 } from '../e2e/support/tournaments';
-import { capture, expect, test } from './support';
-
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
+import { capture, clickButton, expect, test } from './support';
 
 async function getTournamentPath(demo, name) {
   const { results } = await demo.organizer.api.get('/tournaments');
@@ -37,14 +35,14 @@ test('list states', async ({ captureStates, demo }) => {
 
 test('list tabs', async ({ demo, openApp }) => {
   const page = await openApp(demo.player, '/tournaments');
-  await pressButton(page, 'Register: Spring Showcase');
+  await clickButton(page, 'Register: Spring Showcase');
   await expect(page.getByText('Confirm registration')).toBeVisible();
   await capture(page, 'register-confirmation');
-  await pressButton(page, 'Cancel');
-  await pressButton(page, 'Register: Midlane Masters');
+  await clickButton(page, 'Cancel');
+  await clickButton(page, 'Register: Midlane Masters');
   await expect(page.getByText('Not now')).toBeVisible();
   await capture(page, 'register-game-required');
-  await pressButton(page, 'Not now');
+  await clickButton(page, 'Not now');
   for (const name of ['Live', 'Past']) {
     await page.getByRole('tab', { name }).click();
     await capture(page, `list-${name.toLowerCase()}`);
@@ -63,7 +61,7 @@ test('detail sections', async ({ demo, openApp }) => {
   await capture(page, 'detail-rules');
   await page.getByRole('button', { name: 'See all: Scouting schools' }).click();
   await capture(page, 'scouting-schools');
-  await pressButton(page, 'Back');
+  await clickButton(page, 'Back');
   await scrollToText(page, /^Players · /);
   await capture(page, 'detail-players');
 });
@@ -107,7 +105,7 @@ test('bracket of 256', async ({ demo, openApp }) => {
   await capture(page, 'bracket-256-first-round');
   await showRound(page, 'Semifinals');
   await capture(page, 'bracket-256-semifinals');
-  await pressButton(page, 'My match');
+  await clickButton(page, 'My match');
   await expect(ownCard).toBeInViewport();
   await capture(page, 'bracket-256-my-match');
 });
@@ -138,7 +136,7 @@ test('home and profile', async ({ demo, openApp }) => {
   const profilePage = await openApp(demo.recruiter, `/players/${demo.player.id}`);
   await scrollToText(profilePage, 'Tournament history');
   await capture(profilePage, 'profile-history');
-  await pressButton(profilePage, 'See all: Tournament history');
+  await clickButton(profilePage, 'See all: Tournament history');
   await capture(profilePage, 'history');
 });
 
@@ -154,7 +152,7 @@ test('last spot', async ({ createPlayer, organizer, openApp }) => {
   ]);
   const page = await openApp(await createPlayer(), `/tournaments/${tournament.id}`);
   await capture(page, 'detail-long-name');
-  await pressButton(page, 'Register');
+  await clickButton(page, 'Register');
   await expect(page.getByText(/last spot/)).toBeVisible();
   await capture(page, 'register-last-spot');
   await organizer.api.post(`/tournaments/${tournament.id}/cancel`);
@@ -167,20 +165,20 @@ test('report and dispute', async ({ createPlayer, organizer, openApp }) => {
   await opponent.api.post(`${path}/score-report`, { score_a: 2, score_b: 1 });
   const page = await openApp(player, path);
 
-  await pressButton(page, 'Report score');
-  await pressButton(page, `Raise the score of ${matches[0].gamer_tag_b}`);
+  await clickButton(page, 'Report score');
+  await clickButton(page, `Raise the score of ${matches[0].gamer_tag_b}`);
   await capture(page, 'match-report-score');
-  await pressButton(page, 'Send score');
+  await clickButton(page, 'Send score');
   await expect(page.getByText('Your scores differ')).toBeVisible();
   await capture(page, 'match-scores-differ');
 
   await organizer.api.post(`${path}/result`, { score_a: 2, score_b: 1 });
   await expect(page.getByText(/left to dispute/)).toBeVisible();
   await capture(page, 'match-done');
-  await pressButton(page, 'Dispute result');
-  await pressButton(page, 'Wrong score');
+  await clickButton(page, 'Dispute result');
+  await clickButton(page, 'Wrong score');
   await capture(page, 'match-dispute');
-  await pressButton(page, 'Send dispute');
+  await clickButton(page, 'Send dispute');
   await expect(page.getByText('You disputed this result')).toBeVisible();
   await capture(page, 'match-disputed');
   await organizer.api.post(`/tournaments/${id}/cancel`);

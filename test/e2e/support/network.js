@@ -13,7 +13,7 @@ export async function controlNetwork(context, stack) {
 }
 
 /** Closes the page's WebSockets and leaves it online. */
-export async function dropSockets(page) {
+async function dropSockets(page) {
   for (const { socket, server } of networks.get(page.context()).connections.splice(0)) {
     await socket.close(ABNORMAL_CLOSURE);
     // The relay's side is a browser WebSocket, which may not send the code 1006.

@@ -10,6 +10,11 @@ import { capture } from './capture';
 export * from '../../e2e/support/helpers';
 export { capture };
 
+/** Clicks the first button whose name contains `name`. The demo world repeats many. */
+export async function clickFirstButton(page, name) {
+  await page.getByRole('button', { name }).first().click();
+}
+
 /** An address gets 5 codes an hour, so sessions are kept in a file that outlives a worker. */
 async function signInDemoAccounts(stack) {
   const sessionsPath = path.join(stack.dataDirectory, 'demo-sessions.json');
