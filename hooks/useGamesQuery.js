@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { fetchGames } from '../services/api/games';
 
-export const GAMES_QUERY_KEY = ['games'];
+const GAMES_QUERY_KEY = ['games'];
 const GAMES_STALE_TIME_MS = 10 * 60 * 1000;
 
 /** `data` is the array of all games. */

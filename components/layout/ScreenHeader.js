@@ -5,11 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BAR_MAX_FONT_SCALE, sizes, spacing } from '../../styles';
 import { AppText, IconButton } from '../ui';
 
-/**
- * The bar of a stack screen. `children` replace the centred `title`, `right` holds icon buttons, and
- * `onBack` replaces going back.
- */
-export function ScreenHeader({ title, right, onBack, backgroundColor, children }) {
+/** The bar of a stack screen. `children` replace the centred `title`, and `right` holds icon buttons. */
+export function ScreenHeader({ title, right, backgroundColor, children }) {
   const navigation = useNavigation();
   const route = useRoute();
   const isFirstScreen = useNavigationState((state) => state.routes[0].key === route.key);
@@ -18,12 +15,8 @@ export function ScreenHeader({ title, right, onBack, backgroundColor, children }
   return (
     <View style={[styles.header, { paddingTop: insets.top + spacing.xs, backgroundColor }]}>
       <View style={styles.side}>
-        {(onBack || !isFirstScreen) && (
-          <IconButton
-            icon="arrow-left"
-            label="Back"
-            onPress={() => (onBack ? onBack() : navigation.goBack())}
-          />
+        {!isFirstScreen && (
+          <IconButton icon="arrow-left" label="Back" onPress={() => navigation.goBack()} />
         )}
       </View>
       <View style={styles.center}>

@@ -3,6 +3,7 @@ import { useController } from 'react-hook-form';
 import { Field } from '../forms';
 import { Icon, ListRow, RowGroup } from '../ui';
 
+const LABEL = 'Who can see your profile';
 const VISIBILITY_OPTIONS = [
   {
     value: 'recruiters',
@@ -20,7 +21,7 @@ const VISIBILITY_OPTIONS = [
 
 export function VisibilityChoice({ value, onChange }) {
   return (
-    <RowGroup role="radiogroup" aria-label="Who can see your profile">
+    <RowGroup role="radiogroup" aria-label={LABEL}>
       {VISIBILITY_OPTIONS.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -48,7 +49,7 @@ export function VisibilityChoice({ value, onChange }) {
   );
 }
 
-export function VisibilityField({ control, label = 'Who can see your profile' }) {
+export function VisibilityField({ control }) {
   const { field, fieldState } = useController({
     control,
     name: 'visibility',
@@ -56,7 +57,7 @@ export function VisibilityField({ control, label = 'Who can see your profile' })
   });
 
   return (
-    <Field label={label} error={fieldState.error?.message}>
+    <Field label={LABEL} error={fieldState.error?.message}>
       <VisibilityChoice value={field.value} onChange={field.onChange} />
     </Field>
   );

@@ -8,7 +8,7 @@ import { useCurrentUser } from '../useCurrentUser';
 import { usePagedQuery } from '../usePagedQuery';
 
 /** The prefix of the queries about the player's own score. */
-export const SCORE_QUERY_KEY = ['score'];
+const SCORE_QUERY_KEY = ['score'];
 
 export function useScoreSummaryQuery() {
   return useQuery({

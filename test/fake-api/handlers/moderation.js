@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { findOrRefuse, paginate } from '../replies';
 
-export function buildUserSummary(overrides) {
+function buildUserSummary(overrides) {
   return { id: randomUUID(), name: 'Maya O.', role: 'player', status: 'active', ...overrides };
 }
 
