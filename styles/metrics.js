@@ -9,6 +9,7 @@ export const motion = {
   pressedOpacity: 0.8,
   pressSpring: { damping: 20, stiffness: 400, mass: 0.6 },
   fadeDurationMs: 180,
+  toastDurationMs: 4_000,
 };
 
 export const DISABLED_OPACITY = 0.45;

@@ -4,12 +4,10 @@ import Animated, { SlideInUp, SlideOutUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { hideToast, useToastStore } from '../../stores/toast';
-import { colors, radii, sizes, spacing, tones } from '../../styles';
+import { colors, motion, radii, sizes, spacing, tones } from '../../styles';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { TONE_ICONS } from './Notice';
-
-export const TOAST_DURATION_MS = 4_000;
 
 /** Renders the toast of `showToast`. App mounts it once. */
 export function ToastHost() {
@@ -19,7 +17,7 @@ export function ToastHost() {
   useEffect(() => {
     if (!toast) return undefined;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(hideToast, TOAST_DURATION_MS);
+    const timer = setTimeout(hideToast, motion.toastDurationMs);
     return () => clearTimeout(timer);
   }, [toast]);
 

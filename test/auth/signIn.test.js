@@ -11,6 +11,7 @@ import {
   buildPlayerUser,
   fakeApi,
   fillField,
+  freezeDate,
   getCurrentRoute,
   press,
   renderApp,
@@ -155,6 +156,7 @@ describe('code', () => {
   });
 
   it('sends a new code and then waits before the next', async () => {
+    freezeDate();
     await openCodeScreen('I already have a code');
 
     await press('Send a new code');

@@ -4,10 +4,10 @@ import { BackHandler, Platform } from 'react-native';
 
 import { ErrorBoundary } from '../../components/layout/ErrorBoundary';
 import { ActionSheet, AppText, Button } from '../../components/ui';
-import { TOAST_DURATION_MS } from '../../components/ui/ToastHost';
 import { useConfirm } from '../../hooks/useConfirm';
 import { createOfflineError } from '../../services/api/errors';
 import { showErrorToast, showToast } from '../../stores/toast';
+import { motion } from '../../styles';
 import { press, renderComponent, runAction } from '../support';
 
 describe('ActionSheet', () => {
@@ -90,7 +90,7 @@ describe('toast', () => {
     act(() => showErrorToast(createOfflineError()));
     expect(screen.getByRole('alert')).toHaveTextContent(/You're offline/);
 
-    act(() => jest.advanceTimersByTime(TOAST_DURATION_MS));
+    act(() => jest.advanceTimersByTime(motion.toastDurationMs));
 
     expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
   });

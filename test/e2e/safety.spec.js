@@ -74,7 +74,7 @@ test('a reported message leads to a suspension, whose reason the sender sees', a
   await expect(page.getByText(/Report sent/)).toBeVisible();
 
   const organizerPage = await openApp(organizer, '/reports');
-  await clickButton(organizerPage, name);
+  await clickButton(organizerPage, new RegExp(name));
   await expect(organizerPage.getByText('Pay me for a tryout')).toBeVisible();
   await clickButton(organizerPage, 'Take action');
   await organizerPage.getByRole('checkbox', { name: 'Remove the message' }).click();

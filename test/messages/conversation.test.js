@@ -11,6 +11,7 @@ import {
   emitSocketFrame,
   fakeApi,
   fillField,
+  freezeDate,
   getCurrentRoute,
   press,
   runAction,
@@ -29,6 +30,7 @@ beforeEach(() => {
 afterEach(() => focusManager.setFocused(undefined));
 
 it('shows the verified recruiter, the safety note and one separator per day', async () => {
+  freezeDate();
   createMessage(conversation, { sent_at: '2020-03-05T12:00:00Z' });
   createMessage(conversation);
   createMessage(conversation);

@@ -3,7 +3,15 @@ import { subDays } from 'date-fns';
 
 import { refreshCurrentUser } from '../../services/session';
 import { buildScoreEvent } from '../fake-api/handlers/scores';
-import { buildPlayerUser, fakeApi, getCurrentRoute, press, renderApp, runAction } from '../support';
+import {
+  buildPlayerUser,
+  fakeApi,
+  freezeDate,
+  getCurrentRoute,
+  press,
+  renderApp,
+  runAction,
+} from '../support';
 
 async function openHome(scoreSummary = {}) {
   fakeApi.state.scoreSummary = scoreSummary;
@@ -52,6 +60,7 @@ describe('Player Home', () => {
   });
 
   it('shows the score of the day selected on the chart', async () => {
+    freezeDate();
     await openHome({
       history: [
         { at: subDays(Date.now(), 30).toISOString(), score: 1300 },

@@ -6,6 +6,7 @@ import { buildRankingRow } from '../fake-api/handlers/scores';
 import {
   buildPlayerUser,
   fakeApi,
+  freezeDate,
   getCurrentRoute,
   press,
   renderApp,
@@ -36,6 +37,7 @@ describe('rankings', () => {
   });
 
   it('shows when the ranks were computed', async () => {
+    freezeDate();
     await openRankings();
 
     const expectedText = `Updated ${formatTime(fakeApi.state.rankingsComputedAt)}`;

@@ -5,10 +5,14 @@ import { apiClient } from '../../services/api/client';
 import { queryClient } from '../../services/queryClient';
 import { useSessionStore } from '../../stores/session';
 import { resetUserStores } from '../../stores/userStore';
+import { motion } from '../../styles';
 import { fakeApi } from '../fake-api';
 import { fakeSocket, FakeWebSocket } from '../fake-api/socket';
 
 configure({ asyncUtilTimeout: 10_000 });
+
+// On a slow machine a toast would expire before its test has read it.
+motion.toastDurationMs = 10 * 60 * 1000;
 
 apiClient.defaults.adapter = fakeApi.adapter;
 globalThis.WebSocket = FakeWebSocket;

@@ -7,5 +7,6 @@ export {
 } from '../fake-api/handlers/session';
 export { fakeSocket } from '../fake-api/socket';
 export * from './actions';
+export * from './clock';
 export * from './renderApp';
 export * from './renderComponent';

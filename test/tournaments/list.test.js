@@ -6,6 +6,7 @@ import {
   buildPlayerUser,
   buildRecruiterUser,
   fakeApi,
+  freezeDate,
   getCurrentRoute,
   press,
   renderApp,
@@ -16,6 +17,7 @@ const openList = (user = buildPlayerUser(), params) =>
   renderApp({ user, route: 'Tournaments', params });
 
 it('shows the state, capacity and scouting schools of a tournament', async () => {
+  freezeDate();
   addTournament({ capacity: 64, registered_count: 51, scouting_count: 9 });
 
   await openList();

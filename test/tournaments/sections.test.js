@@ -9,6 +9,7 @@ import {
   buildRecruiterUser,
   emitSocketFrame,
   fakeApi,
+  freezeDate,
   getCurrentRoute,
   press,
   renderApp,
@@ -24,6 +25,7 @@ describe('Player Home', () => {
   }
 
   it('opens the next match', async () => {
+    freezeDate();
     const match = await openHomeWithMatch({ scheduled_at: getTimeInHours(25 / 60) });
     expect(await screen.findByText('In 25 min')).toBeOnTheScreen();
 
