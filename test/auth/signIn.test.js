@@ -19,9 +19,6 @@ import {
   setOffline,
 } from '../support';
 
-jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
-jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => {}) }));
-
 const EMAIL = 'maya@example.com';
 const REQUEST_ROUTE = 'POST /auth/code/request';
 const VERIFY_ROUTE = 'POST /auth/code/verify';

@@ -20,8 +20,6 @@ import {
   setOffline,
 } from '../support';
 
-jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
-
 const MEGABYTE = 1024 * 1024;
 
 async function openUpload() {

@@ -104,10 +104,10 @@ describe('fields', () => {
     expect(save).toHaveBeenCalledWith(DEFAULT_VALUES);
   });
 
-  it('block the submit while a rule is broken', async () => {
+  it.each(['', '  '])('block the submit while a required one holds %j', async (text) => {
     const { save } = await renderForm();
 
-    await fillField('Gamer tag', '');
+    await fillField('Gamer tag', text);
     await press('Save');
 
     expect(screen.getByRole('alert')).toHaveTextContent('Enter a gamer tag.');

@@ -19,8 +19,6 @@ import {
 } from '../support';
 import { createConversation, createMessage, openConversation, receiveMessage } from './arrange';
 
-jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
-
 const getListedBodies = () => screen.getByTestId('message-list').props.data.map((row) => row.body);
 
 let conversation;

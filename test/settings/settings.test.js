@@ -12,8 +12,6 @@ import {
   renderApp,
 } from '../support';
 
-jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
-
 const openSettings = (user = buildPlayerUser()) => renderApp({ user, route: 'Settings' });
 
 async function submitDeletion() {

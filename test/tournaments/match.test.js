@@ -15,8 +15,6 @@ import {
 } from '../support';
 import { addMatch, buildWin, emitMatchUpdate } from './arrange';
 
-jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
-
 const openMatch = (match, user) =>
   renderApp({ user, route: 'MatchDetail', params: { matchId: match.id } });
 
