@@ -1,7 +1,7 @@
 import axios from 'axios';
 import { useEffect, useState } from 'react';
 
-import { apiClient } from '../../services/api/client';
+import { requestSignInCode, verifySignInCode } from '../../services/api/auth';
 import { signIn } from '../../services/session';
 
 const POLL_INTERVAL_MS = 1500;
@@ -13,10 +13,9 @@ async function fetchLatestCode(mailUrl, email) {
 
 /** Goes through the real code flow, reading the code from the SMTP sink. */
 export async function signInByEmail(mailUrl, email) {
-  await apiClient.post('/auth/code/request', { email });
+  await requestSignInCode(email);
   const { code } = await fetchLatestCode(mailUrl, email);
-  const { data: session } = await apiClient.post('/auth/code/verify', { email, code });
-  await signIn(session);
+  await signIn(await verifySignInCode({ email, code }));
 }
 
 /** Returns `{ to, code }` of the newest sign-in email since mounting, or null. */
