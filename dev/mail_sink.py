@@ -96,7 +96,9 @@ def main() -> None:
         ],
         middleware=[Middleware(CORSMiddleware, allow_origins=options.allowed_origin)],
     )
-    uvicorn.run(application, host=options.http_host, port=options.http_port, log_level="warning")
+    uvicorn.run(
+        application, host=options.http_host, port=options.http_port, log_level="warning", workers=1
+    )
 
 
 if __name__ == "__main__":

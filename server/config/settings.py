@@ -127,8 +127,12 @@ RATE_LIMIT_STORAGE_URL = REDIS_URL
 CELERY_BROKER_URL = REDIS_URL
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
-# Without these, a request that enqueues a task waits for as long as Redis hangs.
-CELERY_BROKER_TRANSPORT_OPTIONS = {"socket_timeout": 3, "socket_connect_timeout": 3}
+# Without these, a request that enqueues a task waits for Redis. The worker still reconnects.
+CELERY_BROKER_TRANSPORT_OPTIONS = {
+    "socket_timeout": 3,
+    "socket_connect_timeout": 3,
+    "max_retries": 0,
+}
 CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
     "recompute-national-ranks": {
         "task": "scores.tasks.recompute_national_ranks",

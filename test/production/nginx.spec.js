@@ -130,7 +130,7 @@ test('codes are limited by the real client address, whatever X-Forwarded-For cla
 });
 
 test('while the API is down, the refusal is JSON', async () => {
-  await stack.services.api.stop();
+  await stack.services.api.stop('SIGTERM');
 
   const reply = await player.api.request('POST', '/auth/renew');
 
