@@ -1,8 +1,12 @@
 from datetime import timedelta
+from uuid import UUID
 
 from celery import shared_task
+from django.core.mail import send_mail
+from django.db import transaction
 from django.utils import timezone
 
+from accounts.models import User, UserStatus
 from notifications.models import Notification
 
 RETENTION_PERIOD = timedelta(days=90)
@@ -15,3 +19,18 @@ def delete_old_notifications() -> None:
     expired = Notification.objects.filter(created_at__lt=timezone.now() - RETENTION_PERIOD)
     while batch_ids := list(expired.values_list("id", flat=True)[:DELETE_BATCH_SIZE]):
         Notification.objects.filter(id__in=batch_ids).delete()
+
+
+@shared_task(autoretry_for=[OSError], retry_backoff=60)
+def send_account_email(user_id: str, subject: str, body: str) -> None:
+    user = User.objects.filter(id=user_id, status=UserStatus.ACTIVE).first()
+    if user and user.email:
+        send_mail(subject, body, from_email=None, recipient_list=[user.email])
+
+
+def enqueue_account_email(user_id: UUID, subject: str, body: str) -> None:
+    """Send the email after the commit. An unavailable broker is logged and fails no request."""
+    arguments = (str(user_id), subject, body)
+    transaction.on_commit(
+        lambda: send_account_email.apply_async(arguments, retry=False), robust=True
+    )

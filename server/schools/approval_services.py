@@ -11,6 +11,7 @@ from audit.services import record_organizer_action
 from core.errors import ConflictError
 from notifications.models import NotificationKind
 from notifications.services import NotificationDraft, send_notifications
+from notifications.tasks import enqueue_account_email
 from schools.models import RecruiterProfile, RecruiterStatus, School
 from schools.recruiter_services import delete_saved_search_notices
 
@@ -42,6 +43,10 @@ def lock_requested_school(school_id: UUID) -> School:
 def notify_recruiter(recruiter: RecruiterProfile, title: str, body: str) -> None:
     draft = NotificationDraft(recruiter.pk, NotificationKind.ACCOUNT, title, body, path="/")
     send_notifications([draft])
+    # A review can take days, and a closed app shows no notice.
+    enqueue_account_email(
+        recruiter.pk, "An update on your FirstPick account", f"{title}\n\n{body}\n"
+    )
     announce_account_change(recruiter.pk)
 
 

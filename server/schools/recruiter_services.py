@@ -8,10 +8,12 @@ from django.utils import timezone
 from limits import RateLimitItemPerDay
 
 from accounts.models import Role, User
+from accounts.selectors import list_organizer_ids
 from accounts.services import announce_account_change, complete_onboarding
 from core.errors import InvalidFieldError
 from core.rate_limits import RateLimit
 from notifications.models import Notification, NotificationKind
+from notifications.services import NotificationDraft, send_notifications
 from schools.directory import get_directory, get_or_request_school
 from schools.models import RecruiterProfile, RecruiterStatus, School
 
@@ -33,6 +35,16 @@ def delete_saved_search_notices(recruiter: RecruiterProfile) -> None:
     Notification.objects.filter(
         recipient_id=recruiter.pk, kind=NotificationKind.SAVED_SEARCH
     ).delete()
+
+
+def announce_application(school: School) -> None:
+    title = "A recruiter applied"
+    send_notifications(
+        [
+            NotificationDraft(id_, NotificationKind.ACCOUNT, title, school.name, "/approvals")
+            for id_ in list_organizer_ids()
+        ]
+    )
 
 
 def resolve_school(
@@ -63,6 +75,7 @@ def create_recruiter(
 ) -> RecruiterProfile:
     complete_onboarding(user, Role.RECRUITER)
     school = resolve_school(user, school_id, school_request)
+    announce_application(school)
     return RecruiterProfile.objects.create(
         user=user, school=school, display_name=display_name, title=title
     )
@@ -84,6 +97,8 @@ def update_recruiter(
     display_name = display_name or recruiter.display_name
     is_new_identity = (display_name, school.id) != (recruiter.display_name, recruiter.school_id)
     if is_new_identity or recruiter.status == RecruiterStatus.REJECTED:
+        if recruiter.status != RecruiterStatus.PENDING:
+            announce_application(school)
         recruiter.status = RecruiterStatus.PENDING
         recruiter.rejection_reason = ""
         recruiter.applied_at = timezone.now()

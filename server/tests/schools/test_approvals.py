@@ -192,3 +192,16 @@ def test_imported_college_cannot_be_approved_without_a_recruiter(client):
     college = SchoolFactory(verified=False, ipeds_id=100001)
 
     assert client.post(f"/schools/{college.id}/approve").status_code == 404
+
+
+@pytest.mark.parametrize(
+    ("decision", "expected_text"), [("approve", "You're verified"), ("reject", REASON["reason"])]
+)
+def test_decision_is_emailed_to_the_recruiter(client, mailoutbox, decision, expected_text):
+    applicant = create_applicant()
+
+    client.post(f"/recruiters/{applicant.pk}/{decision}", REASON)
+
+    [email] = mailoutbox
+    assert email.to == [applicant.user.email]
+    assert expected_text in email.body

@@ -6,7 +6,7 @@ from accounts.models import User
 from notifications.models import Notification, NotificationKind
 from schools.models import RecruiterStatus, School
 from tests.client import create_client
-from tests.factories.accounts import UserFactory
+from tests.factories.accounts import OrganizerFactory, UserFactory
 from tests.factories.schools import RecruiterFactory, SchoolFactory
 
 pytestmark = pytest.mark.django_db
@@ -36,6 +36,27 @@ def test_applicant_is_pending_even_at_a_verified_school():
         "rejection_reason": "",
         "school": {"id": str(school.id), "name": school.name, "state": "OH"},
     }
+
+
+def test_application_notifies_organizers():
+    organizer = OrganizerFactory()
+
+    post_application(school_request=SCHOOL_REQUEST)
+
+    assert organizer.notifications.values_list("body", "path").get() == (
+        "Harlow Tech",
+        "/approvals",
+    )
+
+
+def test_applying_again_notifies_organizers_once():
+    organizer = OrganizerFactory()
+    recruiter = RecruiterFactory(status=RecruiterStatus.REJECTED)
+
+    patch_profile(recruiter, title="Director")
+    patch_profile(recruiter, school_id=SchoolFactory().id)
+
+    assert organizer.notifications.count() == 1
 
 
 def test_display_name_defaults_to_coach():
