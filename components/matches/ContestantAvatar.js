@@ -1,12 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { colors, radii } from '../../styles';
 import { Avatar, Icon } from '../ui';
 
 /** `contestant` comes from `getContestant`. An empty side gets a placeholder. */
 export function ContestantAvatar({ contestant, size }) {
   const { id, name, isWinner, isUndecided } = contestant;
-  if (id) return <Avatar name={name} size={size} ringColor={isWinner ? 'success' : undefined} />;
+  const viewer = useCurrentUser();
+  // The viewer's own avatar is the same as in the header.
+  const avatarName = id === viewer.id ? viewer.player.display_name : name;
+  if (id)
+    return <Avatar name={avatarName} size={size} ringColor={isWinner ? 'success' : undefined} />;
 
   return (
     <View style={[styles.placeholder, { width: size, height: size }]}>

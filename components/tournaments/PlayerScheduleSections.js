@@ -48,24 +48,33 @@ function NothingScheduled() {
   );
 }
 
-/** The signed-in player's unfinished matches, and the tournaments that they have registered for. */
+/** The signed-in player's results that can still change, next matches and registrations. */
 export function PlayerScheduleSections() {
   const matchesQuery = useUpcomingMatchesQuery();
   const registrationsQuery = useTournamentsQuery({ phase: 'upcoming', registered: true });
   const registrations = getPagedResults(registrationsQuery.data);
-  const matchCount = matchesQuery.data?.length;
-  const hasOnlyRegistrations = matchCount === 0 && registrations.length > 0;
+  const matches = matchesQuery.data?.filter((match) => match.outcome === null);
+  const results = matchesQuery.data?.filter((match) => match.outcome !== null) ?? [];
+  const matchCount = matches?.length;
+  const hasOnlyOtherSections = matchCount === 0 && registrations.length + results.length > 0;
 
   return (
     <>
-      {!hasOnlyRegistrations && (
+      {results.length > 0 && (
+        <Section title="Your latest result">
+          {results.map((match) => (
+            <NextMatchCard key={match.id} match={match} />
+          ))}
+        </Section>
+      )}
+      {!hasOnlyOtherSections && (
         <Section title={matchCount > 1 ? 'Your next matches' : 'Your next match'}>
           <QueryView
             compact
             query={matchesQuery}
             skeleton={<SkeletonCards count={1} height={98} />}
           >
-            {(matches) =>
+            {() =>
               matches.length === 0 ? (
                 <QueryView compact query={registrationsQuery}>
                   {() => <NothingScheduled />}

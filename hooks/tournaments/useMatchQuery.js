@@ -35,7 +35,7 @@ export function useBracketQuery(tournamentId) {
   });
 }
 
-/** The signed-in player's unfinished matches, most urgent first. */
+/** The signed-in player's unfinished, disputed and just-lost matches, most urgent first. */
 export function useUpcomingMatchesQuery() {
   return useQuery({
     queryKey: matchKeys.upcoming,

@@ -13,6 +13,7 @@ import {
 } from '../../components/ui';
 import { useTournamentsQuery } from '../../hooks/tournaments/useTournamentsQuery';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { getPagedResults } from '../../hooks/usePagedQuery';
 
 const PHASES = [
   {
@@ -39,6 +40,22 @@ const PHASES = [
 ];
 
 const NO_FILTERS = { game_id: null, registered: null };
+const LIVE_FILTERS = { phase: 'live', ...NO_FILTERS };
+const LIVE_FALLBACK = { value: 'live', label: "See what's live" };
+
+function EmptyPhase({ phase, onSelectPhase }) {
+  const hasLiveTournaments = getPagedResults(useTournamentsQuery(LIVE_FILTERS).data).length > 0;
+  const fallback = hasLiveTournaments ? LIVE_FALLBACK : phase.fallback;
+
+  return (
+    <EmptyState
+      icon="tournament"
+      title={phase.emptyTitle}
+      message={phase.emptyMessage}
+      action={{ label: fallback.label, onPress: () => onSelectPhase(fallback.value) }}
+    />
+  );
+}
 
 export default function TournamentsScreen({ navigation, route }) {
   const { role } = useCurrentUser();
@@ -82,12 +99,7 @@ export default function TournamentsScreen({ navigation, route }) {
       action={{ label: 'Clear filters', onPress: () => setFilters(NO_FILTERS) }}
     />
   ) : (
-    <EmptyState
-      icon="tournament"
-      title={phase.emptyTitle}
-      message={phase.emptyMessage}
-      action={{ label: phase.fallback.label, onPress: () => setPhase(phase.fallback.value) }}
-    />
+    <EmptyPhase phase={phase} onSelectPhase={setPhase} />
   );
 
   return (

@@ -6,9 +6,17 @@ from uuid import UUID
 from accounts.selectors import list_organizer_ids
 from notifications.models import NotificationKind
 from notifications.services import NotificationDraft, send_notifications
+from players.ledger import POINTS_BY_REASON
+from players.models import ScoreReason
 from tournaments.bracket.structure import BracketMatch, get_round_name
 from tournaments.choices import MatchOutcome, MatchState
 from tournaments.models import Match, Tournament
+
+AWARD_TITLES = {
+    ScoreReason.TOURNAMENT_WIN: "You won {name}",
+    ScoreReason.RUNNER_UP: "You finished second in {name}",
+    ScoreReason.SEMIFINAL: "You reached the semifinals of {name}",
+}
 
 
 def describe_round(tournament: Tournament, round_number: int) -> str:
@@ -48,6 +56,11 @@ def notify_organizers(match: Match, title: str) -> None:
     send_notifications(
         [build_match_draft(match, user_id, title) for user_id in list_organizer_ids()]
     )
+
+
+def notify_award_winner(tournament: Tournament, player_id: UUID, award: ScoreReason) -> None:
+    title = AWARD_TITLES[award].format(name=tournament.name)
+    notify_players(tournament, [player_id], title, f"+{POINTS_BY_REASON[award]} Varsity Score")
 
 
 def describe_result(match: BracketMatch, player_id: UUID) -> str:

@@ -97,6 +97,15 @@ it('leads from an empty list to past results', async () => {
   expect(await screen.findByText('No results yet')).toBeOnTheScreen();
 });
 
+it('leads from an empty list to a live tournament', async () => {
+  addTournament({ state: 'live' });
+  await openList();
+
+  await press("See what's live");
+
+  expect(await screen.findByText('Winter Open')).toBeOnTheScreen();
+});
+
 it('lets an organizer create a tournament', async () => {
   await openList(buildOrganizerUser());
 

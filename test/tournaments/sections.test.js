@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
 import { VALORANT } from '../fake-api/handlers/games';
@@ -34,6 +34,16 @@ describe('Player Home', () => {
     expect(getCurrentRoute().params).toEqual({ matchId: match.id });
   });
 
+  it("gives the viewer the header's initials in the match card", async () => {
+    const user = buildPlayerUser({ player: { display_name: 'Quinn Zhao' } });
+    addMatch({ player_b: user.id });
+    await renderApp({ user });
+
+    const card = await screen.findByRole('button', { name: /Winter Open · Semifinal/ });
+
+    expect(within(card).getByText('QZ', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
   it('puts the score of the viewer first', async () => {
     await openHomeWithMatch({ state: 'live', score_a: 0, score_b: 1 });
 
@@ -46,6 +56,24 @@ describe('Player Home', () => {
     await emitMatchUpdate(Object.assign(match, buildWin(match), { version: 2 }));
 
     expect(await screen.findByText('No matches coming up')).toBeOnTheScreen();
+  });
+
+  it('leads to the dispute of a match that was just lost', async () => {
+    const match = await openHomeWithMatch();
+    const changes = { version: 2, dispute_deadline: getTimeInHours(0.25) };
+
+    await emitMatchUpdate(Object.assign(match, buildWin(match), changes));
+    await screen.findByText('Your latest result');
+    await press(/Winter Open · Semifinal/);
+
+    expect(await screen.findByRole('button', { name: 'Dispute result' })).toBeOnTheScreen();
+  });
+
+  it('keeps a disputed match until the ruling', async () => {
+    await openHomeWithMatch({ state: 'disputed', outcome: 'played', score_a: 2, score_b: 1 });
+
+    expect(await screen.findByText('Disputed')).toBeOnTheScreen();
+    expect(screen.queryByText('No matches coming up')).toBeNull();
   });
 
   it('offers check-in when its notification arrives', async () => {

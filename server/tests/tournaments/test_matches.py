@@ -5,6 +5,7 @@ import pytest
 from audit.models import AuditLogEntry
 from core import events
 from core.events import get_tournament_group
+from notifications.models import Notification
 from tests.tournaments.driver import BracketDriver, dump_tables, get_body, get_refusal
 
 pytestmark = pytest.mark.django_db
@@ -218,4 +219,19 @@ def test_match_actions_are_audited(bracket):
         "Started match 1",
         "Recorded 2–1 for match 1",
         "Corrected the result to a forfeit in match 1",
+    ]
+
+
+def test_each_placement_award_is_announced_to_its_player():
+    bracket = BracketDriver(8)
+    bracket.play_to_end()
+
+    notices = Notification.objects.filter(body__endswith="Varsity Score").order_by("title")
+
+    name = bracket.tournament.name
+    assert list(notices.values_list("title", "body")) == [
+        (f"You finished second in {name}", "+50 Varsity Score"),
+        (f"You reached the semifinals of {name}", "+25 Varsity Score"),
+        (f"You reached the semifinals of {name}", "+25 Varsity Score"),
+        (f"You won {name}", "+100 Varsity Score"),
     ]

@@ -14,6 +14,7 @@ from tests.factories.tournaments import (
     create_live_tournament,
 )
 from tests.tournaments.driver import BracketDriver, get_body
+from tournaments.models import DISPUTE_WINDOW, Match
 from tournaments.selectors.records import MatchRecord, get_head_to_head_wins, get_match_records
 from tournaments.serializers.matches import MatchSerializer
 
@@ -171,6 +172,25 @@ def test_upcoming_matches_put_playable_before_pending_and_skip_cancelled():
     states = list_values(create_client(player), "/me/matches", "state")
 
     assert states == ["ready", "ready", "pending"]
+
+
+def test_own_matches_keep_a_loss_only_while_it_can_be_disputed():
+    bracket = BracketDriver(4)
+    bracket.record_result((1, 0))
+    assert list_values(bracket.get_client(4), "/me/matches", "state") == ["done"]
+    assert list_values(bracket.get_client(1), "/me/matches", "state") == ["pending"]
+
+    Match.objects.filter(state="done").update(completed_at=timezone.now() - DISPUTE_WINDOW)
+
+    assert list_values(bracket.get_client(4), "/me/matches", "state") == []
+
+
+def test_own_matches_include_a_disputed_one():
+    bracket = BracketDriver(2)
+    bracket.record_result((1, 0))
+    bracket.dispute_result((1, 0), seed=2)
+
+    assert list_values(bracket.get_client(1), "/me/matches", "state") == ["disputed"]
 
 
 @pytest.fixture

@@ -111,9 +111,11 @@ def get_match_page(
 
 
 def get_upcoming_match_page(viewer: User, query: dict[str, Any]) -> Page:
-    """List the viewer's unfinished matches: live ones first, then ready, then pending."""
+    """List the viewer's unsettled matches: live ones first, then ready, then the others."""
+    is_undecided = Q(state__in=[*UNFINISHED_MATCH_STATES, MatchState.DISPUTED])
+    is_disputable_loss = Q(completed_at__gte=timezone.now() - DISPUTE_WINDOW) & ~Q(winner=viewer.id)
     matches = filter_by_player(Match.objects.all(), viewer.id).filter(
-        state__in=UNFINISHED_MATCH_STATES, tournament__state=TournamentState.LIVE
+        is_undecided | is_disputable_loss, tournament__state__in=BRACKET_STATES
     )
     urgency = Case(
         When(state=MatchState.LIVE, then=0), When(state=MatchState.READY, then=1), default=2

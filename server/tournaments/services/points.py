@@ -9,7 +9,7 @@ from players.ledger import award_points, reverse_events
 from players.models import PlayerProfile, ScoreEvent, ScoreReason
 from tournaments.bracket.structure import BracketMatch
 from tournaments.models import Match, Tournament
-from tournaments.notices import describe_round
+from tournaments.notices import describe_round, notify_award_winner
 
 AWARD_BY_FINAL_PLACE = {
     1: ScoreReason.TOURNAMENT_WIN,
@@ -86,3 +86,4 @@ def update_placement_awards(
             description=tournament.name,
             source_tournament=tournament.id,
         )
+        notify_award_winner(tournament, player_id, earned_awards[player_id])

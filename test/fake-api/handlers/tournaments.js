@@ -120,8 +120,12 @@ function listParticipants({ state, query }) {
 }
 
 function listUpcomingMatches({ state, user, query }) {
+  const isUnsettled = (match) =>
+    match.outcome === null ||
+    match.state === 'disputed' ||
+    (match.dispute_deadline && match.winner !== user.id);
   const matches = state.matches.filter(
-    (match) => match.outcome === null && [match.player_a, match.player_b].includes(user.id),
+    (match) => isUnsettled(match) && [match.player_a, match.player_b].includes(user.id),
   );
   return paginate(matches, query);
 }
