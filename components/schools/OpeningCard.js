@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { formatOpeningTitle } from '../../utils/openings';
 import { AppText, Column, HeroCard, Icon, Row } from '../ui';
 import { FitBadge } from './FitBadge';
 
@@ -40,7 +41,7 @@ export function OpeningCard({ opening, children }) {
     <HeroCard>
       <Row spread wrap>
         <AppText role="heading" variant="bodyStrong" style={styles.title}>
-          {opening.game_name} opening
+          {formatOpeningTitle(opening)}
         </AppText>
         {requirements[0].is_met !== null && <FitBadge fit={fit} />}
       </Row>

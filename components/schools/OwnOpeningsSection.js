@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { openPlayerSearch } from '../../hooks/recruiting/openPlayerSearch';
 import { openScreen } from '../../navigation/navigationRef';
+import { formatOpeningTitle } from '../../utils/openings';
 import { Button, EmptyState, Row, Section } from '../ui';
 import { OpeningCard } from './OpeningCard';
 
@@ -29,7 +30,7 @@ export function OwnOpeningsSection({ openings }) {
             <Button
               compact
               label="Find players"
-              aria-label={`Find players for the ${opening.game_name} opening`}
+              aria-label={`Find players for the ${formatOpeningTitle(opening)}`}
               icon="account-search"
               onPress={() => openPlayerSearch(opening.criteria)}
               style={styles.mainAction}
@@ -38,7 +39,7 @@ export function OwnOpeningsSection({ openings }) {
               compact
               variant="secondary"
               label="Edit"
-              aria-label={`Edit the ${opening.game_name} opening`}
+              aria-label={`Edit the ${formatOpeningTitle(opening)}`}
               onPress={() => openScreen('EditOpening', { openingId: opening.id })}
             />
           </Row>

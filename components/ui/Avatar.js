@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { colors, fonts, getAvatarGradient, resolveColor } from '../../styles';
-import { getInitials } from '../../utils/initials';
+import { getInitials, getSchoolInitials } from '../../utils/initials';
 import { AppText } from './AppText';
 import { Gradient } from './Gradient';
 
@@ -30,7 +30,7 @@ export function Avatar({ name, imageUrl, size = 40, square = false, ringColor, s
           allowFontScaling={false}
           style={[styles.initials, { fontSize: size * 0.37, lineHeight: size * 0.56 }]}
         >
-          {getInitials(name)}
+          {square ? getSchoolInitials(name) : getInitials(name)}
         </AppText>
       )}
     </Gradient>

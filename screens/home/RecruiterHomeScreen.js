@@ -6,6 +6,7 @@ import {
   SavedPlayersSection,
 } from '../../components/recruiting/HomeSections';
 import { PipelineSummary } from '../../components/recruiting/PipelineSummary';
+import { RosterNeedsSection } from '../../components/schools/RosterNeedsSection';
 import { LiveTournamentsSection } from '../../components/tournaments/LiveTournamentsSection';
 import { hasDisplayableData, QueryView, SkeletonCards } from '../../components/ui';
 import { useRecruiterHomeQuery } from '../../hooks/recruiting/useRecruitingQueries';
@@ -24,6 +25,7 @@ export default function RecruiterHomeScreen() {
         {(home) => (
           <>
             <PipelineSummary schoolName={school.name} stageCounts={home.stage_counts} />
+            <RosterNeedsSection schoolId={school.id} />
             <NewPlayersSection home={home} />
           </>
         )}

@@ -19,10 +19,11 @@ import {
 } from '../../utils/players';
 import { GPA_RULES, parseDecimal } from '../../utils/profileForm';
 
-function getOpeningValues(opening) {
+function getOpeningValues(opening, school) {
+  const onlyGameId = school.games.length === 1 ? school.games[0] : null;
   const minGpa = opening?.min_gpa ?? null;
   return {
-    game_id: opening?.game_id ?? null,
+    game_id: opening?.game_id ?? onlyGameId,
     role: opening?.role || null,
     grad_years: opening?.grad_years ?? [],
     min_rank_tier: opening?.min_rank_tier ?? null,
@@ -92,7 +93,7 @@ function OpeningFields({ form, games }) {
 function OpeningForm({ title, school, games, openingId }) {
   // Held, so that the form stays on screen while its opening is being closed.
   const [opening] = useState(school.openings.find(({ id }) => id === openingId));
-  const form = useForm({ defaultValues: getOpeningValues(opening) });
+  const form = useForm({ defaultValues: getOpeningValues(opening, school) });
   const confirm = useConfirm();
   const { confirmDiscard, exitForm } = useFormExit();
   const saveMutation = useSchoolMutation({

@@ -135,7 +135,7 @@ describe('openings', () => {
     await fillField('Minimum GPA', '3,25');
     await press('Save');
 
-    expect(await screen.findByText('Valorant opening')).toBeOnTheScreen();
+    expect(await screen.findByText('Valorant Controller opening')).toBeOnTheScreen();
     expect(fakeApi.getRequests('POST /schools/{id}/openings')[0].body).toEqual({
       game_id: VALORANT.id,
       min_rank_tier: 7,
@@ -145,9 +145,20 @@ describe('openings', () => {
     });
   });
 
+  it("starts with the school's only game", async () => {
+    await openOwnSchool({ games: [ROCKET_LEAGUE.id] });
+    await press('Add opening');
+
+    await press('Save');
+
+    expect(fakeApi.getRequests('POST /schools/{id}/openings')[0].body.game_id).toBe(
+      ROCKET_LEAGUE.id,
+    );
+  });
+
   it('clears the rank and role when the game changes', async () => {
     const { school } = await openOwnSchool({ openings: [buildOpening({ role: 'Duelist' })] });
-    await press('Edit the Valorant opening');
+    await press('Edit the Valorant Duelist opening');
 
     await selectOption('Game', 'Rocket League');
     await press('Save');

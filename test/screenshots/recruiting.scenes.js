@@ -39,7 +39,7 @@ test('school without recruiters', async ({ demo, openApp }) => {
 test('my school', async ({ demo, openApp }) => {
   const page = await openApp(demo.recruiter, getSchoolPath(demo.recruiter));
   await captureFrom(page, 'Openings', 'my-school');
-  await clickFirstButton(page, 'Edit the Valorant opening');
+  await clickFirstButton(page, 'Edit the Valorant Controller opening');
   await capture(page, 'opening-editor');
   await capture(await openApp(demo.recruiter, '/my-school/edit'), 'school-editor');
   await capture(
@@ -99,7 +99,7 @@ test('saved searches', async ({ demo, openApp }) => {
   await capture(await openApp(demo.newRecruiter, '/saved?view=searches'), 'searches-empty');
 
   const schoolPage = await openApp(demo.recruiter, getSchoolPath(demo.recruiter));
-  await clickFirstButton(schoolPage, 'Find players for the Valorant opening');
+  await clickFirstButton(schoolPage, 'Find players for the Valorant Controller opening');
   await capture(schoolPage, 'opening-search');
   await clickFirstButton(schoolPage, 'Save search');
   await capture(schoolPage, 'save-search');

@@ -1,7 +1,7 @@
 import { getStateName, STATE_OPTIONS } from '../../constants/states';
 import { getGameArt } from '../../styles';
 import { formatDateTime, formatTimeAgo } from '../../utils/dates';
-import { getInitials } from '../../utils/initials';
+import { getInitials, getSchoolInitials } from '../../utils/initials';
 import { formatBadgeCount, formatCount, formatSignedNumber } from '../../utils/numbers';
 
 describe('numbers', () => {
@@ -60,6 +60,14 @@ it.each([
   ['---', '?'],
 ])('abbreviates %s as %s', (name, expected) => {
   expect(getInitials(name)).toBe(expected);
+});
+
+it.each([
+  ['Ohio State University-Main Campus', 'OS'],
+  ['The University of Texas at Austin', 'UT'],
+  ['Juilliard', 'JU'],
+])('abbreviates the school %s as %s', (name, expected) => {
+  expect(getSchoolInitials(name)).toBe(expected);
 });
 
 it('lists the 50 states, DC and 5 territories', () => {
