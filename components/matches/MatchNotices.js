@@ -14,14 +14,14 @@ function describeDispute(match, viewerId) {
 }
 
 /** Why the match is not going ahead, and the Organizer's ruling. */
-export function MatchNotices({ match, viewerId }) {
+export function MatchNotices({ match, viewerId, isOrganizer }) {
   if (match.tournament_state === 'cancelled') {
     return <Notice tone="danger" title="This tournament was cancelled" />;
   }
 
   return (
     <>
-      {match.state === 'disputed' && (
+      {match.state === 'disputed' && !isOrganizer && (
         <Notice tone="warning" {...describeDispute(match, viewerId)} />
       )}
       {match.is_on_hold && (

@@ -4,21 +4,28 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useUnreadNotificationCount } from '../../hooks/notifications/useUnreadNotificationCount';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { BAR_MAX_FONT_SCALE, colors, gradients, radii, spacing } from '../../styles';
+import { BAR_MAX_FONT_SCALE, colors, gradients, radii, sizes, spacing } from '../../styles';
 import { formatNumber } from '../../utils/numbers';
-import { AppText, Gradient, Icon, IconButton, Row, Wordmark } from '../ui';
+import { AppText, Gradient, Icon, IconButton, Row, Touchable, Wordmark } from '../ui';
 import { AccountMenu } from './AccountMenu';
 
 function ScorePill({ score }) {
+  const navigation = useNavigation();
   const text = formatNumber(score);
 
   return (
-    <Row accessible role="img" aria-label={`Varsity Score ${text}`} gap="xs" style={styles.pill}>
-      <Icon name="star-four-points" size={14} color="gold" />
-      <AppText variant="bodyStrong" color="gold" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
-        {text}
-      </AppText>
-    </Row>
+    <Touchable
+      aria-label={`Varsity Score ${text}`}
+      onPress={() => navigation.navigate('ScoreHistory')}
+      style={styles.pillTarget}
+    >
+      <Row gap="xs" style={styles.pill}>
+        <Icon name="star-four-points" size={14} color="gold" />
+        <AppText variant="bodyStrong" color="gold" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+          {text}
+        </AppText>
+      </Row>
+    </Touchable>
   );
 }
 
@@ -67,6 +74,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   brand: { flex: 1, alignItems: 'flex-start', overflow: 'hidden' },
+  pillTarget: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   pill: {
     minHeight: 30,
     paddingHorizontal: 10,

@@ -25,15 +25,15 @@ function splitIntoRows(stats) {
   );
 }
 
-/** One game on a profile: rank, role and stats. */
-export function GameEntryCard({ entry }) {
+/** One game on a profile: rank, role and stats. `onEdit` makes it the owner's shortcut. */
+export function GameEntryCard({ entry, onEdit }) {
   const game = useGamesQuery().data?.find(({ id }) => id === entry.game_id);
   const stats = listStats(entry.stats, game?.suggested_stats).map(formatStat);
   const exactRank = entry.rank_label !== entry.tier_name && entry.rank_label;
   const details = [exactRank, entry.role].filter(Boolean).join(' · ');
 
   return (
-    <Card>
+    <Card onPress={onEdit}>
       <Row gap="md">
         <GameGlyph gameName={entry.game_name} size={44} />
         <View style={styles.text}>
@@ -53,6 +53,11 @@ export function GameEntryCard({ entry }) {
           </Row>
         </View>
       </Row>
+      {onEdit && stats.length === 0 && (
+        <AppText variant="label" color="accent">
+          Add your stats
+        </AppText>
+      )}
       {stats.length > 0 && <Divider />}
       {splitIntoRows(stats).map((rowStats) => (
         <StatColumns key={rowStats[0].label} stats={rowStats} />

@@ -29,6 +29,7 @@ function getGpaStat(player) {
 
 function GamesSection({ entries, isEditable }) {
   const navigation = useNavigation();
+  const editEntry = (entry) => navigation.navigate('EditGameEntry', { gameId: entry.game_id });
   const addAction = isEditable && {
     label: 'Add a game',
     onPress: () => navigation.navigate('EditGameEntry'),
@@ -37,7 +38,11 @@ function GamesSection({ entries, isEditable }) {
   return (
     <Section title="Games" action={entries.length > 0 && addAction}>
       {entries.map((entry) => (
-        <GameEntryCard key={entry.id} entry={entry} />
+        <GameEntryCard
+          key={entry.id}
+          entry={entry}
+          onEdit={isEditable ? () => editEntry(entry) : undefined}
+        />
       ))}
       {entries.length === 0 && (
         <EmptyState

@@ -1,18 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import { useScoreSummaryQuery } from '../../hooks/scores/useScoreQueries';
+import { useRankSync, useScoreSummaryQuery } from '../../hooks/scores/useScoreQueries';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { spacing } from '../../styles';
 import { formatRankChange } from '../../utils/players';
 import { getUnrankedHint } from '../../utils/scores';
 import { RankingRow } from './RankingRow';
 
-/** The signed-in player's row, pinned below the rankings. */
-export function OwnRankingRow({ player }) {
+/** The signed-in player's row, pinned below the rankings that were computed at `computedAt`. */
+export function OwnRankingRow({ player, computedAt }) {
   const navigation = useNavigation();
   const query = useScoreSummaryQuery();
   useRefetchOnFocus(query);
+  useRankSync(computedAt);
   if (!query.data) return null;
   const { ranking } = query.data;
 

@@ -87,7 +87,8 @@ export function Rankings({ tabs }) {
   const refetchActiveQueries = useRefetchActiveQueries();
   const rows = getPagedResults(query.data);
   const hasPodium = rows.length >= PODIUM_SIZE;
-  const updatedTime = <UpdatedTime computedAt={query.data?.pages[0].computed_at} />;
+  const computedAt = query.data?.pages[0].computed_at;
+  const updatedTime = <UpdatedTime computedAt={computedAt} />;
   const openProfile = (row) => navigation.navigate('PlayerProfile', { playerId: row.id });
 
   return (
@@ -124,7 +125,7 @@ export function Rankings({ tabs }) {
           />
         )}
       />
-      {user.player && <OwnRankingRow player={user.player} />}
+      {user.player && <OwnRankingRow player={user.player} computedAt={computedAt} />}
     </Screen>
   );
 }

@@ -13,7 +13,7 @@ function UnrankedNotice({ summary }) {
       <ListRow
         icon="podium"
         iconColor="gold"
-        title={hasPlayed ? 'Your first match is in' : 'Get your national rank'}
+        title={hasPlayed ? 'Your rank is on its way' : 'Get your national rank'}
         subtitle={getUnrankedHint(summary)}
         onPress={hasPlayed ? undefined : () => openScreen('Tournaments')}
       />

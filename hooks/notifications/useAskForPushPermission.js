@@ -16,7 +16,7 @@ export async function registerPushDevice({ pushService, crashReporter }) {
   }
 }
 
-/** Returns the function to call after each message or registration. Only its first call asks. */
+/** Returns the function to call after each message, registration or seeding. It asks only once. */
 export function useAskForPushPermission() {
   const services = useServices();
 

@@ -11,8 +11,10 @@ import { UNREAD_NOTIFICATIONS_QUERY_KEY } from './useUnreadNotificationCount';
 export function useNotificationSync() {
   const queryClient = useQueryClient();
 
-  useSocketEvent('notification.new', () => {
-    queryClient.invalidateQueries({ queryKey: ['notifications'] });
+  useSocketEvent('notification.new', ({ notification }) => {
+    // This kind announces a change to the account or, for an Organizer, to a review queue.
+    if (notification.kind === 'account') queryClient.invalidateQueries();
+    else queryClient.invalidateQueries({ queryKey: ['notifications'] });
   });
   // The list is not refetched, so its rows stay marked as new while the user reads them.
   useSocketEvent('notification.read', () => {

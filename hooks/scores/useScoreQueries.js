@@ -1,5 +1,5 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { fetchScoreEvents, fetchScoreSummary } from '../../services/api/scores';
 import { refreshCurrentUser } from '../../services/session';
@@ -35,4 +35,18 @@ export function useScoreSync() {
     queryClient.invalidateQueries({ queryKey: SCORE_QUERY_KEY });
     queryClient.invalidateQueries({ queryKey: getPlayerQueryKey(user.id) });
   }, [queryClient, summaryScore, user.id, userScore]);
+}
+
+/** Refetches the player's own rank once for each `computedAt` of the rankings. */
+export function useRankSync(computedAt) {
+  const queryClient = useQueryClient();
+  const playerId = useCurrentUser().id;
+  const syncedAtRef = useRef(null);
+
+  useEffect(() => {
+    if (!computedAt || computedAt === syncedAtRef.current) return;
+    syncedAtRef.current = computedAt;
+    queryClient.invalidateQueries({ queryKey: SCORE_QUERY_KEY });
+    queryClient.invalidateQueries({ queryKey: getPlayerQueryKey(playerId) });
+  }, [computedAt, playerId, queryClient]);
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { isPast } from 'date-fns/isPast';
 
 import { ReasonRow } from '../../components/forms';
 import { Screen } from '../../components/layout';
@@ -17,6 +18,7 @@ import {
   useOrganizerAction,
   useOrganizerMutation,
 } from '../../hooks/organizer/useOrganizerMutation';
+import { useTournamentSubscription } from '../../hooks/realtime/useTournamentSubscription';
 import { useTournamentQuery } from '../../hooks/tournaments/useTournamentQuery';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useRefetchActiveQueries } from '../../hooks/useRefetchActiveQueries';
@@ -31,7 +33,9 @@ const CANCELLATION_PRESETS = [
 ];
 
 function getStatusNotice(tournament) {
-  const checkInText = `Check-in opens: ${formatDateTime(tournament.check_in_opens)}.`;
+  const checkInText = isPast(tournament.check_in_opens)
+    ? 'Check-in is open.'
+    : `Check-in opens: ${formatDateTime(tournament.check_in_opens)}.`;
   return {
     draft: {
       icon: 'eye-off-outline',
@@ -111,6 +115,7 @@ function TournamentControls({ tournament }) {
   const navigation = useNavigation();
   const notice = getStatusNotice(tournament);
   const createOpener = (name) => () => navigation.navigate(name, { tournamentId: tournament.id });
+  useTournamentSubscription(tournament.id);
 
   return (
     <>

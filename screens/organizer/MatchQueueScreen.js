@@ -20,7 +20,7 @@ const SKELETON = <SkeletonCards height={170} />;
 
 const findMostUrgentQueue = (counts) => QUEUE_NAMES.find((queue) => counts[queue] > 0);
 
-function StartAllButton({ tournamentId, readyCount }) {
+function StartAllButton({ tournamentId, readyCount, onStarted }) {
   const confirm = useConfirm();
   const sendStart = useOrganizerAction(startReadyMatches);
   const matches = formatCount(readyCount, 'match', 'matches');
@@ -31,7 +31,7 @@ function StartAllButton({ tournamentId, readyCount }) {
       message: 'Every ready match shows as live in the bracket.',
       confirmLabel: 'Start matches',
     });
-    if (isConfirmed) await sendStart(tournamentId, 'The matches are live');
+    if (isConfirmed && (await sendStart(tournamentId, 'The matches are live'))) onStarted();
   }
 
   return <Button label={`Start all ${matches}`} icon="play" onPress={confirmStart} />;
@@ -76,7 +76,13 @@ function MatchQueue({ tournamentId, initialQueue, counts }) {
       scroll={false}
       updatedAt={query.dataUpdatedAt}
       footer={
-        canStartAll && <StartAllButton tournamentId={tournamentId} readyCount={counts.ready} />
+        canStartAll && (
+          <StartAllButton
+            tournamentId={tournamentId}
+            readyCount={counts.ready}
+            onStarted={() => setQueue('live')}
+          />
+        )
       }
     >
       <PagedList

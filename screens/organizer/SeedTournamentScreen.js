@@ -13,6 +13,7 @@ import {
   SkeletonCards,
   StatColumns,
 } from '../../components/ui';
+import { useAskForPushPermission } from '../../hooks/notifications/useAskForPushPermission';
 import { useSeedingPreviewQuery } from '../../hooks/organizer/useEntrants';
 import { useOrganizerAction } from '../../hooks/organizer/useOrganizerMutation';
 import { useConfirm } from '../../hooks/useConfirm';
@@ -53,6 +54,7 @@ export default function SeedTournamentScreen({ navigation, route }) {
   const query = useSeedingPreviewQuery(tournamentId, isCheckedInOnly);
   const sendSeeding = useOrganizerAction(seedBracket);
   const confirm = useConfirm();
+  const askForPushPermission = useAskForPushPermission();
   const pairings = query.data?.pairings ?? [];
 
   async function confirmSeeding() {
@@ -63,8 +65,10 @@ export default function SeedTournamentScreen({ navigation, route }) {
     });
     if (!isConfirmed) return;
     const body = { tournamentId, checked_in_only: isCheckedInOnly };
-    if (await sendSeeding(body, 'The bracket is live'))
-      navigation.replace('Bracket', { tournamentId });
+    if (!(await sendSeeding(body, 'The bracket is live'))) return;
+    navigation.replace('Bracket', { tournamentId });
+    // An Organizer neither registers nor messages, and from now on a dispute needs their attention.
+    askForPushPermission();
   }
 
   const emptyProps = isCheckedInOnly

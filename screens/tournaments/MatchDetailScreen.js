@@ -58,6 +58,8 @@ function MatchDetail({ match, query }) {
   const [isDisputing, setIsDisputing] = useState(false);
   const isOrganizer = role === 'organizer';
   const isUnfinished = match.outcome === null && match.tournament_state === 'live';
+  // The Organizer's panel already says when there are no lobby details.
+  const hasLobbySection = isOrganizer ? Boolean(match.lobby_details) : match.lobby_details !== null;
   useTournamentSubscription(match.tournament_id);
 
   const reportButton = !isOrganizer && (
@@ -83,12 +85,10 @@ function MatchDetail({ match, query }) {
       updatedAt={query.dataUpdatedAt}
     >
       <Scoreboard match={match} />
-      <MatchNotices match={match} viewerId={viewerId} />
+      <MatchNotices match={match} viewerId={viewerId} isOrganizer={isOrganizer} />
       {match.can_report_score && <ScoreReportNotice match={match} viewerId={viewerId} />}
       {isOrganizer && <OrganizerMatchPanel match={match} />}
-      {isUnfinished && match.lobby_details !== null && (
-        <LobbySection details={match.lobby_details} />
-      )}
+      {isUnfinished && hasLobbySection && <LobbySection details={match.lobby_details} />}
       <DetailsSection match={match} />
       {isDisputing && <DisputeDialog matchId={match.id} onClose={() => setIsDisputing(false)} />}
     </Screen>

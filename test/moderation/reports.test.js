@@ -7,6 +7,7 @@ import { buildReport } from '../fake-api/handlers/moderation';
 import {
   buildOrganizerUser,
   buildPlayerUser,
+  emitSocketFrame,
   fakeApi,
   fillField,
   press,
@@ -66,6 +67,20 @@ describe('reviewing reports', () => {
 
     expect(await screen.findByText('Keep this secret')).toBeOnTheScreen();
     expect(screen.getByText('Hello coach')).toBeOnTheScreen();
+  });
+
+  it('counts a new report on the open console', async () => {
+    await renderApp({ user: buildOrganizerUser() });
+    await screen.findByRole('button', { name: 'Reports: 0' });
+    const report = buildReport();
+    fakeApi.state.reports.push(report);
+
+    await emitSocketFrame({
+      type: 'notification.new',
+      notification: { id: report.id, kind: 'account', title: 'Reported', body: '', path: '/' },
+    });
+
+    expect(await screen.findByRole('button', { name: 'Reports: 1' })).toBeOnTheScreen();
   });
 
   it('lists resolved reports with their outcome', async () => {

@@ -1,13 +1,22 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildEntrant } from '../fake-api/handlers/organizerTournaments';
-import { fakeApi, fillField, getCurrentRoute, press, setOffline } from '../support';
+import { getTimeInHours } from '../fake-api/handlers/tournaments';
+import {
+  emitSocketFrame,
+  fakeApi,
+  fakeSocket,
+  fillField,
+  getCurrentRoute,
+  press,
+  setOffline,
+} from '../support';
 import { addDisputedMatch, addTournament, getBodies, renderAsOrganizer } from './arrange';
 
 const SEED_ROUTE = 'POST /tournaments/{tournament_id}/seed';
 
-async function openTournament(route, overrides) {
-  await renderAsOrganizer(route, { tournamentId: addTournament(overrides).id });
+function openTournament(route, overrides) {
+  return renderAsOrganizer(route, { tournamentId: addTournament(overrides).id });
 }
 
 describe('Console', () => {
@@ -46,6 +55,27 @@ describe('Manage tournament', () => {
     await press('Close now');
 
     expect(await screen.findByRole('button', { name: 'Seed bracket' })).toBeOnTheScreen();
+  });
+
+  it('says that check-in is open once its time has passed', async () => {
+    await openTournament('ManageTournament', { check_in_opens: getTimeInHours(-0.5) });
+
+    expect(await screen.findByText(/Check-in is open/)).toBeOnTheScreen();
+  });
+
+  it('shows the champion when another organizer enters the final result', async () => {
+    const tournament = addTournament({ state: 'live', round_count: 2 });
+    await renderAsOrganizer('ManageTournament', { tournamentId: tournament.id });
+    await screen.findByText('Open match queue');
+    Object.assign(tournament, { state: 'complete', champion_gamer_tag: 'voltage' });
+
+    await emitSocketFrame({ type: 'bracket.changed', tournament_id: tournament.id });
+
+    expect(await screen.findByText('voltage won the final')).toBeOnTheScreen();
+    expect(fakeSocket.getSentFrames('subscribe')).toContainEqual({
+      type: 'subscribe',
+      tournament_id: tournament.id,
+    });
   });
 
   it('cancels with a reason', async () => {
@@ -148,6 +178,15 @@ describe('Seeding', () => {
 
     expect(getBodies(SEED_ROUTE)).toEqual([{ checked_in_only: true }]);
     expect(getCurrentRoute().name).toBe('Bracket');
+  });
+
+  it('asks for notification permission once the bracket is live', async () => {
+    const { services } = await openTournament('SeedTournament', { state: 'closed' });
+
+    await press('Seed and go live');
+    await press('Go live');
+
+    expect(services.pushService.requestPermission).toHaveBeenCalledTimes(1);
   });
 
   it('stays on the preview when seeding is refused', async () => {

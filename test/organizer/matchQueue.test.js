@@ -63,7 +63,7 @@ it('starts a match and points to the queue that it moved to', async () => {
   expect(await screen.findByText('voltage')).toBeOnTheScreen();
 });
 
-it('starts all ready matches of one tournament', async () => {
+it('starts all ready matches of one tournament and shows them', async () => {
   const { tournament_id } = addMatch();
   addMatch({ tournament_id });
   await renderAsOrganizer('MatchQueue', { tournamentId: tournament_id });
@@ -71,7 +71,7 @@ it('starts all ready matches of one tournament', async () => {
   await press('Start all 2 matches');
   await press('Start matches');
 
-  expect(await screen.findByRole('radio', { name: 'Live · 2' })).toBeOnTheScreen();
+  expect(await screen.findByRole('radio', { name: 'Live · 2' })).toBeChecked();
 });
 
 it("finds a player's match in any state", async () => {

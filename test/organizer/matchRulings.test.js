@@ -81,6 +81,20 @@ describe('Resolve', () => {
 describe('Organizer panel', () => {
   const openMatch = (match) => renderAsOrganizer('MatchDetail', { matchId: match.id });
 
+  it("shows a dispute without the players' notice about it", async () => {
+    await openMatch(addDisputedMatch());
+
+    expect(await screen.findByText('The score is backwards.')).toBeOnTheScreen();
+    expect(screen.queryByText('This result is disputed')).toBeNull();
+  });
+
+  it('mentions missing lobby details once', async () => {
+    await openMatch(addMatch({ lobby_details: '' }));
+
+    expect(await screen.findByText('No lobby details yet')).toBeOnTheScreen();
+    expect(screen.queryByRole('heading', { name: 'Lobby' })).toBeNull();
+  });
+
   it('records a forfeit after a confirmation', async () => {
     const match = addMatch();
     await openMatch(match);

@@ -114,6 +114,19 @@ describe('player profile', () => {
     expect(getCurrentRoute().name).toBe('EditProfile');
   });
 
+  it('opens the editor of a game from the own profile', async () => {
+    const user = buildPlayerUser();
+    const entry = buildGameEntry({ stats: {} });
+    await openProfile(user, { id: user.id, game_entries: [entry] });
+
+    await press(/Add your stats/);
+
+    expect(getCurrentRoute()).toMatchObject({
+      name: 'EditGameEntry',
+      params: { gameId: entry.game_id },
+    });
+  });
+
   it('opens the own profile after a cold start offline, though it was never visited', async () => {
     const user = buildPlayerUser();
     fakeApi.state.players.push(buildPlayer({ id: user.id, bio: 'Team captain.' }));

@@ -85,6 +85,16 @@ describe('rankings', () => {
     expect(row).toHaveTextContent(/214.*You.*1,365/);
   });
 
+  it("updates the player's own row when the list is newer than it", async () => {
+    await renderApp({ user: buildPlayerUser() });
+    await screen.findByText('Unranked');
+    fakeApi.state.scoreSummary.ranking = { national_rank: 9, varsity_score: 1020, rank_change: 3 };
+
+    await press('Rankings', 'tab');
+
+    expect(await screen.findByRole('button', { name: /Up 3 in 30 days/ })).toBeOnTheScreen();
+  });
+
   it('leads to tournaments when nobody is ranked', async () => {
     Object.assign(fakeApi.state, { rankings: [], rankingsComputedAt: null });
     await openRankings();
