@@ -20,3 +20,8 @@ export function isEmailAtDomain(email, domain) {
 export function isFullFit(fit) {
   return fit !== null && fit.met_count === fit.requirement_count;
 }
+
+/** "Valorant Duelist opening", or "Valorant opening" for any role. */
+export function formatOpeningTitle({ game_name: gameName, role }) {
+  return [gameName, role, 'opening'].filter(Boolean).join(' ');
+}

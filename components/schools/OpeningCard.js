@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { formatOpeningTitle } from '../../utils/openings';
+import { formatOpeningTitle } from '../../utils/schools';
 import { AppText, Column, HeroCard, Icon, Row } from '../ui';
 import { FitBadge } from './FitBadge';
 

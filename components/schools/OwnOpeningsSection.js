@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { openPlayerSearch } from '../../hooks/recruiting/openPlayerSearch';
 import { openScreen } from '../../navigation/navigationRef';
-import { formatOpeningTitle } from '../../utils/openings';
+import { formatOpeningTitle } from '../../utils/schools';
 import { Button, EmptyState, Row, Section } from '../ui';
 import { OpeningCard } from './OpeningCard';
 

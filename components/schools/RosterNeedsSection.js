@@ -2,7 +2,7 @@ import { openPlayerSearch } from '../../hooks/recruiting/openPlayerSearch';
 import { useSchoolQuery } from '../../hooks/schools/useSchoolQueries';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { openScreen } from '../../navigation/navigationRef';
-import { formatOpeningTitle } from '../../utils/openings';
+import { formatOpeningTitle } from '../../utils/schools';
 import { GameGlyph, Icon, IconTile, ListRow, RowGroup, Section } from '../ui';
 
 const MAX_OPENING_COUNT = 3;
