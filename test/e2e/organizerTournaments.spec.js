@@ -95,7 +95,7 @@ Match.objects.filter(id="${match.id}").update(completed_at=F("completed_at") - t
   await page.getByLabel('Reason').fill('The score is backwards.');
   await clickButton(page, 'Send dispute');
 
-  await expect(page.getByText('Disputed', { exact: true }).first()).toBeVisible();
+  await expect(page.getByText('Disputed', { exact: true }).filter({ visible: true })).toBeVisible();
   await organizer.api.post(`/matches/${otherMatch.id}/result`, { score_a: 2, score_b: 0 });
   await page.goto(`/tournaments/${tournament.id}/bracket`);
   await expect(getMatchCard(page, 3)).toHaveAccessibleName(/^Match 3, On hold/);
