@@ -1,6 +1,9 @@
+import gc
 import os
+from importlib import import_module
 
 import django
+from django.conf import settings
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 django.setup(set_prefix=False)
@@ -10,3 +13,7 @@ from config.handler import ThreadPoolHandler  # noqa: E402
 from config.routing import build_application  # noqa: E402
 
 application = build_application(ThreadPoolHandler())
+
+# A full garbage collection would otherwise pause a request to scan every imported module.
+import_module(settings.ROOT_URLCONF)
+gc.freeze()
