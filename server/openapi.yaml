@@ -4722,18 +4722,29 @@ components:
         id:
           type: string
           format: uuid
+        member_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
         member:
           $ref: '#/components/schemas/Member'
         last_message:
           allOf:
           - $ref: '#/components/schemas/Message'
           nullable: true
+        last_message_at:
+          type: string
+          format: date-time
+          nullable: true
         unread_count:
           type: integer
       required:
       - id
       - last_message
+      - last_message_at
       - member
+      - member_ids
       - unread_count
     ConversationDetail:
       type: object
@@ -4741,11 +4752,20 @@ components:
         id:
           type: string
           format: uuid
+        member_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
         member:
           $ref: '#/components/schemas/Member'
         last_message:
           allOf:
           - $ref: '#/components/schemas/Message'
+          nullable: true
+        last_message_at:
+          type: string
+          format: date-time
           nullable: true
         unread_count:
           type: integer
@@ -4757,7 +4777,9 @@ components:
       required:
       - id
       - last_message
+      - last_message_at
       - member
+      - member_ids
       - send_refusal
       - unread_count
     ConversationPage:

@@ -1,5 +1,6 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
+from datetime import datetime
 from uuid import UUID
 
 from django.db.models import Count, Exists, OuterRef, Q, QuerySet, Subquery
@@ -23,8 +24,10 @@ class ConversationSummary:
     """A conversation as one of its members sees it."""
 
     id: UUID
+    member_ids: list[UUID]
     member: User
     last_message: Message | None
+    last_message_at: datetime | None
     unread_count: int
 
 
@@ -91,8 +94,10 @@ def build_conversation_summaries(
     return [
         ConversationSummary(
             id=conversation.id,
+            member_ids=conversation.member_ids,
             member=conversation.get_other_member(viewer),
             last_message=last_messages.get(conversation.id),
+            last_message_at=conversation.last_message_at,
             unread_count=unread_counts.get(conversation.id, 0),
         )
         for conversation in conversations

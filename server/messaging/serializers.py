@@ -64,8 +64,10 @@ class MemberSerializer(serializers.Serializer[User]):
 
 class ConversationSerializer(serializers.Serializer[ConversationSummary]):
     id = serializers.UUIDField()
+    member_ids = serializers.ListField(child=serializers.UUIDField())
     member = MemberSerializer()
     last_message = MessageSerializer(allow_null=True)
+    last_message_at = serializers.DateTimeField(allow_null=True)
     unread_count = serializers.IntegerField()
 
 

@@ -167,3 +167,13 @@ def test_marking_read_tells_both_members_once(conversation, published_frames):
         [frame] = published_frames[get_user_group(member_id)]
         assert (frame["type"], frame["sequence"]) == ("message.read", 1)
         assert frame["reader_id"] == str(conversation.player_id)
+
+
+def test_conversation_holds_its_member_ids_and_last_message_time():
+    conversation = ConversationFactory()
+    create_message(conversation)
+
+    body = create_client(conversation.player).get(f"/conversations/{conversation.id}").json()
+
+    assert body["member_ids"] == [str(conversation.player_id), str(conversation.recruiter_id)]
+    assert body["last_message_at"] == body["last_message"]["sent_at"]

@@ -69,10 +69,13 @@ function getVisibleConversations(state) {
 }
 
 function buildSummary(state, conversation) {
+  const [lastMessage = null] = getMessages(state, conversation.id);
   return {
     id: conversation.id,
+    member_ids: [state.user.id, conversation.member.id],
     member: conversation.member,
-    last_message: getMessages(state, conversation.id)[0] ?? null,
+    last_message: lastMessage,
+    last_message_at: lastMessage?.sent_at ?? null,
     unread_count: getUnreadMessages(state, conversation).length,
   };
 }
