@@ -1,4 +1,7 @@
-import { eachDayOfInterval, endOfDay, isAfter, max } from 'date-fns';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { endOfDay } from 'date-fns/endOfDay';
+import { isAfter } from 'date-fns/isAfter';
+import { max } from 'date-fns/max';
 
 export function getUnrankedHint(summary) {
   return summary.completed_match_count > 0

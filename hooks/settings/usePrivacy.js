@@ -1,5 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 
 import { deleteAccount, fetchDataExport, fetchSupportEmail } from '../../services/api/privacy';
 import { endSession } from '../../services/session';
