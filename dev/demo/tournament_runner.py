@@ -12,7 +12,7 @@ from tournaments.bracket.transitions import Score, finish_match
 from tournaments.choices import MatchState
 from tournaments.models import Match, Registration, ScoutingSchool
 from tournaments.services.progression import advance_bracket, convert_to_bracket_match
-from tournaments.services.seeding import seed_bracket
+from tournaments.services.seeding import announce_seeding, seed_bracket
 from tournaments.services.tournaments import close_registration, create_tournament
 
 RULES = """\
@@ -85,6 +85,7 @@ class TournamentRunner:
         with time_machine.travel(self.tournament.starts_at - timedelta(minutes=10)):
             close_registration(self.world.organizer, self.tournament.id)
             seed_bracket(self.world.organizer, self.tournament.id)
+            announce_seeding(self.tournament.id)
         self.tournament.refresh_from_db()
 
     def list_ready_matches(self, round_number: int) -> list[Match]:

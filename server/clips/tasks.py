@@ -2,12 +2,12 @@ from datetime import timedelta
 from uuid import UUID
 
 from celery import shared_task
-from django.db import transaction
 from django.utils import timezone
 
 from clips import files, processing
 from clips.models import UNFINISHED_STATUSES, Clip, ClipStatus
 from core.failures import isolate_failure
+from core.jobs import enqueue_after_commit
 
 PROCESSING_TIMEOUT = timedelta(minutes=2)
 MAX_PROCESSING_ATTEMPTS = 3
@@ -20,10 +20,8 @@ def process_clip(clip_id: str) -> None:
 
 
 def enqueue_processing(clip_id: UUID) -> None:
-    # With robust=True the upload succeeds while Redis is down; resume_stalled_clips follows up.
-    transaction.on_commit(
-        lambda: process_clip.apply_async((str(clip_id),), retry=False), robust=True
-    )
+    # If Redis is down, resume_stalled_clips follows up.
+    enqueue_after_commit(process_clip, str(clip_id))
 
 
 def resume_clip(clip: Clip) -> None:

@@ -3,10 +3,10 @@ from uuid import UUID
 
 from celery import shared_task
 from django.core.mail import send_mail
-from django.db import transaction
 from django.utils import timezone
 
 from accounts.models import User, UserStatus
+from core.jobs import enqueue_after_commit
 from notifications.models import Notification
 
 RETENTION_PERIOD = timedelta(days=90)
@@ -29,8 +29,4 @@ def send_account_email(user_id: str, subject: str, body: str) -> None:
 
 
 def enqueue_account_email(user_id: UUID, subject: str, body: str) -> None:
-    """Send the email after the commit. An unavailable broker is logged and fails no request."""
-    arguments = (str(user_id), subject, body)
-    transaction.on_commit(
-        lambda: send_account_email.apply_async(arguments, retry=False), robust=True
-    )
+    enqueue_after_commit(send_account_email, str(user_id), subject, body)

@@ -44,6 +44,8 @@ class Tournament(UuidModel):
     # Cancelled before it opened, so it stays hidden like a draft.
     is_discarded_draft = models.BooleanField(default=False)
     is_check_in_announced = models.BooleanField(default=False)
+    # True from seeding until a task has told the players of their first match or bye.
+    is_seeding_notice_pending = models.BooleanField(default=False)
     created_at = models.DateTimeField(default=timezone.now)
 
     class Meta:

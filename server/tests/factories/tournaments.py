@@ -9,7 +9,7 @@ from tests.factories.players import PlayerFactory
 from tests.factories.schools import SchoolFactory
 from tournaments.choices import TournamentState
 from tournaments.models import Registration, ScoutingSchool, Tournament
-from tournaments.services.seeding import seed_bracket
+from tournaments.services.seeding import announce_seeding, seed_bracket
 
 
 class TournamentFactory(factory.django.DjangoModelFactory):
@@ -56,5 +56,6 @@ def create_live_tournament(players, **fields):
     for player in players:
         RegistrationFactory(tournament=tournament, player=player.user)
     seed_bracket(OrganizerFactory(), tournament.id)
+    announce_seeding(tournament.id)
     tournament.refresh_from_db()
     return tournament

@@ -3,8 +3,11 @@ import pytest
 from players.ledger import award_points
 from players.models import ScoreReason
 from tests.client import create_client
+from tests.factories.accounts import OrganizerFactory
 from tests.factories.tournaments import TournamentFactory, create_entrants
 from tests.tournaments.driver import BracketDriver, dump_tables, get_body, get_refusal
+from tournaments.services.seeding import seed_bracket
+from tournaments.tasks import advance_tournaments
 
 pytestmark = pytest.mark.django_db
 
@@ -86,6 +89,34 @@ def test_seeding_tells_players_of_their_match_or_bye():
     assert bracket.list_notice_titles(1) == ["You have a bye"]
     assert bracket.list_notice_titles(2) == ["Your match is ready"]
     assert bracket.players[2].user.notifications.get().path == bracket.get_match_path(1, 1)
+
+
+def test_seeding_request_queues_the_notices(organizer_client, tournament):
+    player, _ = create_entrants(tournament, 2)
+
+    organizer_client.post(get_seed_path(tournament))
+
+    assert player.user.notifications.get().title == "Your match is ready"
+
+
+def test_periodic_task_sends_the_notices_of_a_lost_task_once(tournament):
+    player, _ = create_entrants(tournament, 2)
+    seed_bracket(OrganizerFactory(), tournament.id)
+
+    for _ in range(2):
+        advance_tournaments()
+
+    assert player.user.notifications.get().title == "Your match is ready"
+
+
+def test_tournament_cancelled_before_the_task_announces_no_match(organizer_client, tournament):
+    player, _ = create_entrants(tournament, 2)
+    seed_bracket(OrganizerFactory(), tournament.id)
+    organizer_client.post(f"/tournaments/{tournament.id}/cancel")
+
+    advance_tournaments()
+
+    assert not player.user.notifications.filter(kind="match").exists()
 
 
 def test_first_matches_are_scheduled_for_the_start():

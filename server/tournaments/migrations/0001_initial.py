@@ -60,6 +60,7 @@ class Migration(migrations.Migration):
                 ("cancellation_reason", models.CharField(blank=True, max_length=500)),
                 ("is_discarded_draft", models.BooleanField(default=False)),
                 ("is_check_in_announced", models.BooleanField(default=False)),
+                ("is_seeding_notice_pending", models.BooleanField(default=False)),
                 ("created_at", models.DateTimeField(default=django.utils.timezone.now)),
                 (
                     "game",

@@ -5,6 +5,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from accounts.permissions import IsOrganizer
+from core.jobs import enqueue_after_commit
 from core.pagination import build_page_serializer
 from core.validation import validate_data, validate_query
 from tournaments.selectors.entrants import get_entrant_page, get_seeding_preview
@@ -19,6 +20,7 @@ from tournaments.serializers.matches import BracketSerializer
 from tournaments.serializers.tournaments import OptionalReasonSerializer
 from tournaments.services.entrants import disqualify_entrant, reinstate_entrant, remove_entrant
 from tournaments.services.seeding import seed_bracket
+from tournaments.tasks import send_seeding_notices
 from tournaments.views.base import TournamentsBaseView
 
 
@@ -80,4 +82,5 @@ class SeedingView(TournamentsBaseView):
     @extend_schema(request=SeedingSerializer, responses=BracketSerializer)
     def post(self, request: Request, tournament_id: UUID) -> Response:
         seed_bracket(self.viewer, tournament_id, **validate_data(SeedingSerializer, request.data))
+        enqueue_after_commit(send_seeding_notices)
         return self.render_bracket(tournament_id)
