@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import {
   fetchComparison,
@@ -9,6 +9,7 @@ import {
   fetchSavedPlayer,
   fetchSavedPlayers,
 } from '../../services/api/recruiting';
+import { useSocketEvent } from '../realtime/useSocketEvent';
 import { usePagedQuery } from '../usePagedQuery';
 
 export const recruitingKeys = {
@@ -23,6 +24,12 @@ export const recruitingKeys = {
 };
 
 export function useRecruiterHomeQuery() {
+  const queryClient = useQueryClient();
+  // The server looks for new players after each fetch, and sends this if it finds a difference.
+  useSocketEvent('new_matches.changed', () => {
+    queryClient.invalidateQueries({ queryKey: recruitingKeys.home });
+  });
+
   return useQuery({
     queryKey: recruitingKeys.home,
     queryFn: fetchRecruiterHome,

@@ -4,10 +4,11 @@ from typing import Any
 from uuid import UUID
 
 from accounts.models import User
+from core.jobs import enqueue_after_commit
 from players.cards import build_player_cards
 from players.search import SEARCH_ORDERING, filter_players
 from recruiting.access import join_cards
-from recruiting.match_tracking import MAX_READ_BACKLOG, refresh_new_matches
+from recruiting.match_tracking import refresh_new_matches
 from recruiting.pipeline import (
     SAVED_PLAYER_COLUMNS,
     SAVED_PLAYER_ORDERING,
@@ -22,6 +23,7 @@ from recruiting.saved_filters import (
     get_new_matches,
     get_saved_filters,
 )
+from recruiting.tasks import refresh_recruiter_filters
 from schools.permissions import is_verified_recruiter
 
 PREVIEW_SIZE = 3
@@ -36,7 +38,9 @@ def list_interested_player_ids(viewer: User) -> list[UUID]:
 
 
 def build_recruiter_home(viewer: User) -> dict[str, Any]:
-    refresh_new_matches(viewer, max_backlog=MAX_READ_BACKLOG)
+    # Evaluating changed players would take half of this request, so a task does it.
+    refresh_new_matches(viewer, max_backlog=0)
+    enqueue_after_commit(refresh_recruiter_filters, str(viewer.id))
     new_matches = list(get_new_matches(viewer).order_by(*NEW_MATCH_ORDERING)[:MAX_COUNTED_PLAYERS])
     new_rows = add_filter_names(viewer, new_matches[:PREVIEW_SIZE])
     saved_players = get_saved_players(viewer).order_by(*SAVED_PLAYER_ORDERING)

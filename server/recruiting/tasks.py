@@ -1,10 +1,11 @@
 from celery import shared_task
 
 from accounts.models import User, UserStatus
+from core.events import get_user_group, publish_frame
 from core.failures import isolate_failure
 from recruiting.match_notices import send_new_match_notice
 from recruiting.match_tracking import refresh_new_matches
-from recruiting.models import SavedFilter
+from recruiting.models import NewMatch, SavedFilter
 
 
 def list_filter_owners() -> list[User]:
@@ -20,6 +21,19 @@ def refresh_saved_filters() -> None:
     for owner in list_filter_owners():
         with isolate_failure("refresh_new_matches", owner.id):
             refresh_new_matches(owner)
+
+
+@shared_task
+def refresh_recruiter_filters(recruiter_id: str) -> None:
+    """Work through one recruiter's player changes, and tell their app if that changed anything."""
+    owner = User.objects.filter(id=recruiter_id, status=UserStatus.ACTIVE).first()
+    if owner is None:
+        return
+    match_ids = NewMatch.objects.filter(recruiter_id=owner.id).values_list("id", flat=True)
+    previous_match_ids = set(match_ids.all())
+    refresh_new_matches(owner)
+    if set(match_ids.all()) != previous_match_ids:
+        publish_frame(get_user_group(owner.id), {"type": "new_matches.changed"})
 
 
 @shared_task

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { VALORANT } from '../fake-api/handlers/games';
 import { buildNewMatch, buildSavedFilter } from '../fake-api/handlers/recruiting';
-import { fakeApi, fillField, getCurrentRoute, press } from '../support';
+import { emitSocketFrame, fakeApi, fillField, getCurrentRoute, press } from '../support';
 import { addPlayer, addSavedPlayer, openAsRecruiter } from './arrange';
 
 function addSavedFilter({ hasNewMatch = false } = {}) {
@@ -133,4 +133,15 @@ describe('Recruiter Home', () => {
 
     expect(getCurrentRoute()).toMatchObject({ name: 'Saved', params: { stage: 'offered' } });
   });
+});
+
+it('shows a new player on Home when the server finds one after the fetch', async () => {
+  const savedFilter = addSavedFilter();
+  await openAsRecruiter('Home');
+  const player = addPlayer({ display_name: 'Anika V.' });
+  fakeApi.state.newMatches.push(buildNewMatch(player, savedFilter, 7));
+
+  await emitSocketFrame({ type: 'new_matches.changed' });
+
+  expect(await screen.findByText(/Anika V\./)).toBeOnTheScreen();
 });

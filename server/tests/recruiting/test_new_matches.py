@@ -4,11 +4,12 @@ from uuid import UUID, uuid4
 import pytest
 from django.utils import timezone
 
+from core.events import get_user_group
 from notifications.models import Notification
 from players.ledger import award_points
 from players.models import ScoreReason, Visibility
 from players.services import delete_game_entry, save_game_entry, update_profile
-from recruiting import home as recruiter_home
+from recruiting import saved_filter_views
 from recruiting.id_sets import IdSet
 from recruiting.models import NewMatch
 from recruiting.tasks import refresh_saved_filters, send_saved_filter_notices
@@ -132,6 +133,7 @@ def test_player_who_matches_two_filters_is_listed_once(recruiter, recruiter_clie
     create_filter(recruiter, {"state": "OH"}, name="Ohio")
     create_filter(recruiter, {"grad_year": [2028]}, name="Juniors")
     PlayerFactory()
+    refresh_saved_filters()
 
     home = recruiter_client.get("/recruiter-home").json()
 
@@ -170,17 +172,42 @@ def test_periodic_task_stores_matches(tier_filter, player, game):
 
 
 def test_long_backlog_waits_for_the_periodic_task(recruiter, recruiter_client, monkeypatch):
-    monkeypatch.setattr(recruiter_home, "MAX_READ_BACKLOG", 1)
+    monkeypatch.setattr(saved_filter_views, "MAX_READ_BACKLOG", 1)
     create_filter(recruiter)
     PlayerFactory.create_batch(2)
-    assert recruiter_client.get("/recruiter-home").json()["new_player_count"] == 0
+    assert list_matches(recruiter_client) == []
 
     refresh_saved_filters()
+
+    assert len(list_matches(recruiter_client)) == 2
+
+
+def test_opening_home_finds_new_players_for_the_next_fetch(recruiter, recruiter_client):
+    create_filter(recruiter)
+    PlayerFactory.create_batch(2)
+
+    recruiter_client.get("/recruiter-home")
 
     assert recruiter_client.get("/recruiter-home").json()["new_player_count"] == 2
 
 
-def test_home_query_count_does_not_grow(recruiter, recruiter_client, django_assert_max_num_queries):
+def test_app_is_told_to_refetch_home_only_after_a_change(
+    recruiter, recruiter_client, published_frames
+):
+    create_filter(recruiter)
+    PlayerFactory()
+
+    for _ in range(2):
+        recruiter_client.get("/recruiter-home")
+
+    assert published_frames[get_user_group(recruiter.pk)] == [{"type": "new_matches.changed"}]
+
+
+def test_home_query_count_does_not_grow(
+    recruiter, recruiter_client, django_assert_max_num_queries, monkeypatch
+):
+    # Tests run tasks inside the request, which would add the worker's queries to the count.
+    monkeypatch.setattr("recruiting.home.enqueue_after_commit", lambda *arguments: None)
     for grad_year in range(2026, 2034):
         create_filter(recruiter, {"grad_year": [grad_year, 2028]})
     SavedPlayerFactory.create_batch(8, recruiter=recruiter)
