@@ -144,7 +144,7 @@ CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
     },
     "refresh-saved-filters": {
         "task": "recruiting.tasks.refresh_saved_filters",
-        "schedule": crontab(minute="*/5"),
+        "schedule": crontab(minute="*/15"),
     },
     "send-saved-filter-notices": {
         "task": "recruiting.tasks.send_saved_filter_notices",
