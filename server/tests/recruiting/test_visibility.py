@@ -9,7 +9,7 @@ from notifications.models import Notification
 from players.models import PlayerProfile, SchoolFollow, Visibility
 from recruiting.interest import follow_school
 from recruiting.match_notices import send_new_match_notice
-from recruiting.tasks import list_filter_owners, refresh_saved_filters, send_saved_filter_notices
+from recruiting.tasks import iterate_filter_owners, refresh_saved_filters, send_saved_filter_notices
 from schools import approval_services
 from schools.models import RecruiterStatus
 from tests.client import create_client
@@ -121,7 +121,7 @@ def test_notice_names_no_hidden_player_to_a_recruiter_revoked_during_the_run(rec
     create_filter(recruiter)
     PlayerFactory(visibility="recruiters")
     refresh_saved_filters()
-    [owner] = list_filter_owners()
+    [owner] = iterate_filter_owners()
     approval_services.revoke_recruiter(OrganizerFactory(), recruiter.pk, reason="Left the school")
 
     send_new_match_notice(owner)
