@@ -142,9 +142,10 @@ CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
         "task": "messaging.tasks.send_unread_message_emails",
         "schedule": crontab(),
     },
+    # Each of these two holds a worker for minutes. If they overlapped, clips would wait.
     "refresh-saved-filters": {
         "task": "recruiting.tasks.refresh_saved_filters",
-        "schedule": crontab(minute="*/15"),
+        "schedule": crontab(minute="12,52"),
     },
     "send-saved-filter-notices": {
         "task": "recruiting.tasks.send_saved_filter_notices",
