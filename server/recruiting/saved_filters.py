@@ -6,11 +6,12 @@ from uuid import UUID
 
 import orjson
 from django.db import transaction
-from django.db.models import Exists, IntegerField, OuterRef, QuerySet, Subquery
+from django.db.models import Exists, OuterRef, QuerySet
 
 from accounts.models import User
 from core.encoding import encode_json
 from core.errors import ConflictError, NotFoundError
+from core.expressions import RowCount
 from players.search import filter_players
 from recruiting.access import build_visible_row_condition, lock_recruiter
 from recruiting.match_tracking import mark_filter_seen, store_baseline
@@ -23,20 +24,13 @@ SAVED_FILTER_ORDERING = ["-created_at", "id"]
 NEW_MATCH_ORDERING = ["-id"]
 
 
-class RowCount(Subquery):
-    """The number of rows of a subquery, which may be sliced."""
-
-    template = "(SELECT COUNT(*) FROM (%(subquery)s) counted_rows)"
-    output_field = IntegerField()
-
-
 def get_saved_filters(viewer: User) -> QuerySet[SavedFilter]:
     """Return the viewer's saved filters, each with its new_player_count."""
     new_matches = NewMatch.objects.filter(
         build_visible_row_condition(viewer), saved_filter_id=OuterRef("id")
     )
     return SavedFilter.objects.filter(recruiter_id=viewer.id).annotate(
-        new_player_count=RowCount(new_matches.values("id")[:MAX_COUNTED_PLAYERS])
+        new_player_count=RowCount(new_matches[:MAX_COUNTED_PLAYERS])
     )
 
 

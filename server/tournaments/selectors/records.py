@@ -9,6 +9,7 @@ from uuid import UUID
 from django.db.models import Count, F, OuterRef, Q, QuerySet, Sum
 
 from accounts.models import User
+from core.expressions import RowCount
 from core.pagination import Page, paginate
 from players.models import ScoreEvent
 from players.selectors import get_visible_player
@@ -16,7 +17,6 @@ from tournaments.choices import MatchOutcome
 from tournaments.models import Match, Registration
 from tournaments.selectors.match_rows import Row, RowQuerySet
 from tournaments.selectors.matches import filter_by_player
-from tournaments.selectors.tournaments import select_count
 
 
 @dataclass(frozen=True)
@@ -65,7 +65,7 @@ def select_history_rows(player_id: UUID) -> RowQuerySet:
         starts_at=F("tournament__starts_at"),
         game_id=F("tournament__game_id"),
         game_name=F("tournament__game__name"),
-        player_count=select_count(
+        player_count=RowCount(
             Registration.objects.filter(tournament=tournament, seed__isnull=False)
         ),
     )

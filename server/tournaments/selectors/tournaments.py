@@ -1,21 +1,12 @@
 from typing import Any
 from uuid import UUID
 
-from django.db.models import (
-    Exists,
-    F,
-    Func,
-    IntegerField,
-    OuterRef,
-    Q,
-    QuerySet,
-    Subquery,
-    Value,
-)
+from django.db.models import Exists, F, OuterRef, Q, QuerySet, Subquery, Value
 from django.utils import timezone
 
 from accounts.models import Role, User
 from core.errors import NotFoundError
+from core.expressions import RowCount
 from core.pagination import Page, paginate
 from players.models import GameEntry
 from schools.models import School
@@ -67,11 +58,6 @@ def require_visible_tournament(viewer: User, tournament_id: UUID) -> None:
         raise NotFoundError(NOT_FOUND_MESSAGE)
 
 
-def select_count(rows: QuerySet[Any]) -> Subquery:
-    count = Func(Value(1), function="COUNT", output_field=IntegerField())
-    return Subquery(rows.values(row_count=count))
-
-
 def get_outer_entrants() -> QuerySet[Registration]:
     return Registration.objects.exclude_withdrawn().filter(tournament=OuterRef("id"))
 
@@ -86,8 +72,8 @@ def select_cards(
         *CARD_COLUMNS,
         *extra_columns,
         game_name=F("game__name"),
-        registered_count=select_count(get_outer_entrants()),
-        scouting_count=select_count(scouts),
+        registered_count=RowCount(get_outer_entrants()),
+        scouting_count=RowCount(scouts),
         champion_gamer_tag=Subquery(champions),
         is_scouting=Exists(scouts.filter(school=viewer.recruiter_profile.school_id))
         if is_recruiter
@@ -144,7 +130,7 @@ def get_tournament_page(viewer: User, query: dict[str, Any]) -> Page:
 def get_tournament_detail(viewer: User, tournament_id: UUID) -> Row:
     tournaments = get_visible_tournaments(viewer).filter(id=tournament_id)
     details = select_cards(viewer, tournaments, "rules", "cancellation_reason").annotate(
-        checked_in_count=select_count(
+        checked_in_count=RowCount(
             get_outer_entrants().filter(status=RegistrationStatus.CHECKED_IN)
         ),
         has_game_entry=Exists(GameEntry.objects.filter(player=viewer.id, game=OuterRef("game"))),
