@@ -5,6 +5,15 @@ const { DEV_DIRECTORY } = require('./paths');
 
 const ASGI_APPLICATION = 'config.asgi:application';
 const CELERY = ['-m', 'celery', '--quiet', '--app=config.celery'];
+// Threads, because Celery's default fork pool is unsafe on macOS.
+const WORKER = [
+  ...CELERY,
+  'worker',
+  '--pool=threads',
+  '--without-gossip',
+  '--without-mingle',
+  '--without-heartbeat',
+];
 
 const pythonArguments = {
   api: (host, port) => [
@@ -17,16 +26,8 @@ const pythonArguments = {
     ASGI_APPLICATION,
   ],
   socket: (host, port) => ['-m', 'daphne', `--bind=${host}`, `--port=${port}`, ASGI_APPLICATION],
-  // Threads, because Celery's default fork pool is unsafe on macOS.
-  worker: () => [
-    ...CELERY,
-    'worker',
-    '--pool=threads',
-    '--concurrency=2',
-    '--without-gossip',
-    '--without-mingle',
-    '--without-heartbeat',
-  ],
+  worker: () => [...WORKER, '--concurrency=2'],
+  batchWorker: () => [...WORKER, '--queues=batch', '--hostname=batch@%h', '--concurrency=1'],
   beat: (dataDirectory) => [
     ...CELERY,
     'beat',

@@ -62,6 +62,7 @@ function startServer(python, env, { bindHost, dataDirectory, ports, shouldReplay
     api: pythonArguments.api(bindHost, ports.api),
     socket: pythonArguments[shouldReplay ? 'replay' : 'socket'](bindHost, ports.socket),
     worker: pythonArguments.worker(),
+    batchWorker: pythonArguments.batchWorker(),
     beat: pythonArguments.beat(dataDirectory),
   };
   const watchArguments = ['-m', 'watchfiles', '--filter=python', '--verbosity=warning'];

@@ -133,6 +133,20 @@ CELERY_BROKER_TRANSPORT_OPTIONS = {
     "socket_connect_timeout": 3,
     "max_retries": 0,
 }
+# These tasks scan whole tables and can take minutes. The batch worker runs them one at a time, so
+# they never delay a task of the default queue, and only one competes for SQLite's write lock.
+CELERY_TASK_ROUTES = {
+    task_name: {"queue": "batch"}
+    for task_name in [
+        "accounts.tasks.delete_expired_sign_ins",
+        "clips.tasks.delete_orphan_files",
+        "notifications.tasks.delete_old_notifications",
+        "privacy.tasks.purge_deleted_users",
+        "recruiting.tasks.refresh_saved_filters",
+        "recruiting.tasks.send_saved_filter_notices",
+        "scores.tasks.recompute_national_ranks",
+    ]
+}
 CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
     "recompute-national-ranks": {
         "task": "scores.tasks.recompute_national_ranks",
@@ -142,10 +156,11 @@ CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
         "task": "messaging.tasks.send_unread_message_emails",
         "schedule": crontab(),
     },
-    # Each of these two holds a worker for minutes. If they overlapped, clips would wait.
     "refresh-saved-filters": {
         "task": "recruiting.tasks.refresh_saved_filters",
         "schedule": crontab(minute="12,52"),
+        # A later run covers the same changes, so a busy batch worker skips this one.
+        "options": {"expires": 20 * 60},
     },
     "send-saved-filter-notices": {
         "task": "recruiting.tasks.send_saved_filter_notices",

@@ -131,7 +131,7 @@ test('killing the worker mid-ranking keeps the last ranking until the next run',
   await runManageCommand(stack, 'recompute_national_ranks');
   const lastRankings = await listRankings();
 
-  const script = buildKillScript(stack.services.worker.getPid());
+  const script = buildKillScript(stack.services.batchWorker.getPid());
   await runManageCommand(stack, 'shell', '-c', script);
 
   expect(await listRankings()).toEqual(lastRankings);

@@ -30,6 +30,7 @@ const unitArguments = {
   api: (host, port) => readUnitArguments('api', { 8000: port }),
   socket: (host, port) => readUnitArguments('socket@', { '%i': port }),
   worker: () => readUnitArguments('worker'),
+  batchWorker: () => readUnitArguments('batch-worker', { '%%h': '%h' }),
   beat: (dataDirectory) => readUnitArguments('beat', { '/var/lib/firstpick': dataDirectory }),
 };
 

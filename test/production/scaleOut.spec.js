@@ -3,13 +3,15 @@ import path from 'node:path';
 import { expect, test } from '@playwright/test';
 
 import { createLiveTournament, createTournament } from '../e2e/support/tournaments';
-import { startStack } from '../stack';
+import { runManageCommand, startStack } from '../stack';
 import { createApiClient } from '../stack/apiClient';
 import { uploadClip, waitForProcessing, writeVideo } from '../stack/clips';
 import { startPostgres } from '../stack/postgres';
 import { connectSocket, sendMessage } from '../stack/socketClient';
 import { createOrganizer, createPlayer, createVerifiedRecruiter } from '../stack/users';
 import { unitArguments } from './deployment';
+
+const ENQUEUE_RANKING = 'from scores import tasks; tasks.recompute_national_ranks.delay()';
 
 let postgres;
 let stack;
@@ -99,6 +101,17 @@ test('the forking worker processes a clip', async () => {
   );
 
   expect((await waitForProcessing(players[0], clip.id)).status).toBe('ready');
+});
+
+test('the batch worker computes the ranks while the other worker is down', async () => {
+  const { matches } = await createLiveTournament(organizer, players.slice(10));
+  await organizer.api.post(`/matches/${matches[0].id}/result`, { score_a: 2, score_b: 1 });
+  await stack.services.worker.stop();
+
+  await runManageCommand(stack, 'shell', '-c', ENQUEUE_RANKING);
+
+  await expect.poll(async () => (await organizer.api.get('/rankings')).results).not.toEqual([]);
+  await stack.services.worker.start();
 });
 
 test('/health reports PostgreSQL as down, and the API recovers by itself', async () => {

@@ -72,6 +72,7 @@ function buildCommands(ports, dataDirectory, serverArguments) {
     ),
     ...Object.fromEntries([...buildReplicaCommands('api'), ...buildReplicaCommands('socket')]),
     worker: buildPythonCommand(serverArguments.worker()),
+    batchWorker: buildPythonCommand(serverArguments.batchWorker()),
     beat: buildPythonCommand(serverArguments.beat(dataDirectory)),
   };
 }
@@ -83,8 +84,8 @@ async function waitForAll(promises) {
 }
 
 /**
- * Starts a stack. `services` has redis, mail, api, socket, worker and beat (and api2, socket2, ...),
- * each with `start()`, `stop(signal = 'SIGKILL')` and `getPid()`.
+ * Starts a stack. `services` has redis, mail, api, socket, worker, batchWorker and beat (and api2,
+ * socket2, ...), each with `start()`, `stop(signal = 'SIGKILL')` and `getPid()`.
  *
  * @param {object} [options]
  * @param {string} [options.databaseUrl] An existing database to migrate. Default: a new SQLite file.
@@ -93,7 +94,7 @@ async function waitForAll(promises) {
  * @param {boolean} [options.withApp] Whether to export the app and serve it at `appUrl`.
  * @param {boolean} [options.withBeat] Whether to start Celery beat.
  * @param {boolean} [options.withDemo] Whether to load the demo world.
- * @param {object} [options.serverArguments] Builds the arguments of api, socket, worker and beat.
+ * @param {object} [options.serverArguments] Builds the arguments of each server process.
  * @param {object} [options.env] Further environment variables for the server.
  * @param {string} [options.logDirectory] Receives one log per service. Default: the data directory.
  */
