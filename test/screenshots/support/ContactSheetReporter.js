@@ -19,16 +19,16 @@ function buildSheetHtml(filePaths, width) {
       font: 14px/2 sans-serif; text-align: center">${figures.join('')}</main>`;
 }
 
-async function writeSheets(page, { areaDirectory, width, filePaths }) {
+async function writeSheets(page, { areaDirectory, project, filePaths }) {
   const outputDirectory = path.dirname(areaDirectory);
-  const prefix = `${path.basename(areaDirectory)}-${width}-`;
+  const prefix = `${path.basename(areaDirectory)}-${project.name}-`;
   for (const name of fs.readdirSync(outputDirectory)) {
     if (name.startsWith(prefix)) fs.rmSync(path.join(outputDirectory, name));
   }
   for (let index = 0; index < filePaths.length; index += SCREENS_PER_SHEET) {
     const sheetFilePaths = filePaths.slice(index, index + SCREENS_PER_SHEET);
     const sheetPath = path.join(outputDirectory, `${prefix}${index / SCREENS_PER_SHEET + 1}.png`);
-    await page.setContent(buildSheetHtml(sheetFilePaths, width));
+    await page.setContent(buildSheetHtml(sheetFilePaths, project.use.viewport.width));
     await page.locator('main').screenshot({ path: sheetPath });
     console.log(
       `${sheetPath}: ${sheetFilePaths.map((file) => path.basename(file, '.png')).join(', ')}`,
@@ -41,12 +41,12 @@ export default class ContactSheetReporter {
   groups = new Map();
 
   onTestEnd(test) {
-    const width = test.parent.project().name;
+    const project = test.parent.project();
     for (const { type, description: filePath } of test.annotations) {
       if (type !== 'capture') continue;
       const areaDirectory = path.dirname(filePath);
-      const key = `${areaDirectory}-${width}`;
-      if (!this.groups.has(key)) this.groups.set(key, { areaDirectory, width, filePaths: [] });
+      const key = `${areaDirectory}-${project.name}`;
+      if (!this.groups.has(key)) this.groups.set(key, { areaDirectory, project, filePaths: [] });
       this.groups.get(key).filePaths.push(filePath);
     }
   }

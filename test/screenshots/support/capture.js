@@ -48,13 +48,13 @@ async function findAccessibilityProblems(page) {
 }
 
 /**
- * Saves screenshots/AREA/NAME-WIDTH.png, where AREA is the scene file's name, and checks the screen
- * with axe. It waits until no skeleton shows or, with `isLoading`, until one does.
+ * Saves screenshots/AREA/NAME-PROJECT.png, where AREA is the scene file's name, and checks the
+ * screen with axe. It waits until no skeleton shows or, with `isLoading`, until one does.
  */
 export async function capture(page, name, { isLoading = false } = {}) {
   const testInfo = test.info();
   const area = path.basename(testInfo.file, '.scenes.js');
-  const fileName = `${name}-${page.viewportSize().width}.png`;
+  const fileName = `${name}-${testInfo.project.name}.png`;
   const filePath = path.join(ROOT_DIRECTORY, 'screenshots', area, fileName);
 
   await expect(page.getByRole('button').or(page.getByRole('tab')).first()).toBeAttached();
