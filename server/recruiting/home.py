@@ -8,7 +8,7 @@ from core.jobs import enqueue_after_commit
 from players.cards import build_player_cards
 from players.search import SEARCH_ORDERING, filter_players
 from recruiting.access import join_cards
-from recruiting.match_tracking import refresh_new_matches
+from recruiting.match_tracking import replace_outdated_baselines
 from recruiting.pipeline import (
     SAVED_PLAYER_COLUMNS,
     SAVED_PLAYER_ORDERING,
@@ -38,8 +38,8 @@ def list_interested_player_ids(viewer: User) -> list[UUID]:
 
 
 def build_recruiter_home(viewer: User) -> dict[str, Any]:
+    replace_outdated_baselines(viewer)
     # Evaluating changed players would take half of this request, so a task does it.
-    refresh_new_matches(viewer, max_backlog=0)
     enqueue_after_commit(refresh_recruiter_filters, str(viewer.id))
     new_matches = list(get_new_matches(viewer).order_by(*NEW_MATCH_ORDERING)[:MAX_COUNTED_PLAYERS])
     new_rows = add_filter_names(viewer, new_matches[:PREVIEW_SIZE])

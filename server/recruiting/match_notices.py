@@ -1,12 +1,13 @@
 """Tells a recruiter about new matches: one notification a run, and each player only once."""
 
 from django.db import transaction
-from django.db.models import Exists, OuterRef
+from django.db.models import Exists, OuterRef, QuerySet
 from django.utils.text import get_text_list
 
 from accounts.models import User
 from notifications.models import NotificationKind
 from notifications.services import NotificationDraft, send_notifications
+from players.models import PlayerProfile
 from players.selectors import get_visible_players
 from recruiting.access import lock_recruiter
 from recruiting.models import NewMatch, NotifiedPlayer
@@ -21,15 +22,21 @@ def format_names(names: list[str], player_count: int) -> str:
     return get_text_list([*names, f"{unnamed_count:,} more"] if unnamed_count else names, "and")
 
 
-@transaction.atomic
-def send_new_match_notice(viewer: User) -> None:
-    # The task loaded viewer earlier, and a revocation may have come since.
-    viewer.recruiter_profile = lock_recruiter(viewer)
+def get_unannounced_players(viewer: User) -> QuerySet[PlayerProfile]:
+    """Return the new players of the viewer's notifying filters whom no notice has covered."""
     matches = NewMatch.objects.filter(recruiter_id=viewer.id, saved_filter__notify=True)
     notices = NotifiedPlayer.objects.filter(recruiter_id=viewer.id, player_id=OuterRef("user_id"))
+    return get_visible_players(viewer).filter(
+        ~Exists(notices), user_id__in=matches.values("player_id")
+    )
+
+
+@transaction.atomic
+def announce_new_players(viewer: User) -> None:
+    # The task loaded viewer earlier, and a revocation may have come since.
+    viewer.recruiter_profile = lock_recruiter(viewer)
     players = list(
-        get_visible_players(viewer)
-        .filter(~Exists(notices), user_id__in=matches.values("player_id"))
+        get_unannounced_players(viewer)
         .order_by("-varsity_score", "display_name")
         .values_list("user_id", "display_name")
     )
@@ -51,3 +58,9 @@ def send_new_match_notice(viewer: User) -> None:
         named_user_ids=list(named_players),
     )
     send_notifications([draft])
+
+
+def send_new_match_notice(viewer: User) -> None:
+    # Checked first outside the transaction, which blocks every other writer on SQLite.
+    if get_unannounced_players(viewer).exists():
+        announce_new_players(viewer)

@@ -2,14 +2,18 @@
 
 Looking stores the filter's whole result as its baseline. After that, only players whose
 changed_at has moved can enter or leave the result, so only those are evaluated again.
+
+A transaction blocks every other writer on SQLite, so a refresh reads outside of one. It writes
+only if each filter still has the revision that it read, and otherwise starts again.
 """
 
 from collections.abc import Sequence
+from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import BooleanField, ExpressionWrapper, Q, QuerySet
+from django.db.models import BooleanField, ExpressionWrapper, F, Q, QuerySet
 from django.utils import timezone
 
 from accounts.models import User
@@ -30,6 +34,12 @@ MAX_READ_BACKLOG = 100
 MatchPair = tuple[UUID, UUID]
 
 
+@dataclass(frozen=True)
+class MatchChanges:
+    added_rows: list[NewMatch]
+    removed_row_ids: list[int]
+
+
 def build_filter_condition(viewer: User, saved_filter: SavedFilter) -> Q:
     if saved_filter.criteria.get("interested") and not is_verified_recruiter(viewer):
         return Q(pk__in=[])
@@ -41,14 +51,31 @@ def list_matching_ids(viewer: User, saved_filter: SavedFilter) -> list[UUID]:
     return list(players.values_list("user_id", flat=True))
 
 
-def store_baseline(viewer: User, saved_filter: SavedFilter, matching_ids: list[UUID]) -> None:
-    """Make matching_ids the baseline of saved_filter, unless it was deleted meanwhile."""
-    baseline = IdSet.from_members(matching_ids)
-    with transaction.atomic():
-        lock_recruiter(viewer)
-        filter_rows = SavedFilter.objects.filter(id=saved_filter.id)
-        if filter_rows.update(is_baseline_verified=is_verified_recruiter(viewer)):
-            FilterBaseline(saved_filter=saved_filter, packed_player_ids=baseline.packed_keys).save()
+@transaction.atomic
+def store_baseline(viewer: User, saved_filter: SavedFilter, baseline: IdSet) -> None:
+    """Replace the baseline of saved_filter, unless the filter was deleted meanwhile."""
+    lock_recruiter(viewer)
+    is_updated = SavedFilter.objects.filter(id=saved_filter.id).update(
+        is_baseline_verified=is_verified_recruiter(viewer), revision=F("revision") + 1
+    )
+    if is_updated:
+        FilterBaseline(saved_filter=saved_filter, packed_player_ids=baseline.packed_keys).save()
+
+
+def replace_outdated_baselines(viewer: User) -> None:
+    """Take a new baseline for each filter whose baseline predates a change of verification.
+
+    Verification reveals profiles that matched all along. They are not new.
+    """
+    outdated_filters = SavedFilter.objects.filter(
+        recruiter_id=viewer.id, is_baseline_verified=not is_verified_recruiter(viewer)
+    )
+    for saved_filter in outdated_filters:
+        if saved_filter.criteria.get("interested"):
+            # These matches name the followers of a school that viewer no longer represents.
+            saved_filter.new_matches.all().delete()
+        baseline = IdSet.from_members(list_matching_ids(viewer, saved_filter))
+        store_baseline(viewer, saved_filter, baseline)
 
 
 def find_matches(
@@ -68,58 +95,64 @@ def find_matches(
     }
 
 
-def add_new_matches(viewer: User, matches: set[MatchPair]) -> None:
-    """Store those of matches that are not in their filter's baseline."""
+def exclude_baseline_matches(matches: set[MatchPair]) -> list[MatchPair]:
     rows = FilterBaseline.objects.filter(pk__in={filter_id for filter_id, _ in matches})
     baselines = {row.pk: IdSet(bytes(row.packed_player_ids)) for row in rows}
-    NewMatch.objects.bulk_create(
-        (
+    return [
+        (filter_id, player_id)
+        for filter_id, player_id in matches
+        if filter_id in baselines and player_id not in baselines[filter_id]
+    ]
+
+
+def compute_match_changes(
+    viewer: User, saved_filters: Sequence[SavedFilter], players: QuerySet[PlayerProfile]
+) -> MatchChanges:
+    """Compare the viewer's NewMatch rows for players with what saved_filters match now."""
+    matches = find_matches(viewer, saved_filters, players)
+    stored_rows = NewMatch.objects.filter(recruiter_id=viewer.id, player__in=players).values_list(
+        "id", "saved_filter_id", "player_id"
+    )
+    row_ids = {(filter_id, player_id): row_id for row_id, filter_id, player_id in stored_rows}
+    return MatchChanges(
+        added_rows=[
             NewMatch(saved_filter_id=filter_id, player_id=player_id, recruiter_id=viewer.id)
-            for filter_id, player_id in matches
-            if filter_id in baselines and player_id not in baselines[filter_id]
-        ),
-        ignore_conflicts=True,
+            for filter_id, player_id in exclude_baseline_matches(matches - row_ids.keys())
+        ],
+        removed_row_ids=[row_ids[pair] for pair in row_ids.keys() - matches],
     )
 
 
-def apply_player_changes(
-    viewer: User, saved_filters: Sequence[SavedFilter], max_backlog: int | None
-) -> None:
-    started_at = timezone.now()
-    since: datetime = min(each.checked_at for each in saved_filters) - COMMIT_MARGIN
-    changed_players = PlayerProfile.objects.filter(changed_at__range=(since, started_at))
-    backlog = changed_players.count()
-    if backlog == 0 or (max_backlog is not None and backlog > max_backlog):
-        return
-    matches = find_matches(viewer, saved_filters, changed_players)
-
-    with transaction.atomic():
-        lock_recruiter(viewer)
-        stored_rows = NewMatch.objects.filter(
-            recruiter_id=viewer.id, player__in=changed_players
-        ).values_list("id", "saved_filter_id", "player_id")
-        row_ids = {(filter_id, player_id): row_id for row_id, filter_id, player_id in stored_rows}
-        NewMatch.objects.filter(
-            id__in=[row_ids[pair] for pair in row_ids.keys() - matches]
-        ).delete()
-        add_new_matches(viewer, matches - row_ids.keys())
-        filter_ids = [saved_filter.id for saved_filter in saved_filters]
-        SavedFilter.objects.filter(id__in=filter_ids).update(checked_at=started_at)
+@transaction.atomic
+def store_match_changes(
+    viewer: User, saved_filters: Sequence[SavedFilter], changes: MatchChanges, checked_at: datetime
+) -> bool:
+    """Return False, and store nothing, unless saved_filters are still the viewer's current ones."""
+    lock_recruiter(viewer)
+    filter_rows = SavedFilter.objects.filter(recruiter_id=viewer.id)
+    expected_revisions = {saved_filter.id: saved_filter.revision for saved_filter in saved_filters}
+    if dict(filter_rows.values_list("id", "revision")) != expected_revisions:
+        return False
+    NewMatch.objects.filter(id__in=changes.removed_row_ids).delete()
+    # A player who changed again during compute_match_changes may already have a row.
+    NewMatch.objects.bulk_create(changes.added_rows, ignore_conflicts=True)
+    filter_rows.update(checked_at=checked_at, revision=F("revision") + 1)
+    return True
 
 
 def refresh_new_matches(viewer: User, *, max_backlog: int | None = None) -> None:
     """Bring the viewer's NewMatch rows up to date, unless over max_backlog players changed."""
-    saved_filters = list(SavedFilter.objects.filter(recruiter_id=viewer.id))
-    if not saved_filters:
-        return
-    for saved_filter in saved_filters:
-        # Verification reveals profiles that matched all along. They are not new.
-        if saved_filter.is_baseline_verified != is_verified_recruiter(viewer):
-            if saved_filter.criteria.get("interested"):
-                # These matches name the followers of a school that viewer no longer represents.
-                saved_filter.new_matches.all().delete()
-            store_baseline(viewer, saved_filter, list_matching_ids(viewer, saved_filter))
-    apply_player_changes(viewer, saved_filters, max_backlog)
+    replace_outdated_baselines(viewer)
+    while saved_filters := list(SavedFilter.objects.filter(recruiter_id=viewer.id)):
+        started_at = timezone.now()
+        since = min(each.checked_at for each in saved_filters) - COMMIT_MARGIN
+        changed_players = PlayerProfile.objects.filter(changed_at__range=(since, started_at))
+        backlog = changed_players.count()
+        if backlog == 0 or (max_backlog is not None and backlog > max_backlog):
+            return
+        changes = compute_match_changes(viewer, saved_filters, changed_players)
+        if store_match_changes(viewer, saved_filters, changes, started_at):
+            return
 
 
 def mark_filter_seen(viewer: User, saved_filter: SavedFilter, last_match_id: int) -> None:
@@ -129,5 +162,6 @@ def mark_filter_seen(viewer: User, saved_filter: SavedFilter, last_match_id: int
     refresh_new_matches(viewer)
     unseen_matches = saved_filter.new_matches.filter(id__gt=last_match_id)
     unseen_ids = set(unseen_matches.values_list("player_id", flat=True))
-    store_baseline(viewer, saved_filter, [each for each in matching_ids if each not in unseen_ids])
+    baseline = IdSet.from_members(each for each in matching_ids if each not in unseen_ids)
+    store_baseline(viewer, saved_filter, baseline)
     saved_filter.new_matches.filter(id__lte=last_match_id).delete()

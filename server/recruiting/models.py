@@ -65,6 +65,8 @@ class SavedFilter(UuidModel):
     checked_at = models.DateTimeField(default=timezone.now)
     # Whether the recruiter could see recruiters-only profiles when the baseline was taken.
     is_baseline_verified = models.BooleanField(default=False)
+    # Incremented with each new baseline and each refresh, so that a refresh detects a conflict.
+    revision = models.PositiveIntegerField(default=0)
 
 
 class FilterBaseline(models.Model):

@@ -14,6 +14,7 @@ from core.errors import ConflictError, NotFoundError
 from core.expressions import RowCount
 from players.search import filter_players
 from recruiting.access import build_visible_row_condition, lock_recruiter
+from recruiting.id_sets import IdSet
 from recruiting.match_tracking import mark_filter_seen, store_baseline
 from recruiting.models import NewMatch, SavedFilter
 
@@ -50,8 +51,10 @@ def create_saved_filter(
         criteria=orjson.loads(encode_json(criteria)),
         notify=notify,
     )
-    # Read before the transaction, which blocks every other writer on SQLite.
-    matching_ids = list(filter_players(viewer, criteria).values_list("user_id", flat=True))
+    # Built before the transaction, which blocks every other writer on SQLite.
+    baseline = IdSet.from_members(
+        filter_players(viewer, criteria).values_list("user_id", flat=True)
+    )
     with transaction.atomic():
         lock_recruiter(viewer)
         if SavedFilter.objects.filter(recruiter_id=viewer.id).count() >= MAX_SAVED_FILTERS:
@@ -60,7 +63,7 @@ def create_saved_filter(
                 code="saved_filter_limit",
             )
         saved_filter.save(force_insert=True)
-        store_baseline(viewer, saved_filter, matching_ids)
+        store_baseline(viewer, saved_filter, baseline)
     return get_saved_filter(viewer, saved_filter.id)
 
 

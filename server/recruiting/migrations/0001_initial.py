@@ -32,6 +32,7 @@ class Migration(migrations.Migration):
                 ("created_at", models.DateTimeField(default=django.utils.timezone.now)),
                 ("checked_at", models.DateTimeField(default=django.utils.timezone.now)),
                 ("is_baseline_verified", models.BooleanField(default=False)),
+                ("revision", models.PositiveIntegerField(default=0)),
                 (
                     "recruiter",
                     models.ForeignKey(
