@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Screen, ScreenHeader } from '../../components/layout';
 import { MessageButton } from '../../components/messages/MessageButton';
 import { GpaVerificationButton } from '../../components/players/GpaVerificationButton';
+import { HiddenProfile } from '../../components/players/HiddenProfile';
 import { PlayerHeader } from '../../components/players/PlayerHeader';
 import { ProfileSections } from '../../components/players/ProfileSections';
 import { ProfileSkeleton } from '../../components/players/ProfileSkeleton';
@@ -22,6 +23,7 @@ import { usePlayerQuery } from '../../hooks/players/usePlayerQuery';
 import { useRecordProfileView } from '../../hooks/recruiting/useRecordProfileView';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useRefetchActiveQueries } from '../../hooks/useRefetchActiveQueries';
+import { isUnavailableError } from '../../services/api/errors';
 import { gradients } from '../../styles';
 
 function ProfileMenu({ player }) {
@@ -86,6 +88,13 @@ export default function PlayerProfileScreen({ navigation, route }) {
     return canVerifyGpa && <GpaVerificationButton player={player} />;
   }
 
+  if (isUnavailableError(query.error)) {
+    return (
+      <Screen title="Player" onRefresh={query.refetch}>
+        <HiddenProfile />
+      </Screen>
+    );
+  }
   return (
     <Screen
       header={
