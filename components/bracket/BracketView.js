@@ -14,9 +14,8 @@ import {
   findLatestMatch,
   getVerticalPosition,
 } from '../../utils/bracket';
-import { Column, Row, TextLink } from '../ui';
+import { ChipTabs, Column, Row, TextLink } from '../ui';
 import { RoundPage } from './RoundPage';
-import { RoundTabs } from './RoundTabs';
 
 /**
  * The rounds of `matches` as horizontal pages, below `summary`. Only the active round and its two
@@ -64,7 +63,12 @@ export function BracketView({ matches, summary, onRefresh }) {
           {summary}
           {ownMatch && <TextLink label="My match" onPress={showOwnMatch} />}
         </Row>
-        <RoundTabs rounds={rounds} activeRound={activeRound} onSelect={showRound} />
+        <ChipTabs
+          label="Round"
+          options={rounds.map(({ number, name }) => ({ value: number, label: name }))}
+          value={activeRound}
+          onChange={showRound}
+        />
       </Column>
       <Animated.ScrollView
         ref={pagerRef}

@@ -2,11 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { useMatchActions } from '../../hooks/organizer/useMatchActions';
+import { spacing } from '../../styles';
 import { isPlayable } from '../../utils/matches';
 import { Button, Row } from '../ui';
 
-/** The next steps for a match that waits for an Organizer. It renders nothing for any other. */
-export function MatchActionButtons({ match, onEnterScore, compact = false }) {
+/**
+ * The next steps for a match that waits for an Organizer. It renders nothing for any other.
+ * `onForfeit` adds a Forfeit button.
+ */
+export function MatchActionButtons({ match, onEnterScore, onForfeit, compact = false }) {
   const navigation = useNavigation();
   const { startMatch, confirmAgreedScore } = useMatchActions(match);
 
@@ -26,8 +30,11 @@ export function MatchActionButtons({ match, onEnterScore, compact = false }) {
   const shared = { compact, style: styles.button };
   return (
     <Row wrap>
+      {onForfeit && !isAgreed && (
+        <Button variant="secondary" label="Forfeit" onPress={() => onForfeit(match)} {...shared} />
+      )}
       {match.state === 'ready' && match.report_status === 'none' && (
-        <Button variant="secondary" label="Start" icon="play" onPress={startMatch} {...shared} />
+        <Button variant="secondary" label="Start" onPress={startMatch} {...shared} />
       )}
       <Button
         variant={isAgreed ? 'secondary' : 'primary'}
@@ -49,5 +56,5 @@ export function MatchActionButtons({ match, onEnterScore, compact = false }) {
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, flexBasis: 120 },
+  button: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });

@@ -1,34 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 
-import { useMatchActions } from '../../hooks/organizer/useMatchActions';
 import { useSheetTarget } from '../../hooks/useSheetTarget';
 import { hasBothPlayers, isPlayable } from '../../utils/matches';
-import { getForfeitOptions } from '../../utils/organizerLabels';
-import { ActionSheet, ListRow, RowGroup, Section } from '../ui';
+import { ListRow, RowGroup, Section } from '../ui';
+import { ForfeitSheet } from './ForfeitSheet';
 import { MatchActionButtons } from './MatchActionButtons';
 import { OpenDispute, ScoreReports } from './MatchEvidence';
 import { ResultSheet } from './ResultSheet';
-
-function ForfeitSheet({ match, visible, onClose }) {
-  const { confirmForfeit } = useMatchActions(match);
-  const actions = getForfeitOptions(match).map((option) => ({
-    label: option.label,
-    description: option.effect,
-    icon: 'flag-outline',
-    onPress: () => confirmForfeit(option),
-  }));
-
-  return (
-    <ActionSheet visible={visible} title="Who forfeits?" actions={actions} onClose={onClose} />
-  );
-}
 
 /** Everything that an Organizer can do to `match`, the body of GET /matches/{id}. */
 export function OrganizerMatchPanel({ match }) {
   const navigation = useNavigation();
   const resultSheet = useSheetTarget();
-  const [isForfeitSheetOpen, setIsForfeitSheetOpen] = useState(false);
+  const forfeitSheet = useSheetTarget();
   if (match.tournament_state === 'cancelled') return null;
 
   return (
@@ -50,7 +34,7 @@ export function OrganizerMatchPanel({ match }) {
             icon="flag-outline"
             title="Record a forfeit"
             subtitle="For a no-show or a dropout"
-            onPress={() => setIsForfeitSheetOpen(true)}
+            onPress={() => forfeitSheet.open(match)}
           />
         )}
         {match.state === 'done' && hasBothPlayers(match) && (
@@ -71,11 +55,7 @@ export function OrganizerMatchPanel({ match }) {
         />
       </RowGroup>
       <ResultSheet sheet={resultSheet} />
-      <ForfeitSheet
-        match={match}
-        visible={isForfeitSheetOpen}
-        onClose={() => setIsForfeitSheetOpen(false)}
-      />
+      <ForfeitSheet sheet={forfeitSheet} />
     </Section>
   );
 }

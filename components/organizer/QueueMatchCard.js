@@ -6,7 +6,7 @@ import { MatchActionButtons } from './MatchActionButtons';
 import { OpenDispute, ScoreReports } from './MatchEvidence';
 import { MatchSummary } from './MatchSummaryCard';
 
-export function QueueMatchCard({ match, showsTournament, onEnterScore }) {
+export function QueueMatchCard({ match, showsTournament, onEnterScore, onForfeit }) {
   const navigation = useNavigation();
 
   return (
@@ -21,7 +21,13 @@ export function QueueMatchCard({ match, showsTournament, onEnterScore }) {
       <OpenDispute match={match} />
       {isPlayable(match) && <ScoreReports match={match} />}
       {/* The key keeps a recycled list cell from inheriting another match's busy button. */}
-      <MatchActionButtons key={match.id} compact match={match} onEnterScore={onEnterScore} />
+      <MatchActionButtons
+        key={match.id}
+        compact
+        match={match}
+        onEnterScore={onEnterScore}
+        onForfeit={onForfeit}
+      />
     </Card>
   );
 }

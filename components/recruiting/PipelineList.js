@@ -13,12 +13,13 @@ import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { openScreen } from '../../navigation/navigationRef';
 import { showToast } from '../../stores/toast';
 import { formatNumber } from '../../utils/numbers';
-import { ChoiceChips } from '../forms';
 import { Screen } from '../layout';
 import {
   AppText,
   Button,
+  ChipTabs,
   EmptyState,
+  Icon,
   IconButton,
   PagedList,
   Row,
@@ -30,24 +31,27 @@ import { SavedPlayerCard } from './SavedPlayerCard';
 const MIN_COMPARED_PLAYERS = 2;
 const MAX_COMPARED_PLAYERS = 3;
 
-function StageChips({ pipeline, stage, onChange }) {
+function StageTabs({ pipeline, stage, onChange }) {
   const options = [
-    { value: null, label: `All ${formatNumber(pipeline.player_ids.length)}` },
+    { value: null, label: `All · ${formatNumber(pipeline.player_ids.length)}` },
     ...STAGES.map(({ value, label }) => ({
       value,
-      label: `${label} ${formatNumber(pipeline.stage_counts[value])}`,
+      label: `${label} · ${formatNumber(pipeline.stage_counts[value])}`,
     })),
   ];
-  return <ChoiceChips label="Stage" options={options} value={stage} onChange={onChange} />;
+  return <ChipTabs label="Stage" options={options} value={stage} onChange={onChange} />;
 }
 
 function PipelineActions({ playerCount, onCompare }) {
   const exportMutation = useExportPipeline();
   return (
     <Row spread wrap>
-      <AppText variant="caption" color="dim">
-        Private
-      </AppText>
+      <Row gap="xs">
+        <Icon name="lock-outline" size={14} color="dim" />
+        <AppText variant="caption" color="dim">
+          Private
+        </AppText>
+      </Row>
       <Row gap="lg">
         {playerCount >= MIN_COMPARED_PLAYERS && (
           <TextLink icon="compare-horizontal" label="Compare" onPress={onCompare} />
@@ -146,7 +150,7 @@ export function PipelineList({ tabs, stage, onStageChange }) {
       {tabs}
       {playerCount > 0 && (
         <>
-          <StageChips pipeline={pipelineQuery.data} stage={stage} onChange={onStageChange} />
+          <StageTabs pipeline={pipelineQuery.data} stage={stage} onChange={onStageChange} />
           <PipelineActions playerCount={playerCount} onCompare={() => setPickedIds([])} />
         </>
       )}

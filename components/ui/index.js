@@ -7,6 +7,7 @@ export * from './Card';
 export * from './Checkbox';
 export * from './Chip';
 export * from './ChipRow';
+export * from './ChipTabs';
 export * from './Column';
 export * from './Dialog';
 export * from './Divider';

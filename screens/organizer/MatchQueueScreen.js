@@ -1,10 +1,17 @@
 import { useState } from 'react';
 
-import { ChoiceChips } from '../../components/forms';
 import { QueryScreen, Screen } from '../../components/layout';
+import { ForfeitSheet } from '../../components/organizer/ForfeitSheet';
 import { QueueMatchCard } from '../../components/organizer/QueueMatchCard';
 import { ResultSheet } from '../../components/organizer/ResultSheet';
-import { Button, EmptyState, PagedList, SearchField, SkeletonCards } from '../../components/ui';
+import {
+  Button,
+  ChipTabs,
+  EmptyState,
+  PagedList,
+  SearchField,
+  SkeletonCards,
+} from '../../components/ui';
 import { useMatchQueueQuery, useQueueCountsQuery } from '../../hooks/organizer/useMatchQueue';
 import { useOrganizerAction } from '../../hooks/organizer/useOrganizerMutation';
 import { useConfirm } from '../../hooks/useConfirm';
@@ -64,6 +71,7 @@ function MatchQueue({ tournamentId, initialQueue, counts }) {
   const filters = searchText ? { q: searchText } : { queue };
   const query = useMatchQueueQuery({ tournament_id: tournamentId, ...filters });
   const resultSheet = useSheetTarget();
+  const forfeitSheet = useSheetTarget();
   const queueOptions = QUEUE_NAMES.map((name) => ({
     value: name,
     label: `${MATCH_QUEUES[name].label} · ${counts[name]}`,
@@ -97,7 +105,7 @@ function MatchQueue({ tournamentId, initialQueue, counts }) {
               maxLength={40}
             />
             {!searchText && (
-              <ChoiceChips label="Queue" options={queueOptions} value={queue} onChange={setQueue} />
+              <ChipTabs label="Queue" options={queueOptions} value={queue} onChange={setQueue} />
             )}
           </>
         }
@@ -118,10 +126,12 @@ function MatchQueue({ tournamentId, initialQueue, counts }) {
             match={item}
             showsTournament={!tournamentId}
             onEnterScore={resultSheet.open}
+            onForfeit={forfeitSheet.open}
           />
         )}
       />
       <ResultSheet sheet={resultSheet} />
+      <ForfeitSheet sheet={forfeitSheet} />
     </Screen>
   );
 }

@@ -92,7 +92,7 @@ test("a coach's path: opening, search, save, compare, message, export", async ({
     await clickButton(page, 'Send');
     await expect(page.getByText('Delivered')).toBeVisible();
     for (let depth = 3; depth > 0; depth -= 1) await getButton(page, 'Back').last().click();
-    await expect(page.getByRole('radio', { name: 'Contacted 1' })).toBeVisible();
+    await expect(page.getByRole('tab', { name: 'Contacted · 1' })).toBeVisible();
   });
 
   await test.step('export', async () => {

@@ -63,6 +63,18 @@ it('starts a match and points to the queue that it moved to', async () => {
   expect(await screen.findByText('voltage')).toBeOnTheScreen();
 });
 
+it('records a forfeit for a no-show', async () => {
+  const match = addMatch();
+  await renderAsOrganizer('MatchQueue');
+
+  await press('Forfeit');
+  await press(/kestrel forfeits/);
+  await press('Record forfeit');
+
+  expect(match).toMatchObject({ outcome: 'forfeit', winner: match.player_a });
+  expect(await screen.findByText('No matches are ready')).toBeOnTheScreen();
+});
+
 it('starts all ready matches of one tournament and shows them', async () => {
   const { tournament_id } = addMatch();
   addMatch({ tournament_id });
@@ -71,7 +83,7 @@ it('starts all ready matches of one tournament and shows them', async () => {
   await press('Start all 2 matches');
   await press('Start matches');
 
-  expect(await screen.findByRole('radio', { name: 'Live · 2' })).toBeChecked();
+  expect(await screen.findByRole('tab', { name: 'Live · 2' })).toBeSelected();
 });
 
 it("finds a player's match in any state", async () => {

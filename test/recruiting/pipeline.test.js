@@ -85,7 +85,7 @@ describe('the Saved tab', () => {
     addSavedPlayer({ display_name: 'Priya S.' }, { stage: 'offered' });
     await openAsRecruiter('Saved');
 
-    await press('Offered 1', 'radio');
+    await press('Offered · 1', 'tab');
 
     expect(await screen.findByText(/Priya S\./)).toBeOnTheScreen();
     expect(screen.queryByText(/Jonah T\./)).not.toBeOnTheScreen();
@@ -109,7 +109,7 @@ describe('the Saved tab', () => {
     await fillField('Note', 'Great comms');
     await press('Save');
 
-    expect(await screen.findByRole('radio', { name: 'Evaluating 1' })).toBeOnTheScreen();
+    expect(await screen.findByRole('tab', { name: 'Evaluating · 1' })).toBeOnTheScreen();
     expect(screen.getByText('Great comms')).toBeOnTheScreen();
   });
 
