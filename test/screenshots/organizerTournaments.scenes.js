@@ -1,4 +1,4 @@
-import { capture, test } from './support';
+import { capture, clickFirstButton, test } from './support';
 
 async function findTournamentId(demo, name) {
   const { results } = await demo.organizer.api.get('/tournaments');
@@ -20,16 +20,21 @@ async function findMatchId(demo, tournamentName, queue) {
 }
 
 test('console', async ({ demo, openApp }) => {
-  await capture(await openApp(demo.organizer), 'console');
+  const page = await openApp(demo.organizer);
+  await page.getByRole('button', { name: /Audit log/ }).scrollIntoViewIfNeeded();
+  await capture(page, 'console-end');
 });
 
-test('form', async ({ demo, openApp }) => {
+test('form', async ({ captureStates, demo, openApp }) => {
   const page = await openApp(demo.organizer, '/console/new-tournament');
   await capture(page, 'new-tournament');
   await page.getByRole('button', { name: 'Create tournament' }).click();
   await capture(page, 'new-tournament-invalid');
-  const editPath = `${await getManagePath(demo, 'Rising Stars')}/edit`;
-  await capture(await openApp(demo.organizer, editPath), 'edit-tournament');
+  await captureStates('edit-tournament', {
+    user: demo.organizer,
+    path: `${await getManagePath(demo, 'Rising Stars')}/edit`,
+    api: `/tournaments/${await findTournamentId(demo, 'Rising Stars')}`,
+  });
 });
 
 test('manage', async ({ captureStates, demo, openApp }) => {
@@ -89,9 +94,12 @@ test('queue', async ({ captureStates, demo, openApp }) => {
     ready: /Ready/,
     conflicting: /Conflicts/,
   })) {
-    await page.getByRole('radio', { name }).click();
+    await page.getByRole('tab', { name }).click();
     await capture(page, `queue-${queue}`);
   }
+  await clickFirstButton(page, 'Forfeit');
+  await capture(page, 'queue-forfeit');
+  await clickFirstButton(page, 'Close');
   await page.getByRole('button', { name: 'Enter score' }).click();
   await page
     .getByRole('button', { name: /^Raise/ })
@@ -106,15 +114,24 @@ test('match', async ({ demo, openApp }) => {
   await capture(page, 'match-panel');
   await page.getByRole('button', { name: 'Record a forfeit' }).click();
   await capture(page, 'match-forfeit');
-  await capture(
-    await openApp(demo.organizer, `/console/matches/${matchId}/schedule`),
-    'match-schedule',
-  );
-  const disputedId = await findMatchId(demo, 'Winter Open', 'disputed');
-  await capture(
-    await openApp(demo.organizer, `/console/matches/${disputedId}/resolve`),
-    'resolve-dispute',
-  );
+});
+
+test('schedule', async ({ captureStates, demo }) => {
+  const api = `/matches/${await findMatchId(demo, 'Winter Open', 'live')}`;
+  await captureStates('match-schedule', {
+    user: demo.organizer,
+    path: `/console${api}/schedule`,
+    api,
+  });
+});
+
+test('dispute', async ({ captureStates, demo }) => {
+  const api = `/matches/${await findMatchId(demo, 'Winter Open', 'disputed')}`;
+  await captureStates('resolve-dispute', {
+    user: demo.organizer,
+    path: `/console${api}/resolve`,
+    api,
+  });
 });
 
 test('correction', async ({ demo, openApp }) => {

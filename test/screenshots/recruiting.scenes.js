@@ -41,11 +41,16 @@ test('my school', async ({ demo, openApp }) => {
   await captureFrom(page, 'Openings', 'my-school');
   await clickFirstButton(page, 'Edit the Valorant Controller opening');
   await capture(page, 'opening-editor');
-  await capture(await openApp(demo.recruiter, '/my-school/edit'), 'school-editor');
   await capture(
     await openApp(demo.newRecruiter, getSchoolPath(demo.newRecruiter)),
     'my-school-new',
   );
+});
+
+test('school editors', async ({ captureStates, demo }) => {
+  const options = { user: demo.recruiter, api: getSchoolPath(demo.recruiter) };
+  await captureStates('school-editor', { ...options, path: '/my-school/edit' });
+  await captureStates('new-opening', { ...options, path: '/my-school/opening' });
 });
 
 test('school activity', async ({ captureStates, demo, openApp }) => {
@@ -76,10 +81,17 @@ test('new players', async ({ captureStates, demo }) => {
 test('pipeline', async ({ captureStates, demo, openApp }) => {
   await captureStates('saved', { user: demo.recruiter, path: '/saved', api: '/saved-players' });
   await capture(await openApp(demo.newRecruiter, '/saved'), 'saved-empty');
-  await capture(await openApp(demo.recruiter, `/saved/${demo.player.id}`), 'stage-and-note');
 });
 
-test('compare', async ({ demo, openApp }) => {
+test('stage and note', async ({ captureStates, demo }) => {
+  await captureStates('stage-and-note', {
+    user: demo.recruiter,
+    path: `/saved/${demo.player.id}`,
+    api: `/saved-players/${demo.player.id}`,
+  });
+});
+
+test('compare', async ({ captureStates, demo, openApp }) => {
   const page = await openApp(demo.recruiter, '/saved');
   await clickFirstButton(page, 'Compare');
   await page.getByRole('checkbox').first().click();
@@ -87,16 +99,25 @@ test('compare', async ({ demo, openApp }) => {
   await capture(page, 'compare-picker');
   await page.getByRole('checkbox').nth(2).click();
   await clickFirstButton(page, 'Compare 3 players');
-  await capture(page, 'compare');
   await captureFrom(page, 'Head to head', 'compare-games');
+  await captureStates('compare', {
+    user: demo.recruiter,
+    path: new URL(page.url()).pathname,
+    api: '/pipeline/comparison',
+  });
 });
 
-test('saved searches', async ({ demo, openApp }) => {
-  const page = await openApp(demo.recruiter, '/saved?view=searches');
-  await capture(page, 'searches');
+test('saved searches', async ({ captureStates, demo, openApp }) => {
+  const path = '/saved?view=searches';
+  await captureStates('searches', {
+    user: demo.recruiter,
+    path,
+    api: '/saved-filters',
+    empty: true,
+  });
+  const page = await openApp(demo.recruiter, path);
   await clickFirstButton(page, 'Edit Rocket League seniors');
   await capture(page, 'search-editor');
-  await capture(await openApp(demo.newRecruiter, '/saved?view=searches'), 'searches-empty');
 
   const schoolPage = await openApp(demo.recruiter, getSchoolPath(demo.recruiter));
   await clickFirstButton(schoolPage, 'Find players for the Valorant Controller opening');
