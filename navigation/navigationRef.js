@@ -4,7 +4,7 @@ export const TABS_ROUTE_NAME = 'Tabs';
 
 export const navigationRef = createNavigationContainerRef();
 
-/** Opens a stack screen or a tab by name from anywhere, such as from a tapped notice. */
+/** Opens a tab from any screen, or any screen from a toast. Otherwise use `navigation.navigate`. */
 export function openScreen(name, params) {
   if (!navigationRef.isReady()) return;
 

@@ -1,4 +1,6 @@
 // The sections of Recruiter Home. Each takes the body of GET /recruiter-home as `home`.
+import { useNavigation } from '@react-navigation/native';
+
 import { openPlayerSearch } from '../../hooks/recruiting/openPlayerSearch';
 import { useOpenSavedFilter } from '../../hooks/recruiting/useOpenSavedFilter';
 import { openScreen } from '../../navigation/navigationRef';
@@ -33,11 +35,12 @@ function SavedFilterChips({ savedFilters }) {
 }
 
 export function NewPlayersSection({ home }) {
+  const navigation = useNavigation();
   const { saved_filters: savedFilters, new_player_count: newCount } = home;
   const seeAllAction = {
     label: `See all ${formatBadgeCount(newCount)}`,
     'aria-label': 'See all new players',
-    onPress: () => openScreen('NewMatches', {}),
+    onPress: () => navigation.navigate('NewMatches', {}),
   };
 
   if (savedFilters.length === 0) {

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -10,7 +11,6 @@ import {
 } from '../../hooks/recruiting/useRecruitingQueries';
 import { useRefetchActiveQueries } from '../../hooks/useRefetchActiveQueries';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
-import { openScreen } from '../../navigation/navigationRef';
 import { showToast } from '../../stores/toast';
 import { formatNumber } from '../../utils/numbers';
 import { Screen } from '../layout';
@@ -68,11 +68,12 @@ function PipelineActions({ playerCount, onCompare }) {
 }
 
 function CompareBar({ playerIds, onClose }) {
+  const navigation = useNavigation();
   const isReady = playerIds.length >= MIN_COMPARED_PLAYERS;
 
   function openComparison() {
     onClose();
-    openScreen('ComparePlayers', { playerIds: playerIds.join(',') });
+    navigation.navigate('ComparePlayers', { playerIds: playerIds.join(',') });
   }
 
   return (

@@ -1,9 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { useSavePlayer } from '../../hooks/recruiting/useSavePlayer';
-import { openScreen } from '../../navigation/navigationRef';
 import { Button } from '../ui';
 
 /** The button of a player's profile. Once saved, it opens the stage and note. */
 export function SavePlayerButton({ player }) {
+  const navigation = useNavigation();
   const { isSaved, save } = useSavePlayer(player);
   return (
     <Button
@@ -11,7 +13,7 @@ export function SavePlayerButton({ player }) {
       icon={isSaved ? 'bookmark' : 'bookmark-outline'}
       label={isSaved ? 'Saved' : 'Save'}
       aria-label={isSaved ? 'Saved. Edit stage and note' : 'Save'}
-      onPress={isSaved ? () => openScreen('SavedPlayer', { playerId: player.id }) : save}
+      onPress={isSaved ? () => navigation.navigate('SavedPlayer', { playerId: player.id }) : save}
     />
   );
 }

@@ -1,24 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
-import { openScreen } from '../../navigation/navigationRef';
 import { PlayerCard } from '../players/PlayerCard';
 import { AppText, Divider, IconButton, Row } from '../ui';
 import { StageBadge } from './StageBadge';
 
 /** A saved player with stage and note. Other props override those of the PlayerCard. */
 export function SavedPlayerCard({ savedPlayer, ...cardProps }) {
+  const navigation = useNavigation();
   const { player, stage, note } = savedPlayer;
   const params = { playerId: player.id };
   return (
     <PlayerCard
       player={player}
-      onPress={() => openScreen('PlayerProfile', params)}
+      onPress={() => navigation.navigate('PlayerProfile', params)}
       action={
         <IconButton
           icon="note-edit-outline"
           color="accent"
           label={`Edit stage and note for ${player.display_name}`}
-          onPress={() => openScreen('SavedPlayer', params)}
+          onPress={() => navigation.navigate('SavedPlayer', params)}
         />
       }
       {...cardProps}

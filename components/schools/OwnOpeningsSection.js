@@ -1,17 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { openPlayerSearch } from '../../hooks/recruiting/openPlayerSearch';
-import { openScreen } from '../../navigation/navigationRef';
 import { formatOpeningTitle } from '../../utils/schools';
 import { Button, EmptyState, Row, Section } from '../ui';
 import { OpeningCard } from './OpeningCard';
 
 /** The openings of the viewer's own school, with the actions of a verified recruiter. */
 export function OwnOpeningsSection({ openings }) {
+  const navigation = useNavigation();
   const addAction = {
     label: 'Add opening',
     icon: 'plus',
-    onPress: () => openScreen('EditOpening'),
+    onPress: () => navigation.navigate('EditOpening'),
   };
   return (
     <Section title="Openings" action={openings.length > 0 && addAction}>
@@ -40,7 +41,7 @@ export function OwnOpeningsSection({ openings }) {
               variant="secondary"
               label="Edit"
               aria-label={`Edit the ${formatOpeningTitle(opening)}`}
-              onPress={() => openScreen('EditOpening', { openingId: opening.id })}
+              onPress={() => navigation.navigate('EditOpening', { openingId: opening.id })}
             />
           </Row>
         </OpeningCard>

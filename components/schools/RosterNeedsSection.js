@@ -1,7 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { openPlayerSearch } from '../../hooks/recruiting/openPlayerSearch';
 import { useSchoolQuery } from '../../hooks/schools/useSchoolQueries';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
-import { openScreen } from '../../navigation/navigationRef';
 import { formatOpeningTitle } from '../../utils/schools';
 import { GameGlyph, Icon, IconTile, ListRow, RowGroup, Section } from '../ui';
 
@@ -23,6 +24,7 @@ function OpeningRow({ opening }) {
 
 /** On Recruiter Home: a search for each opening of the school, or the steps to list the first. */
 export function RosterNeedsSection({ schoolId }) {
+  const navigation = useNavigation();
   const query = useSchoolQuery(schoolId);
   useRefetchOnFocus(query);
   if (!query.data?.can_edit) return null;
@@ -31,7 +33,7 @@ export function RosterNeedsSection({ schoolId }) {
   const manageAction = {
     label: openings.length > MAX_OPENING_COUNT ? `See all ${openings.length}` : 'Manage',
     'aria-label': 'Manage openings',
-    onPress: () => openScreen('SchoolProfile', { schoolId }),
+    onPress: () => navigation.navigate('SchoolProfile', { schoolId }),
   };
 
   return (
@@ -42,7 +44,7 @@ export function RosterNeedsSection({ schoolId }) {
             leading={<IconTile icon="school" />}
             title="Set up your school's page"
             subtitle="Players filter by games and scholarships"
-            onPress={() => openScreen('EditSchool')}
+            onPress={() => navigation.navigate('EditSchool')}
           />
         )}
         {openings.length === 0 && (
@@ -50,7 +52,7 @@ export function RosterNeedsSection({ schoolId }) {
             leading={<IconTile icon="account-plus" />}
             title="List an opening"
             subtitle="Then find the players who fit in one tap"
-            onPress={() => openScreen('EditOpening')}
+            onPress={() => navigation.navigate('EditOpening')}
           />
         )}
         {openings.slice(0, MAX_OPENING_COUNT).map((opening) => (

@@ -1,4 +1,5 @@
-import { openScreen } from '../../navigation/navigationRef';
+import { useNavigation } from '@react-navigation/native';
+
 import { formatTimeAgo } from '../../utils/dates';
 import { isFullFit } from '../../utils/schools';
 import { Avatar, ListRow } from '../ui';
@@ -6,6 +7,7 @@ import { FitBadge } from './FitBadge';
 
 /** `activity` is a row of GET /me/profile-views or of GET /me/scouting-schools. */
 export function SchoolActivityRow({ activity }) {
+  const navigation = useNavigation();
   const { school } = activity;
   return (
     <ListRow
@@ -17,7 +19,7 @@ export function SchoolActivityRow({ activity }) {
           : `Scouting ${activity.tournament_name}`
       }
       trailing={isFullFit(school.fit) ? <FitBadge fit={school.fit} /> : undefined}
-      onPress={() => openScreen('SchoolProfile', { schoolId: school.id })}
+      onPress={() => navigation.navigate('SchoolProfile', { schoolId: school.id })}
     />
   );
 }

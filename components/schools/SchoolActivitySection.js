@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+
 import {
   useProfileViewsQuery,
   useScoutingActivityQuery,
@@ -42,6 +44,7 @@ function ActivityRows({ rows }) {
 
 /** The section of Player Home. */
 export function SchoolActivitySection() {
+  const navigation = useNavigation();
   const viewsQuery = useProfileViewsQuery();
   const scoutingQuery = useScoutingActivityQuery();
   const rows = selectPreviewRows(
@@ -51,7 +54,7 @@ export function SchoolActivitySection() {
   const seeAllAction = {
     label: 'See all',
     'aria-label': 'See all school activity',
-    onPress: () => openScreen('SchoolActivity'),
+    onPress: () => navigation.navigate('SchoolActivity'),
   };
 
   return (

@@ -1,15 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import { openScreen } from '../../navigation/navigationRef';
 import { formatCount } from '../../utils/numbers';
 import { formatSchoolLocation } from '../../utils/schools';
 import { AppText, Avatar, Badge, Card, Icon, Row } from '../ui';
 import { FitBadge } from './FitBadge';
 
 export function SchoolCard({ school }) {
+  const navigation = useNavigation();
   const hasBadges = school.is_committed || school.offers_scholarship || school.opening_count > 0;
   return (
-    <Card onPress={() => openScreen('SchoolProfile', { schoolId: school.id })}>
+    <Card onPress={() => navigation.navigate('SchoolProfile', { schoolId: school.id })}>
       <Row gap="md">
         <Avatar square size={48} name={school.name} imageUrl={school.logo_url} />
         <View style={styles.text}>

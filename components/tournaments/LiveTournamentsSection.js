@@ -1,6 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-
 import { useTournamentsQuery } from '../../hooks/tournaments/useTournamentsQuery';
+import { openScreen } from '../../navigation/navigationRef';
 import { formatCount } from '../../utils/numbers';
 import { LIVE_BADGE } from '../../utils/tournaments';
 import { Badge, EmptyState } from '../ui';
@@ -15,8 +14,7 @@ function describeTournament({ game_name, registered_count, is_scouting }) {
 }
 
 export function LiveTournamentsSection() {
-  const navigation = useNavigation();
-  const openList = (phase) => navigation.navigate('Tournaments', { phase });
+  const openList = (phase) => openScreen('Tournaments', { phase });
 
   return (
     <PreviewSection

@@ -1,9 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
-
 import { useUpcomingMatchesQuery } from '../../hooks/tournaments/useMatchQuery';
 import { useTournamentActions } from '../../hooks/tournaments/useTournamentActions';
 import { useTournamentsQuery } from '../../hooks/tournaments/useTournamentsQuery';
 import { getPagedResults } from '../../hooks/usePagedQuery';
+import { openScreen } from '../../navigation/navigationRef';
 import { formatDateTime } from '../../utils/dates';
 import { NextMatchCard } from '../matches/NextMatchCard';
 import { Badge, Button, EmptyState, QueryView, RowGroup, Section, SkeletonCards } from '../ui';
@@ -32,8 +31,6 @@ function RegistrationRow({ tournament }) {
 }
 
 function NothingScheduled() {
-  const navigation = useNavigation();
-
   return (
     <EmptyState
       compact
@@ -42,7 +39,7 @@ function NothingScheduled() {
       message="Enter a tournament to raise your Varsity Score and play in front of coaches."
       action={{
         label: 'Find a tournament',
-        onPress: () => navigation.navigate('Tournaments', { phase: 'upcoming' }),
+        onPress: () => openScreen('Tournaments', { phase: 'upcoming' }),
       }}
     />
   );

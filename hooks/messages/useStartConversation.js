@@ -1,6 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 
-import { openScreen } from '../../navigation/navigationRef';
 import { createConversation } from '../../services/api/messages';
 import { queryClient } from '../../services/queryClient';
 import { messagingKeys } from '../../services/realtime/messageCache';
@@ -8,11 +8,12 @@ import { showErrorToast } from '../../stores/toast';
 
 /** `startConversation(userId)` opens the conversation with that user, or shows why it cannot. */
 export function useStartConversation() {
+  const navigation = useNavigation();
   const mutation = useMutation({ mutationFn: createConversation, onError: showErrorToast });
 
   function openConversation(conversation) {
     queryClient.setQueryData(messagingKeys.conversation(conversation.id), conversation);
-    openScreen('Conversation', { conversationId: conversation.id });
+    navigation.navigate('Conversation', { conversationId: conversation.id });
   }
 
   return {

@@ -7,9 +7,10 @@ import { useUnreadMessageCount } from '../../hooks/messages/useUnreadMessageCoun
 import { useOwnProfileQuery } from '../../hooks/players/usePlayerQuery';
 import { useScoreSummaryQuery, useScoreSync } from '../../hooks/scores/useScoreQueries';
 import { useRefetchActiveQueries } from '../../hooks/useRefetchActiveQueries';
+import { openScreen } from '../../navigation/navigationRef';
 import { formatCount } from '../../utils/numbers';
 
-export default function PlayerHomeScreen({ navigation }) {
+export default function PlayerHomeScreen() {
   const refetchActiveQueries = useRefetchActiveQueries();
   const { dataUpdatedAt } = useScoreSummaryQuery();
   const unreadCount = useUnreadMessageCount();
@@ -28,7 +29,7 @@ export default function PlayerHomeScreen({ navigation }) {
           title={
             unreadCount > 0 ? formatCount(unreadCount, 'unread message') : 'No unread messages'
           }
-          onPress={() => navigation.navigate('Inbox')}
+          onPress={() => openScreen('Inbox')}
         />
       </RowGroup>
     </Screen>

@@ -23,7 +23,7 @@ function getEmptyStateProps(recruiter) {
   };
 }
 
-export default function InboxScreen() {
+export default function InboxScreen({ navigation }) {
   const query = useInboxQuery();
   const unreadCount = useUnreadMessageCount();
   const { recruiter } = useCurrentUser();
@@ -49,7 +49,7 @@ export default function InboxScreen() {
         renderItem={({ item }) => (
           <ConversationRow
             conversation={item}
-            onPress={() => openScreen('Conversation', { conversationId: item.id })}
+            onPress={() => navigation.navigate('Conversation', { conversationId: item.id })}
           />
         )}
       />

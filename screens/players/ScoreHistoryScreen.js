@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -49,6 +50,7 @@ function PointsRow({ reason, points, date, ...rowProps }) {
 }
 
 function ScoreEventRow({ event }) {
+  const navigation = useNavigation();
   const tournamentId = event.source_tournament;
 
   return (
@@ -58,7 +60,9 @@ function ScoreEventRow({ event }) {
         points={event.delta}
         date={event.created_at}
         subtitle={event.description}
-        onPress={tournamentId ? () => openScreen('TournamentDetail', { tournamentId }) : undefined}
+        onPress={
+          tournamentId ? () => navigation.navigate('TournamentDetail', { tournamentId }) : undefined
+        }
       />
     </RowGroup>
   );

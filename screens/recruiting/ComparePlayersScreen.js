@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { Screen, ScreenHeader } from '../../components/layout';
@@ -17,7 +18,6 @@ import {
 } from '../../components/ui';
 import { useComparisonQuery } from '../../hooks/recruiting/useRecruitingQueries';
 import { useGamesQuery } from '../../hooks/useGamesQuery';
-import { openScreen } from '../../navigation/navigationRef';
 import { colors, spacing } from '../../styles';
 import {
   buildGameTables,
@@ -27,12 +27,13 @@ import {
 } from '../../utils/comparison';
 
 function PlayerColumns({ players }) {
+  const navigation = useNavigation();
   return (
     <Row gap="xs" style={styles.columns}>
       {players.map(({ profile, stage }) => (
         <Touchable
           key={profile.id}
-          onPress={() => openScreen('PlayerProfile', { playerId: profile.id })}
+          onPress={() => navigation.navigate('PlayerProfile', { playerId: profile.id })}
           style={styles.column}
         >
           <Avatar name={profile.display_name} size={48} />
