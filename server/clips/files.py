@@ -14,7 +14,7 @@ from django.utils import timezone
 
 from clips.models import Clip
 
-# core.media serves CLIPS_DIRECTORY and never ORIGINALS_DIRECTORY.
+# config.media serves CLIPS_DIRECTORY and never ORIGINALS_DIRECTORY.
 CLIPS_DIRECTORY = "clips"
 ORIGINALS_DIRECTORY = "originals"
 TEMPORARY_DIRECTORY_PREFIX = "firstpick-clip-"

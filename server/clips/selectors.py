@@ -5,7 +5,7 @@ from django.db.models import Q, QuerySet
 from accounts.models import User
 from clips.models import Clip, ClipStatus
 from core.errors import ForbiddenError, NotFoundError
-from players.selectors import get_visible_player, get_visible_players
+from players.selectors import build_visibility_condition, get_visible_player
 
 CLIP_NOT_FOUND_MESSAGE = "This clip isn't available."
 
@@ -20,10 +20,14 @@ def get_player_clips(viewer: User, player_id: UUID) -> QuerySet[Clip]:
     return get_listed_clips(viewer).filter(player=get_visible_player(viewer, player_id))
 
 
+def get_visible_clips(viewer: User) -> QuerySet[Clip]:
+    return get_listed_clips(viewer).filter(build_visibility_condition(viewer, prefix="player__"))
+
+
 def get_visible_clip(viewer: User, clip_id: UUID) -> Clip:
     """Return the clip. A hidden player's clip raises the same NotFoundError as a missing one."""
-    clip = get_listed_clips(viewer).filter(id=clip_id).first()
-    if clip is None or not get_visible_players(viewer).filter(user_id=clip.player_id).exists():
+    clip = get_visible_clips(viewer).filter(id=clip_id).first()
+    if clip is None:
         raise NotFoundError(CLIP_NOT_FOUND_MESSAGE)
     return clip
 

@@ -1,5 +1,5 @@
-import uuid
 from typing import Any
+from uuid import UUID, uuid4
 
 from django.core.files.uploadedfile import UploadedFile
 from rest_framework import serializers
@@ -15,6 +15,8 @@ CLIP_TOO_LARGE_MESSAGE = "That clip is too big. Pick one under 200 MB."
 
 
 class ClipSerializer(serializers.ModelSerializer[Clip]):
+    """Needs viewer_id in its context. The media URLs work only while that user may see the clip."""
+
     player_id = serializers.UUIDField()
     game_id = serializers.UUIDField()
     game_name = serializers.CharField(source="game.name")
@@ -42,14 +44,21 @@ class ClipSerializer(serializers.ModelSerializer[Clip]):
         ]
         read_only_fields = fields
 
+    def build_file_url(self, clip: Clip, file_name: str) -> str | None:
+        return build_media_url(file_name, clip_id=clip.id, viewer_id=self.context["viewer_id"])
+
     def get_url(self, clip: Clip) -> str | None:
-        return clip.url or build_media_url(clip.video_name)
+        return clip.url or self.build_file_url(clip, clip.video_name)
 
     def get_thumbnail_url(self, clip: Clip) -> str | None:
-        return build_media_url(clip.thumbnail_name)
+        return self.build_file_url(clip, clip.thumbnail_name)
 
     def get_site_name(self, clip: Clip) -> str | None:
         return get_site_name(clip.url)
+
+
+def serialize_clip(clip: Clip, viewer_id: UUID) -> dict[str, Any]:
+    return ClipSerializer(clip, context={"viewer_id": viewer_id}).data
 
 
 class ClipDetailsSerializer(serializers.Serializer[Any]):
@@ -60,7 +69,7 @@ class ClipDetailsSerializer(serializers.Serializer[Any]):
 
 
 class ClipAttemptSerializer(ClipDetailsSerializer):
-    client_id = serializers.UUIDField(default=uuid.uuid4)
+    client_id = serializers.UUIDField(default=uuid4)
 
 
 class NewClipSerializer(ClipAttemptSerializer):

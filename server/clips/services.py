@@ -6,7 +6,7 @@ from django.db import transaction
 
 from clips.files import delete_files_after_commit
 from clips.models import MAX_CLIPS_PER_PLAYER, Clip, ClipSource, ClipStatus
-from clips.serializers import ClipSerializer
+from clips.serializers import serialize_clip
 from core.errors import ConflictError, NotFoundError
 from core.events import get_user_group, publish_frame
 from games.models import Game
@@ -25,7 +25,7 @@ def save_status_change(clip: Clip) -> None:
     if clip.status == ClipStatus.READY:
         update_ready_clip_count(clip.player_id)
         grant_profile_bonus_if_earned(clip.player_id)
-    frame = {"type": "clip.updated", "clip": ClipSerializer(clip).data}
+    frame = {"type": "clip.updated", "clip": serialize_clip(clip, viewer_id=clip.player_id)}
     publish_frame(get_user_group(clip.player_id), frame)
 
 

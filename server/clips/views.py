@@ -13,6 +13,7 @@ from clips.serializers import (
     ClipDetailsSerializer,
     ClipSerializer,
     NewClipSerializer,
+    serialize_clip,
 )
 from clips.services import add_link_clip, delete_clip, require_below_clip_limit, update_clip
 from clips.uploads import add_uploaded_clip
@@ -31,7 +32,7 @@ class ClipListView(SignedInView):
             clip = add_uploaded_clip(self.viewer.id, **data)
         else:
             clip = add_link_clip(self.viewer.id, **data)
-        return Response(ClipSerializer(clip).data, status=201)
+        return Response(serialize_clip(clip, self.viewer.id), status=201)
 
 
 class ClipCheckView(SignedInView):
@@ -50,13 +51,13 @@ class ClipView(SignedInView):
 
     @extend_schema(responses=ClipSerializer)
     def get(self, request: Request, clip_id: UUID) -> Response:
-        return Response(ClipSerializer(get_visible_clip(self.viewer, clip_id)).data)
+        return Response(serialize_clip(get_visible_clip(self.viewer, clip_id), self.viewer.id))
 
     @extend_schema(request=ClipDetailsSerializer, responses=ClipSerializer)
     def patch(self, request: Request, clip_id: UUID) -> Response:
         clip = get_own_clip(self.viewer, clip_id)
         changes = validate_data(ClipDetailsSerializer, request.data, partial=True)
-        return Response(ClipSerializer(update_clip(clip, changes)).data)
+        return Response(serialize_clip(update_clip(clip, changes), self.viewer.id))
 
     @extend_schema(responses={204: None})
     def delete(self, request: Request, clip_id: UUID) -> Response:
@@ -73,4 +74,4 @@ class PlayerClipListView(SignedInView):
     def get(self, request: Request, player_id: UUID) -> Response:
         query = validate_query(PageQuerySerializer, request)
         page = paginate(get_player_clips(self.viewer, player_id), ["-created_at", "id"], query)
-        return Response(page.serialize(ClipSerializer))
+        return Response(page.serialize(ClipSerializer, viewer_id=self.viewer.id))

@@ -8,8 +8,9 @@ from starlette.middleware.cors import CORSMiddleware
 from starlette.types import Receive, Scope, Send
 
 from config.body_limit import BodyLimitMiddleware
+from config.media import media_application
 from config.no_store import NoStoreMiddleware
-from core.media import MEDIA_PATH_PREFIX, media_application
+from core.media import MEDIA_PATH_PREFIX
 from realtime.routing import build_socket_application
 
 

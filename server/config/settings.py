@@ -90,19 +90,15 @@ else:
     DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
 
 MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(BASE_DIR / "media"))
+# boto3 reads the credentials, region and endpoint from its own AWS_* variables.
+AWS_S3_SIGNATURE_VERSION = "s3v4"
+# By default an opened file is downloaded into memory, whatever its size.
+AWS_S3_MAX_MEMORY_SIZE = 8 * 1024 * 1024
+# A presigned URL cannot be withdrawn, so it lasts little longer than the longest clip.
+AWS_QUERYSTRING_EXPIRE = 5 * 60
 if "MEDIA_BUCKET" in env:
-    # boto3 reads the credentials, region and endpoint from its own AWS_* variables.
-    STORAGES = {
-        "default": {
-            "BACKEND": "storages.backends.s3.S3Storage",
-            "OPTIONS": {
-                "bucket_name": env.str("MEDIA_BUCKET"),
-                "signature_version": "s3v4",
-                # By default an opened file is downloaded into memory, whatever its size.
-                "max_memory_size": 8 * 1024 * 1024,
-            },
-        }
-    }
+    AWS_STORAGE_BUCKET_NAME = env.str("MEDIA_BUCKET")
+    STORAGES = {"default": {"BACKEND": "storages.backends.s3.S3Storage"}}
 
 # Sign in with Apple
 

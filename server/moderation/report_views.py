@@ -52,7 +52,7 @@ class ReportDetailView(SignedInView):
     def get(self, request: Request, report_id: UUID) -> Response:
         report = get_object_or_404(get_reports(), id=report_id)
         record_evidence_access(self.viewer, report)
-        return Response(ReportDetailSerializer(report).data)
+        return Response(ReportDetailSerializer(report, context={"viewer_id": self.viewer.id}).data)
 
 
 class ResolveReportView(SignedInView):

@@ -7,7 +7,7 @@ from accounts.models import Role, User, UserStatus
 from accounts.serializers import CurrentUserSerializer
 from audit.models import AuditLogEntry
 from clips.models import Clip
-from clips.serializers import ClipSerializer
+from clips.serializers import ClipSerializer, serialize_clip
 from core.fields import build_missing_messages
 from core.pagination import PageQuerySerializer
 from messaging.selectors import get_display_name
@@ -128,7 +128,7 @@ class ReportDetailSerializer(ReportSerializer):
     @extend_schema_field(ClipSerializer(allow_null=True))
     def get_clip(self, report: Report) -> dict[str, Any] | None:
         clip = Clip.objects.filter(id=report.target_id).first()
-        return ClipSerializer(clip).data if clip else None
+        return serialize_clip(clip, self.context["viewer_id"]) if clip else None
 
     def get_can_remove_content(self, report: Report) -> bool:
         return can_remove_content(report)

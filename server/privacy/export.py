@@ -9,7 +9,7 @@ from limits import RateLimitItemPerHour
 from accounts.models import User
 from audit.models import AuditLogEntry
 from clips.models import Clip
-from clips.serializers import ClipSerializer
+from clips.serializers import serialize_clip
 from core.rate_limits import RateLimit
 from messaging.selectors import get_display_name, get_member_conversations
 from privacy.inventory import EXPORTED_RELATIONS
@@ -37,7 +37,7 @@ def export_conversations(user: User) -> list[Row]:
 
 def export_clips(user: User) -> list[Row]:
     clips = Clip.objects.filter(player_id=user.id).select_related("game")
-    return list(ClipSerializer(clips, many=True).data)
+    return [serialize_clip(clip, user.id) for clip in clips]
 
 
 def export_saved_players(user: User) -> list[Any]:
