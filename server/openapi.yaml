@@ -4546,6 +4546,8 @@ components:
       - tier_name
     Clip:
       type: object
+      description: Needs viewer_id in its context. The media URLs work only while
+        that user may see the clip.
       properties:
         id:
           type: string
