@@ -7,6 +7,8 @@ import django_stubs_ext
 import environ
 from celery.schedules import crontab
 
+from core.layer_connections import count_connection
+
 # Allows subscripted Django and DRF classes, such as Serializer[User], at run time.
 django_stubs_ext.monkeypatch()
 
@@ -116,7 +118,7 @@ DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL", default=f"FirstPick <{SUPPORT
 CHANNEL_LAYERS: dict[str, Any] = {
     "default": {
         "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
-        "CONFIG": {"hosts": [REDIS_URL]},
+        "CONFIG": {"hosts": [{"address": REDIS_URL, "redis_connect_func": count_connection}]},
     }
 }
 RATE_LIMIT_STORAGE_URL = REDIS_URL

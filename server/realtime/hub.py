@@ -17,9 +17,9 @@ from django.db import DatabaseError
 from redis import RedisError
 
 from core.events import send_to_group
+from core.layer_connections import get_connection_count
 from realtime.operations import find_ended_session_ids
 
-# After losing Redis the layer waits 1 s before it reconnects, so a restart always loses a probe.
 PROBE_INTERVAL_SECONDS = 0.5
 PROBE_OVERDUE_SECONDS = 5
 SESSION_SWEEP_INTERVAL_SECONDS = 10
@@ -53,6 +53,7 @@ class Hub:
         self.gap_count = 0
         self.last_probe_number = 0
         self.last_probe_time = 0.0
+        self.last_connection_count = 0
         self.tasks: set[asyncio.Task[None]] = set()
         self.start_lock = asyncio.Lock()
 
@@ -72,6 +73,7 @@ class Hub:
                 return
             await self.send_probe(1)
             self.last_probe_time = time.monotonic()
+            self.last_connection_count = get_connection_count()
             self.start_task(self.run_dispatch_loop())
             self.start_task(self.run_probe_loop())
             self.start_task(self.run_session_sweep_loop())
@@ -128,10 +130,7 @@ class Hub:
                 self.record_probe(event["number"])
 
     async def run_probe_loop(self) -> None:
-        """Publish numbered probes to this process. A missing number means lost events.
-
-        The layer resubscribes by itself after a Redis restart, and reports nothing.
-        """
+        """Publish numbered probes to this process. Their arrival shows that events arrive."""
         for number in itertools.count(2):
             await asyncio.sleep(PROBE_INTERVAL_SECONDS)
             await self.send_probe(number)
@@ -157,8 +156,11 @@ class Hub:
                 self.gap_count += 1
 
     def record_probe(self, number: int) -> None:
-        if number != self.last_probe_number + 1:
+        is_probe_missing = number != self.last_probe_number + 1
+        has_reconnected = get_connection_count() != self.last_connection_count
+        if is_probe_missing or has_reconnected:
             self.gap_count += 1
+        self.last_connection_count = get_connection_count()
         self.last_probe_number = number
         self.last_probe_time = time.monotonic()
 

@@ -1,4 +1,5 @@
 // The socket against real Daphne and Redis processes, without a browser.
+import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 
@@ -100,6 +101,15 @@ test('with Redis down a message is saved, and sockets catch up after it', async 
   const message = await sendMessage(playerSocket, player.conversationId, 'After the outage');
   expect((await recruiterSocket.waitForFrame('message.new')).message).toEqual(message);
   [playerSocket, recruiterSocket].forEach((socket) => socket.close());
+});
+
+test('a socket is told to refetch when Redis drops the subscription', async ({ ownStack }) => {
+  const socket = await connectSocket(ownStack.socketUrl, await users.createPlayer(ownStack));
+
+  execFileSync('redis-cli', ['-u', ownStack.env.REDIS_URL, 'CLIENT', 'KILL', 'TYPE', 'pubsub']);
+
+  await expect.poll(() => isRefetchRequested(socket)).toBe(true);
+  socket.close();
 });
 
 test('500 messages arrive once and in order across drops, lost acks and restarts', async ({
