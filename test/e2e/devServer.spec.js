@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import net from 'node:net';
 
@@ -6,7 +5,7 @@ import demoAccounts from '../../dev/demo/accounts.json';
 import { findLanAddress, isPortOpen } from '../../dev/runner/network';
 import { createApiClient } from '../stack/apiClient';
 import { signIn } from '../stack/users';
-import { connectSocket, expect, generateEmail, test } from './support';
+import { connectSocket, expect, generateEmail, sendMessageAs, test } from './support';
 import { filterLivePids, startDevServer } from './support/devServer';
 
 // The first start migrates, loads the demo world and bundles the app.
@@ -49,19 +48,13 @@ test.describe('npm run dev', () => {
     const recruiter = await signIn(addresses, demoAccounts.newRecruiter.email);
     const player = await signIn(addresses, demoAccounts.newPlayer.email);
     const conversation = await recruiter.api.post('/conversations', { member_id: player.id });
-    const recruiterSocket = await connectSocket(addresses.socketUrl, recruiter);
     const playerSocket = await connectSocket(addresses.socketUrl, player);
+    const body = 'Do you have time for a tryout?';
 
-    recruiterSocket.send({
-      type: 'message.send',
-      client_id: randomUUID(),
-      conversation_id: conversation.id,
-      body: 'Do you have time for a tryout?',
-    });
+    const acknowledged = await sendMessageAs(addresses, recruiter, conversation.id, body);
 
-    const { message: acknowledged } = await recruiterSocket.waitForFrame('message.ack');
     const { message: received } = await playerSocket.waitForFrame('message.new');
-    expect(received).toMatchObject({ id: acknowledged.id, body: 'Do you have time for a tryout?' });
+    expect(received).toMatchObject({ id: acknowledged.id, body });
   });
 
   test('gives Expo Go a manifest with the LAN address', async () => {
@@ -75,7 +68,7 @@ test.describe('npm run dev', () => {
 
   test('signs in from the panel, which then disappears', async ({ page }) => {
     await page.goto(addresses.appUrl);
-    const panelButton = page.getByRole('button', { name: 'Demo accounts' });
+    const panelButton = page.getByRole('button', { name: /^(Demo accounts|Code \d{6})/ });
 
     await panelButton.click();
     await page.getByRole('button', { name: demoAccounts.player.email }).click();

@@ -1,6 +1,4 @@
-import { randomUUID } from 'node:crypto';
-
-import { connectSocket, expect, goOffline, goOnline, sendMessage, test as base } from './support';
+import { expect, goOffline, goOnline, sendMessage, sendMessageAs, test as base } from './support';
 
 const test = base.extend({
   /** A player and a verified recruiter, with a conversation that has no messages yet. */
@@ -11,18 +9,6 @@ const test = base.extend({
     await provide({ player, recruiter, conversationId: id, path: `/conversations/${id}` });
   },
 });
-
-async function sendFromSocket(stack, user, conversationId, body) {
-  const socket = await connectSocket(stack.socketUrl, user);
-  socket.send({
-    type: 'message.send',
-    client_id: randomUUID(),
-    conversation_id: conversationId,
-    body,
-  });
-  await socket.waitForFrame('message.ack');
-  socket.close();
-}
 
 async function listBodies(user, path) {
   const { results } = await user.api.get(`${path}/messages`);
@@ -94,7 +80,7 @@ test('the queue and a draft survive a cold start offline', async ({ pair, openAp
 });
 
 test('reading on one device clears the badge on another', async ({ pair, openApp, stack }) => {
-  await sendFromSocket(stack, pair.recruiter, pair.conversationId, 'Hello');
+  await sendMessageAs(stack, pair.recruiter, pair.conversationId, 'Hello');
   const otherDevice = await openApp(pair.player, '/inbox');
   await expect(otherDevice.getByRole('tab', { name: 'Inbox, 1 unread' })).toBeVisible();
 
@@ -124,7 +110,7 @@ test("a revoked recruiter's next send is refused and keeps its text", async ({
 });
 
 test('a block hides the conversation until it is lifted', async ({ pair, openApp, stack }) => {
-  await sendFromSocket(stack, pair.recruiter, pair.conversationId, 'Hello');
+  await sendMessageAs(stack, pair.recruiter, pair.conversationId, 'Hello');
   const page = await openApp(pair.player, '/inbox');
   await page.getByRole('button', { name: /^Coach Bell/ }).click();
 

@@ -1,9 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 
 import { uploadClip, waitForProcessing, writeVideo } from '../stack/clips';
-import { clickButton, connectSocket, expect, generateName, goOffline, test } from './support';
+import { clickButton, expect, generateName, goOffline, sendMessageAs, test } from './support';
 import { createLiveTournament } from './support/tournaments';
 
 const getVisibleText = (page, text) => page.getByText(text).filter({ visible: true }).first();
@@ -11,10 +10,7 @@ const getVisibleText = (page, text) => page.getByText(text).filter({ visible: tr
 /** Resolves to the conversation's path. */
 async function startConversation(stack, sender, recipient, body) {
   const { id } = await sender.api.post('/conversations', { member_id: recipient.id });
-  const socket = await connectSocket(stack.socketUrl, sender);
-  socket.send({ type: 'message.send', client_id: randomUUID(), conversation_id: id, body });
-  await socket.waitForFrame('message.ack');
-  socket.close();
+  await sendMessageAs(stack, sender, id, body);
   return `/conversations/${id}`;
 }
 
@@ -108,6 +104,8 @@ test('the deletion page works without the app', async ({
 
   await page.getByLabel('The email you sign in with').fill(player.email);
   await clickButton(page, 'Email me a code');
+  // Until the field appears, the newest code in the mail sink is the one that createPlayer used.
+  await page.getByLabel('Code').waitFor();
   await page.getByLabel('Code').fill(await getSignInCode(player.email));
   await clickButton(page, 'Delete my account');
 

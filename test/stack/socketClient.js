@@ -36,4 +36,10 @@ async function sendMessage(socket, conversationId, body) {
   return (await socket.waitForFrame('message.ack')).message;
 }
 
-module.exports = { connectSocket, sendMessage };
+/** Sends one message as `user`, on a socket of its own. Resolves to the stored message. */
+async function sendMessageAs(stack, user, conversationId, body) {
+  const socket = await connectSocket(stack.socketUrl, user);
+  return sendMessage(socket, conversationId, body).finally(socket.close);
+}
+
+module.exports = { connectSocket, sendMessage, sendMessageAs };
