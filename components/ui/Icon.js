@@ -1,17 +1,27 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 
+import iconPaths from '../../assets/iconPaths.json';
 import { resolveColor } from '../../styles';
 
-/** Screen readers skip the icon unless it has a `label`. */
+/** `name` is one of the Material Design Icons. Screen readers skip it unless it has a `label`. */
 export function Icon({ name, size = 20, color = 'text', label, style }) {
-  const accessibilityProps = label ? { role: 'img', 'aria-label': label } : { 'aria-hidden': true };
+  if (__DEV__ && !(name in iconPaths)) {
+    throw new Error(`Icon "${name}" is not in assets/iconPaths.json. Run npm run icons:generate.`);
+  }
+
+  const accessibilityProps = label
+    ? { accessible: true, role: 'img', 'aria-label': label }
+    : { 'aria-hidden': true };
   return (
-    <MaterialCommunityIcons
-      name={name}
-      size={size}
-      color={resolveColor(color)}
-      style={style}
-      {...accessibilityProps}
-    />
+    <View style={[styles.icon, style]} {...accessibilityProps}>
+      <Svg width={size} height={size} viewBox="0 0 24 24">
+        <Path d={iconPaths[name]} fill={resolveColor(color)} />
+      </Svg>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  icon: { pointerEvents: 'none' },
+});

@@ -7,7 +7,6 @@ jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn(), setStringAsync: 
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => ({})) }));
 jest.mock('@react-native-picker/picker', () => require('./mocks/picker'));
 jest.mock('expo-video', () => require('./mocks/video'));
-jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => require('./mocks/icon'));
 jest.mock('react-native/Libraries/Components/Switch/AndroidSwitchNativeComponent', () =>
   require('./mocks/androidSwitch'),
 );
