@@ -8,9 +8,11 @@ import { Touchable } from './Touchable';
 /**
  * A row for RowGroup. A pressable row ends in a chevron unless `trailing` is given (null for none).
  * `action` is a second control, such as an IconButton, kept outside the pressable area.
+ * `titleLineCount={1}` suits a gamer tag, which has no space to wrap at.
  */
 export function ListRow({
   title,
+  titleLineCount,
   subtitle,
   icon,
   iconColor = 'accent',
@@ -36,7 +38,11 @@ export function ListRow({
         {leading}
         {icon && <Icon name={icon} size={22} color={destructive ? 'error' : iconColor} />}
         <View style={styles.text}>
-          <AppText variant="bodyStrong" color={destructive ? 'error' : 'text'}>
+          <AppText
+            variant="bodyStrong"
+            color={destructive ? 'error' : 'text'}
+            numberOfLines={titleLineCount}
+          >
             {title}
           </AppText>
           {Boolean(subtitle) && (

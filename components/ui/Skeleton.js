@@ -14,6 +14,7 @@ import { Column } from './Column';
 import { Row } from './Row';
 
 const PULSE_DURATION_MS = 800;
+const MIN_HEIGHT_WITH_BODY = 100;
 
 /** One pulsing block that stands for content of the same shape. */
 export function Skeleton({ width = '100%', height = 14, radius = radii.badge, style }) {
@@ -39,18 +40,24 @@ export function SkeletonGroup({ gap = 'md', ...props }) {
   return <Column accessible role="progressbar" aria-label="Loading" gap={gap} {...props} />;
 }
 
+function SkeletonTitle() {
+  return (
+    <Row gap="md">
+      <Skeleton width={40} height={40} radius={radii.round} />
+      <View style={styles.lines}>
+        <Skeleton width="55%" />
+        <Skeleton width="80%" height={10} />
+      </View>
+    </Row>
+  );
+}
+
 export function SkeletonRows({ count = 6 }) {
   return (
     <SkeletonGroup gap="sm">
       {Array.from({ length: count }, (_, index) => (
         <Card key={index}>
-          <Row gap="md">
-            <Skeleton width={40} height={40} radius={radii.round} />
-            <View style={styles.lines}>
-              <Skeleton width="55%" />
-              <Skeleton width="80%" height={10} />
-            </View>
-          </Row>
+          <SkeletonTitle />
         </Card>
       ))}
     </SkeletonGroup>
@@ -61,7 +68,10 @@ export function SkeletonCards({ count = 3, height = 140 }) {
   return (
     <SkeletonGroup>
       {Array.from({ length: count }, (_, index) => (
-        <Skeleton key={index} height={height} radius={radii.card} />
+        <Card key={index} style={{ height }}>
+          <SkeletonTitle />
+          {height >= MIN_HEIGHT_WITH_BODY && <Skeleton style={styles.body} />}
+        </Card>
       ))}
     </SkeletonGroup>
   );
@@ -69,5 +79,6 @@ export function SkeletonCards({ count = 3, height = 140 }) {
 
 const styles = StyleSheet.create({
   block: { backgroundColor: colors.raised },
+  body: { flexGrow: 1 },
   lines: { flex: 1, gap: spacing.sm },
 });
