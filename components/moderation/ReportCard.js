@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { REPORT_TARGETS } from '../../constants/reports';
 import { formatTimeAgo } from '../../utils/dates';
-import { AppText, Card, IconTile, Row } from '../ui';
+import { AppText, Card, Icon, IconTile, Row } from '../ui';
 import { ReportOutcomeBadges } from './ReportOutcomeBadges';
 
 /** With `onPress` it is a list row, and cuts a long reason short. */
@@ -19,13 +19,12 @@ export function ReportCard({ report, onPress }) {
             {target.name} · reported {formatTimeAgo(report.created_at)}
           </AppText>
         </View>
+        {onPress && <Icon name="chevron-right" size={22} color="dim" />}
       </Row>
       <AppText color="muted" numberOfLines={onPress ? 2 : undefined}>
         {report.reason}
       </AppText>
-      <Row>
-        <ReportOutcomeBadges report={report} />
-      </Row>
+      {report.status === 'resolved' && <ReportOutcomeBadges report={report} />}
     </Card>
   );
 }

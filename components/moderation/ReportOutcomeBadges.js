@@ -1,7 +1,7 @@
 import { Badge, Row } from '../ui';
 
+/** For a resolved report. */
 export function ReportOutcomeBadges({ report }) {
-  if (report.status === 'open') return <Badge label="Open" tone="warning" icon="flag" />;
   const isDismissed = !report.is_content_removed && !report.is_user_suspended;
 
   return (

@@ -37,7 +37,10 @@ function AuditLogCard({ entry }) {
           </AppText>
         )}
         <AppText variant="small" color="dim">
-          {formatDateTime(entry.created_at)} · {entry.organizer.name}
+          {formatDateTime(entry.created_at)}
+        </AppText>
+        <AppText variant="small" color="dim" numberOfLines={1}>
+          By {entry.organizer.name}
         </AppText>
       </View>
     </Card>

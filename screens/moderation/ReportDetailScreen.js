@@ -90,6 +90,7 @@ export default function ReportDetailScreen({ route }) {
     <Screen
       title="Report"
       onRefresh={query.refetch}
+      updatedAt={query.dataUpdatedAt}
       footer={query.data?.status === 'open' && <ResolutionButtons report={query.data} />}
     >
       <QueryView query={query} skeleton={<SkeletonCards />}>

@@ -15,6 +15,7 @@ export default function ReportsScreen({ navigation, route }) {
   const userId = route.params?.userId;
   const [status, setStatus] = useState('open');
   const query = useReportsQuery(userId ? { reported_user_id: userId } : { status });
+  const isOpenQueue = !userId && status === 'open';
 
   return (
     <Screen title="Reports" scroll={false} updatedAt={query.dataUpdatedAt}>
@@ -29,8 +30,15 @@ export default function ReportsScreen({ navigation, route }) {
           <EmptyState
             icon="shield-check"
             tone="success"
-            title={userId || status === 'resolved' ? 'No reports here' : 'No reports waiting'}
+            title={isOpenQueue ? 'No reports waiting' : 'No reports here'}
             message="You get a notification whenever someone sends one."
+            action={
+              isOpenQueue && {
+                label: 'See resolved',
+                variant: 'secondary',
+                onPress: () => setStatus('resolved'),
+              }
+            }
           />
         }
         renderItem={({ item }) => (

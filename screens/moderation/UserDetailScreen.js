@@ -20,7 +20,7 @@ export default function UserDetailScreen({ navigation, route }) {
   const query = useUserQuery(userId);
 
   return (
-    <Screen title="Account" onRefresh={query.refetch}>
+    <Screen title="Account" onRefresh={query.refetch} updatedAt={query.dataUpdatedAt}>
       <QueryView query={query} skeleton={<SkeletonCards />}>
         {(user) => (
           <>

@@ -32,7 +32,7 @@ export default function UsersScreen({ navigation }) {
   const query = useUsersQuery(searchText ? { q: searchText } : { status: 'suspended' });
 
   return (
-    <Screen title="Find a user" scroll={false}>
+    <Screen title="Find a user" scroll={false} updatedAt={query.dataUpdatedAt}>
       <PagedList
         query={query}
         header={

@@ -92,6 +92,14 @@ describe('reviewing reports', () => {
     expect(await screen.findByText('Content removed')).toBeOnTheScreen();
   });
 
+  it('leads from an empty queue to the resolved reports', async () => {
+    await renderApp({ user: buildOrganizerUser(), route: 'Reports' });
+
+    await press('See resolved');
+
+    expect(screen.getByRole('tab', { name: 'Resolved' })).toBeSelected();
+  });
+
   it('dismisses after a confirmation', async () => {
     await openReport();
 
