@@ -37,7 +37,7 @@ export function getQueueBadge(match) {
   if (match.state === 'done') return { label: OUTCOME_LABELS[match.outcome], tone: 'neutral' };
   if (match.is_on_hold) return { label: 'On hold', tone: 'warning', icon: 'pause' };
   if (match.state === 'pending') return { label: 'Waiting', tone: 'neutral' };
-  if (match.report_status === 'conflicting') return { label: 'Scores differ', tone: 'danger' };
+  if (match.report_status === 'conflicting') return { label: 'Conflict', tone: 'danger' };
   if (match.report_status === 'agreed') return { label: 'Both agree', tone: 'success' };
   const { label, tone, icon } = MATCH_QUEUES[match.state];
   return { label, tone, icon };

@@ -1,5 +1,5 @@
 import { useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors, radii, spacing, typography } from '../../styles';
 import { playSelectionHaptic } from '../../utils/haptics';
@@ -11,6 +11,7 @@ const SCORE_RULES = {
   validate: (text) => SCORE_PATTERN.test(text) || 'A score is a whole number.',
 };
 const MAX_SCORE_DIGITS = 4;
+const INPUT_WIDTH = 60;
 
 /** The form values for `score`, any object with `score_a` and `score_b`. */
 export function getScoreValues(score) {
@@ -23,6 +24,7 @@ export function parseScoreValues(values) {
 
 function ScoreRow({ gamerTag, seed, controller: { field, fieldState }, isLeading }) {
   const { value, onChange, onBlur } = field;
+  const { fontScale } = useWindowDimensions();
   const score = SCORE_PATTERN.test(value) ? Number(value) : 0;
 
   function addToScore(delta) {
@@ -31,40 +33,42 @@ function ScoreRow({ gamerTag, seed, controller: { field, fieldState }, isLeading
   }
 
   return (
-    <Row gap="xs" style={styles.row}>
+    <Row wrap style={styles.row}>
       <View style={styles.player}>
-        <AppText variant="bodyStrong" numberOfLines={2}>
+        <AppText variant="bodyStrong" numberOfLines={1}>
           {gamerTag}
         </AppText>
         <AppText variant="caption" color="dim">
           Seed {seed}
         </AppText>
       </View>
-      <IconButton
-        icon="minus"
-        label={`Lower the score of ${gamerTag}`}
-        disabled={score === 0}
-        onPress={() => addToScore(-1)}
-        style={styles.stepButton}
-      />
-      <Input
-        aria-label={`Score of ${gamerTag}`}
-        keyboardType="number-pad"
-        maxLength={MAX_SCORE_DIGITS}
-        selectTextOnFocus
-        value={value}
-        onChangeText={onChange}
-        onBlur={onBlur}
-        invalid={fieldState.invalid}
-        style={styles.inputFrame}
-        inputStyle={[styles.input, isLeading && styles.leadingInput]}
-      />
-      <IconButton
-        icon="plus"
-        label={`Raise the score of ${gamerTag}`}
-        onPress={() => addToScore(1)}
-        style={styles.stepButton}
-      />
+      <Row gap="xs">
+        <IconButton
+          icon="minus"
+          label={`Lower the score of ${gamerTag}`}
+          disabled={score === 0}
+          onPress={() => addToScore(-1)}
+          style={styles.stepButton}
+        />
+        <Input
+          aria-label={`Score of ${gamerTag}`}
+          keyboardType="number-pad"
+          maxLength={MAX_SCORE_DIGITS}
+          selectTextOnFocus
+          value={value}
+          onChangeText={onChange}
+          onBlur={onBlur}
+          invalid={fieldState.invalid}
+          style={[styles.inputFrame, { width: INPUT_WIDTH * fontScale }]}
+          inputStyle={[styles.input, isLeading && styles.leadingInput]}
+        />
+        <IconButton
+          icon="plus"
+          label={`Raise the score of ${gamerTag}`}
+          onPress={() => addToScore(1)}
+          style={styles.stepButton}
+        />
+      </Row>
     </Row>
   );
 }
@@ -96,10 +100,11 @@ export function ScoreFields({ control, match }) {
 }
 
 const styles = StyleSheet.create({
-  row: { padding: spacing.md },
-  player: { flex: 1 },
+  row: { justifyContent: 'flex-end', padding: spacing.md },
+  // A gamer tag that does not fit beside the stepper takes a line of its own.
+  player: { flexGrow: 1, maxWidth: '100%' },
   stepButton: { backgroundColor: colors.raised, borderRadius: radii.chip },
-  inputFrame: { width: 60, paddingHorizontal: spacing.xxs },
+  inputFrame: { paddingHorizontal: spacing.xxs },
   input: {
     fontFamily: typography.heading.fontFamily,
     fontSize: typography.heading.fontSize,

@@ -20,6 +20,7 @@ export function EntrantRow({ entrant, onPress }) {
       <ListRow
         leading={<Avatar name={entrant.gamer_tag} />}
         title={entrant.gamer_tag}
+        titleLineCount={1}
         subtitle={details.filter(Boolean).join(' · ')}
         trailing={status ? <Icon name={status.icon} size={22} color={status.color} /> : undefined}
         onPress={onPress}

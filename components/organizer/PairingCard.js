@@ -2,17 +2,16 @@ import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../styles';
 import { formatNumber } from '../../utils/numbers';
-import { AppText, Badge, Card, Icon } from '../ui';
+import { AppText, Card, Icon } from '../ui';
 import { SeededPlayerRow } from './MatchupRows';
 
-function EntrantLine({ entrant, hasBye = false }) {
+function EntrantLine({ entrant }) {
   return (
     <SeededPlayerRow seed={entrant.seed} gamerTag={entrant.gamer_tag}>
-      {hasBye && <Badge label="Bye" tone="accent" />}
       {entrant.status === 'checked_in' && (
         <Icon name="check-circle" size={16} color="success" label="Checked in" />
       )}
-      <AppText variant="label" color="gold">
+      <AppText variant="label" color="gold" align="right" style={styles.score}>
         {formatNumber(entrant.varsity_score)}
       </AppText>
     </SeededPlayerRow>
@@ -23,12 +22,17 @@ function EntrantLine({ entrant, hasBye = false }) {
 export function PairingCard({ pairing }) {
   return (
     <Card style={styles.card}>
-      <EntrantLine entrant={pairing.entrant_a} hasBye={!pairing.entrant_b} />
-      {pairing.entrant_b && <EntrantLine entrant={pairing.entrant_b} />}
+      <EntrantLine entrant={pairing.entrant_a} />
+      {pairing.entrant_b ? (
+        <EntrantLine entrant={pairing.entrant_b} />
+      ) : (
+        <SeededPlayerRow gamerTag="Bye" isDimmed />
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
+  score: { minWidth: 38 },
 });

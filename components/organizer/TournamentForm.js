@@ -78,7 +78,7 @@ export function TournamentForm({ form, tournament, ...screenProps }) {
         control={form.control}
         name="name"
         label="Name"
-        placeholder="Winter Open"
+        placeholder="Such as Winter Open"
         autoCapitalize="words"
         maxLength={60}
         rules={{ required: 'Give the tournament a name.' }}

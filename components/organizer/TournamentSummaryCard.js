@@ -7,13 +7,17 @@ import { hasBracket } from '../../utils/tournaments';
 import { AppText, Badge, Card, Column, GameBanner, Row, StatColumns } from '../ui';
 
 export function TournamentSummaryCard({ tournament }) {
-  const stats = [
-    { label: 'Entrants', value: `${tournament.registered_count}/${tournament.capacity}` },
-    hasBracket(tournament)
-      ? { label: 'Rounds', value: tournament.round_count }
-      : { label: 'Checked in', value: tournament.checked_in_count },
-    { label: 'Scouting', value: tournament.scouting_count },
-  ];
+  const { registered_count: entrantCount, capacity } = tournament;
+  const stateStats = hasBracket(tournament)
+    ? [
+        { label: 'Entrants', value: entrantCount },
+        { label: 'Rounds', value: tournament.round_count },
+      ]
+    : [
+        { label: `of ${capacity} spots`, value: entrantCount },
+        { label: 'Checked in', value: tournament.checked_in_count },
+      ];
+  const stats = [...stateStats, { label: 'Scouting', value: tournament.scouting_count }];
 
   return (
     <Card padded={false}>

@@ -31,6 +31,7 @@ export function ParticipantRow({ participant }) {
     <ListRow
       leading={<Avatar name={gamerTag} size={36} />}
       title={isViewer ? `${gamerTag} (you)` : gamerTag}
+      titleLineCount={1}
       subtitle={seed && `Seed ${seed}`}
       trailing={place ? <FinalPlace place={place} /> : undefined}
       onPress={() => navigation.navigate('PlayerProfile', { playerId })}

@@ -1,7 +1,7 @@
-import { Screen, ScreenTitle } from '../../components/layout';
+import { Screen } from '../../components/layout';
 import { CountTiles } from '../../components/organizer/CountTiles';
 import { ManagedTournamentsSection } from '../../components/organizer/ManagedTournamentsSection';
-import { QueueTiles } from '../../components/organizer/QueueTiles';
+import { MatchDayCard } from '../../components/organizer/MatchDayCard';
 import {
   IconTile,
   ListRow,
@@ -61,14 +61,11 @@ export default function ConsoleScreen({ navigation }) {
 
   return (
     <Screen onRefresh={refetchActiveQueries} updatedAt={query.dataUpdatedAt}>
-      <ScreenTitle title="Console" />
+      <MatchDayCard />
       <Section title="Waiting for review">
-        <QueryView query={query} compact skeleton={<SkeletonCards count={1} />}>
+        <QueryView query={query} compact skeleton={<SkeletonCards count={1} height={72} />}>
           {(counts) => <CountTiles tiles={buildReviewTiles(counts, navigation)} />}
         </QueryView>
-      </Section>
-      <Section title="Match day">
-        <QueueTiles />
       </Section>
       <ManagedTournamentsSection />
       <Section title="Tools">

@@ -3,17 +3,9 @@ import { isPast } from 'date-fns/isPast';
 
 import { ReasonRow } from '../../components/forms';
 import { Screen } from '../../components/layout';
-import { QueueTiles } from '../../components/organizer/QueueTiles';
+import { MatchDayCard } from '../../components/organizer/MatchDayCard';
 import { TournamentSummaryCard } from '../../components/organizer/TournamentSummaryCard';
-import {
-  Button,
-  ListRow,
-  Notice,
-  QueryView,
-  RowGroup,
-  Section,
-  SkeletonCards,
-} from '../../components/ui';
+import { Button, ListRow, Notice, QueryView, RowGroup, SkeletonCards } from '../../components/ui';
 import {
   useOrganizerAction,
   useOrganizerMutation,
@@ -121,11 +113,7 @@ function TournamentControls({ tournament }) {
     <>
       <TournamentSummaryCard tournament={tournament} />
       {notice && <Notice {...notice} />}
-      {tournament.state === 'live' && (
-        <Section title="Matches">
-          <QueueTiles tournamentId={tournament.id} />
-        </Section>
-      )}
+      {tournament.state === 'live' && <MatchDayCard tournamentId={tournament.id} />}
       <RowGroup>
         {hasBracket(tournament) && (
           <ListRow icon="tournament" title="Bracket" onPress={createOpener('Bracket')} />

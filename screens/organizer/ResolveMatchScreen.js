@@ -53,7 +53,7 @@ function getDecisionOptions(match) {
 
 function buildVoidConfirmation(voidedMatches) {
   const lines = voidedMatches.map(
-    (match) => `${describePosition(match)}: ${describeResult(match)}`,
+    (match) => `• ${describePosition(match)}: ${describeResult(match)}`,
   );
   return {
     title: `Void ${formatCount(voidedMatches.length, 'later result')}?`,

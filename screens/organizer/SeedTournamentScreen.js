@@ -88,6 +88,7 @@ export default function SeedTournamentScreen({ navigation, route }) {
     <Screen
       title="Seed bracket"
       scroll={false}
+      updatedAt={query.dataUpdatedAt}
       footer={
         <Button
           label="Seed and go live"

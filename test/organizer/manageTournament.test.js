@@ -11,7 +11,7 @@ import {
   press,
   setOffline,
 } from '../support';
-import { addDisputedMatch, addTournament, getBodies, renderAsOrganizer } from './arrange';
+import { addDisputedMatch, addMatch, addTournament, getBodies, renderAsOrganizer } from './arrange';
 
 const SEED_ROUTE = 'POST /tournaments/{tournament_id}/seed';
 
@@ -27,6 +27,21 @@ describe('Console', () => {
     await press('Disputes: 1');
 
     expect(getCurrentRoute()).toMatchObject({ name: 'MatchQueue', params: { queue: 'disputed' } });
+  });
+
+  it('counts the matches that need a decision, and not those that are ready', async () => {
+    addDisputedMatch();
+    addMatch();
+    await renderAsOrganizer();
+
+    expect(await screen.findByText('match needs you')).toBeOnTheScreen();
+  });
+
+  it('says when no match needs a decision', async () => {
+    addMatch();
+    await renderAsOrganizer();
+
+    expect(await screen.findByText('Nothing to decide')).toBeOnTheScreen();
   });
 
   it('opens a tournament that awaits seeding', async () => {
