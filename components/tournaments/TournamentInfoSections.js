@@ -1,17 +1,18 @@
 import { isPast } from 'date-fns/isPast';
 
 import { formatDateTime } from '../../utils/dates';
+import { formatSignedNumber } from '../../utils/numbers';
 import { hasBracket } from '../../utils/tournaments';
 import { AppText, Card, ListRow, RowGroup, Section, StatColumns } from '../ui';
 
-const MATCH_POINTS = [
-  { label: 'Match win', value: '+20', color: 'success' },
-  { label: 'Match loss', value: '−5', color: 'error' },
+const MATCH_AWARDS = [
+  { label: 'Match win', reason: 'match_win', color: 'success' },
+  { label: 'Match loss', reason: 'match_loss', color: 'error' },
 ];
-const PLACEMENT_POINTS = [
-  { label: 'Champion', value: '+100', color: 'gold' },
-  { label: 'Runner-up', value: '+50', color: 'silver' },
-  { label: 'Semifinal', value: '+25', color: 'bronze' },
+const PLACEMENT_AWARDS = [
+  { label: 'Champion', reason: 'tournament_win', color: 'gold' },
+  { label: 'Runner-up', reason: 'runner_up', color: 'silver' },
+  { label: 'Semifinal', reason: 'semifinal', color: 'bronze' },
 ];
 
 export function ScheduleSection({ tournament }) {
@@ -55,12 +56,17 @@ export function RulesSection({ rules }) {
   );
 }
 
-export function PointsSection() {
+export function PointsSection({ pointsByReason }) {
+  const buildStat = ({ reason, ...stat }) => ({
+    ...stat,
+    value: formatSignedNumber(pointsByReason[reason]),
+  });
+
   return (
     <Section title="Varsity Score at stake">
       <RowGroup padded>
-        <StatColumns stats={PLACEMENT_POINTS} />
-        <StatColumns stats={MATCH_POINTS} />
+        <StatColumns stats={PLACEMENT_AWARDS.map(buildStat)} />
+        <StatColumns stats={MATCH_AWARDS.map(buildStat)} />
       </RowGroup>
     </Section>
   );

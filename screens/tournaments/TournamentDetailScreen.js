@@ -63,7 +63,7 @@ function TournamentDetail({ tournament, updatedAt }) {
         <ScheduleSection tournament={tournament} />
       )}
       <RulesSection rules={tournament.rules} />
-      {!isOver && <PointsSection />}
+      {!isOver && <PointsSection pointsByReason={tournament.points_by_reason} />}
       <ScoutingSection tournamentId={tournament.id} />
       {!isOver && <ParticipantsSection tournament={tournament} />}
     </Screen>

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
+import { POINTS_BY_REASON } from '../fake-api/handlers/scores';
 import { buildRegistration, getTimeInHours } from '../fake-api/handlers/tournaments';
 import {
   buildOrganizerUser,
@@ -31,6 +32,12 @@ it('shows the countdown, schedule and rules', async () => {
   expect(await screen.findByLabelText('Starts in 2 days')).toBeOnTheScreen();
   expect(screen.getByText('Check-in opens')).toBeOnTheScreen();
   expect(screen.getByText('Best of three.')).toBeOnTheScreen();
+});
+
+it("shows the server's points at stake", async () => {
+  await openTournament({ points_by_reason: { ...POINTS_BY_REASON, tournament_win: 250 } });
+
+  expect(await screen.findByText('+250')).toBeOnTheScreen();
 });
 
 it('replaces the countdown when the start has passed before seeding', async () => {

@@ -3,7 +3,8 @@ from datetime import timedelta
 import pytest
 from django.utils import timezone
 
-from players.models import PlayerProfile, Visibility
+from players.ledger import POINTS_BY_REASON
+from players.models import PlayerProfile, ScoreReason, Visibility
 from tests.client import create_client
 from tests.factories.players import PlayerFactory
 from tests.factories.schools import RecruiterFactory
@@ -63,6 +64,14 @@ def test_list_filters_by_the_viewers_registrations():
     names = list_values(create_client(player), "/tournaments", "name", registered=True)
 
     assert names == [registration.tournament.name]
+
+
+def test_detail_states_the_points_that_the_ledger_pays(organizer_client, monkeypatch):
+    monkeypatch.setitem(POINTS_BY_REASON, ScoreReason.TOURNAMENT_WIN, 250)
+
+    detail = get_body(organizer_client.get(f"/tournaments/{TournamentFactory().id}"))
+
+    assert detail["points_by_reason"]["tournament_win"] == 250
 
 
 def test_list_takes_a_fixed_number_of_queries(django_assert_num_queries):

@@ -6,6 +6,7 @@ from rest_framework import serializers
 from core.media import build_media_url
 from core.pagination import PageQuerySerializer
 from games.models import Game
+from players.ledger import POINTS_BY_REASON
 from schools.models import School
 from tournaments.choices import Phase, RegistrationStatus, TournamentFormat, TournamentState
 from tournaments.models import CAPACITIES
@@ -84,6 +85,10 @@ class TournamentSerializer(TournamentCardSerializer):
     cancellation_reason = serializers.CharField(allow_blank=True)
     checked_in_count = serializers.IntegerField()
     has_game_entry = serializers.BooleanField(help_text="Whether the viewer plays the game.")
+    points_by_reason = serializers.SerializerMethodField()
+
+    def get_points_by_reason(self, tournament: Any) -> dict[str, int]:
+        return {reason.value: points for reason, points in POINTS_BY_REASON.items()}
 
 
 class ScoutingSchoolSerializer(serializers.ModelSerializer[School]):

@@ -3,6 +3,15 @@ import { randomUUID } from 'node:crypto';
 
 import { paginate } from '../replies';
 
+export const POINTS_BY_REASON = {
+  profile_complete: 50,
+  match_win: 20,
+  match_loss: -5,
+  tournament_win: 100,
+  runner_up: 50,
+  semifinal: 25,
+};
+
 export function buildRankingRow(nationalRank, overrides) {
   return {
     id: randomUUID(),
@@ -38,14 +47,7 @@ function buildScoreSummary(score, overrides) {
     history: [{ at: subDays(Date.now(), 30).toISOString(), score }],
     bonus: { is_granted: true, has_gpa: true, has_game_entry: true, has_ready_clip: true },
     starting_score: 1000,
-    points_by_reason: {
-      profile_complete: 50,
-      match_win: 20,
-      match_loss: -5,
-      tournament_win: 100,
-      runner_up: 50,
-      semifinal: 25,
-    },
+    points_by_reason: POINTS_BY_REASON,
     ...overrides,
   };
 }

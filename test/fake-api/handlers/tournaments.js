@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { findOrRefuse, paginate, Refusal } from '../replies';
 import { VALORANT } from './games';
+import { POINTS_BY_REASON } from './scores';
 
 const HOUR_MS = 60 * 60 * 1000;
 const STATES_BY_PHASE = {
@@ -39,6 +40,7 @@ export function buildTournament(overrides) {
     cancellation_reason: '',
     checked_in_count: 0,
     has_game_entry: false,
+    points_by_reason: POINTS_BY_REASON,
     ...overrides,
   };
 }
@@ -93,7 +95,13 @@ export function buildMatchDetail(overrides) {
 
 function buildCard(tournament) {
   const card = { ...tournament };
-  for (const name of ['rules', 'cancellation_reason', 'checked_in_count', 'has_game_entry']) {
+  for (const name of [
+    'rules',
+    'cancellation_reason',
+    'checked_in_count',
+    'has_game_entry',
+    'points_by_reason',
+  ]) {
     delete card[name];
   }
   return card;
