@@ -61,16 +61,22 @@ export const tones = {
 export const gradients = {
   header: ['#1A2744', colors.page],
   hero: ['#251C55', '#151A36'],
-  playerHeader: ['#2D1F6B', colors.page],
-  schoolHeader: ['#17306F', colors.page],
-  violet: ['#6C5CE7', '#3B2A94'],
+  playerHeader: ['#28195E', colors.page],
+  schoolHeader: ['#112457', colors.page],
+  violet: ['#6858E3', '#3B2A94'],
   blue: ['#2563EB', '#1E2F7A'],
-  teal: ['#0F857B', '#0B4A52'],
+  teal: ['#0D7B72', '#0B4A52'],
   orange: ['#C2410C', '#6B1D1D'],
   pink: ['#BE185D', '#5B1445'],
   green: ['#15803D', '#0F3D2E'],
-  amber: ['#A16207', '#57300B'],
+  amber: ['#9D5F07', '#57300B'],
   slate: ['#475B85', '#1E2745'],
+};
+
+/** The translucent shapes drawn over a game's or a role's gradient. */
+export const artOverlays = {
+  stripe: applyOpacity(colors.text, 0.05),
+  glyph: applyOpacity(colors.text, 0.18),
 };
 
 /** Resolves a key of `colors`; any other value (a tone's or a game's colour) passes through. */

@@ -1,13 +1,13 @@
 import { StyleSheet } from 'react-native';
 
-import { applyOpacity, colors, spacing } from '../../styles';
+import { artOverlays, spacing } from '../../styles';
 import { AppText, Card, Column, Gradient, Icon, Row } from '../ui';
 
 export function RoleCard({ title, description, icon, gradient, benefits, onPress }) {
   return (
     <Card padded={false} aria-label={`${title}. ${description}`} onPress={onPress}>
       <Gradient colors={gradient} style={styles.banner}>
-        <Icon name={icon} size={120} color={applyOpacity(colors.text, 0.16)} style={styles.glyph} />
+        <Icon name={icon} size={120} color={artOverlays.glyph} style={styles.glyph} />
         <AppText variant="title">{title}</AppText>
         <AppText variant="label">{description}</AppText>
       </Gradient>

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { applyOpacity, colors, getGameArt, spacing } from '../../styles';
+import { artOverlays, getGameArt, spacing } from '../../styles';
 import { Gradient } from './Gradient';
 import { Icon } from './Icon';
 
@@ -31,7 +31,7 @@ export function GameBanner({ gameName, style, children }) {
           <View key={index} style={styles.stripe} />
         ))}
       </View>
-      <Icon name={glyph} size={128} color={applyOpacity(colors.text, 0.2)} style={styles.glyph} />
+      <Icon name={glyph} size={128} color={artOverlays.glyph} style={styles.glyph} />
       {children}
     </Gradient>
   );
@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
   stripe: {
     width: 26,
     marginVertical: -40,
-    backgroundColor: applyOpacity(colors.text, 0.05),
+    backgroundColor: artOverlays.stripe,
     transform: [{ rotate: '24deg' }],
   },
   glyph: { position: 'absolute', right: -10, top: -8 },
