@@ -2,6 +2,29 @@ const LONG_NAME = 'Maximiliana Wolfeschlegel-Featherstonhau';
 const LONG_GAMER_TAG = 'xX_WindowmakerMaximum_Xx';
 const LONG_SCHOOL_NAME = 'Northwestern Commonwealth Polytechnic University';
 const LONG_TOURNAMENT_NAME = 'Midwestern Interscholastic Winter Championship Qualifier';
+const LONG_SEARCH_NAME = 'Midwest Valorant controllers with a verified GPA, class 2028';
+const LARGE_COUNT = 1_204;
+const COUNT_FIELDS = [
+  'unread_count',
+  'new_player_count',
+  'interested_player_count',
+  'open_reports',
+  'pending_recruiters',
+  'requested_schools',
+  'report_count',
+  'disputed',
+  'conflicting',
+  'agreed',
+  'ready',
+  'live',
+  'done',
+  'prospect',
+  'contacted',
+  'evaluating',
+  'offered',
+  'committed',
+  'passed',
+];
 
 /** Replacements by the API's field name. */
 const LONG_VALUES = {
@@ -17,16 +40,15 @@ const LONG_VALUES = {
   national_rank: 148_206,
   rank_change: -12_480,
   count: 148_206,
-  unread_count: 1_204,
-  interested_player_count: 12_480,
-  new_player_count: 1_204,
   ready_clip_count: 30,
   scouting_count: 128,
 };
 
-/** `name` is a school's or a tournament's. A game keeps its name, which selects its art. */
+/** Tells records apart by their fields. A game keeps its name, which selects its art. */
 function getLongName(record) {
   if ('starts_at' in record) return LONG_TOURNAMENT_NAME;
+  if ('criteria' in record) return LONG_SEARCH_NAME;
+  if ('role' in record && 'status' in record) return LONG_NAME;
   return 'logo_url' in record || 'city' in record ? LONG_SCHOOL_NAME : record.name;
 }
 
@@ -34,6 +56,7 @@ function getLongName(record) {
 function lengthenValue(key, value) {
   if (!value) return value;
   if (key === 'name') return getLongName(this);
+  if (typeof value === 'number' && COUNT_FIELDS.includes(key)) return LARGE_COUNT;
   // The podium keeps its ranks.
   if (key === 'national_rank' && value <= 3) return value;
   return LONG_VALUES[key] ?? value;
