@@ -8328,6 +8328,11 @@ components:
         has_game_entry:
           type: boolean
           description: Whether the viewer plays the game.
+        points_by_reason:
+          type: object
+          additionalProperties:
+            type: integer
+          readOnly: true
       required:
       - can_check_in
       - can_register
@@ -8344,6 +8349,7 @@ components:
       - id
       - is_scouting
       - name
+      - points_by_reason
       - reg_closes
       - reg_opens
       - registered_count
