@@ -64,10 +64,21 @@ def convert_to_bracket_match(match: Match) -> BracketMatch:
     return BracketMatch(**{name: getattr(match, name) for name in BRACKET_FIELD_NAMES})
 
 
+def load_matches(
+    tournament: Tournament, positions: Sequence[tuple[int, int]]
+) -> dict[tuple[int, int], Match]:
+    """Return matches by position. Those at positions are among them."""
+    matches = tournament.matches.filter(
+        round__in={round_number for round_number, _ in positions},
+        slot__in={slot for _, slot in positions},
+    )
+    return {(match.round, match.slot): match for match in matches}
+
+
 def plan_bracket(tournament: Tournament, edits: Sequence[BracketMatch] = ()) -> BracketPlan:
     """Return what would change if edits replaced the matches at their positions."""
-    matches = list(tournament.matches.order_by("round", "slot"))
-    stored_matches = [convert_to_bracket_match(match) for match in matches]
+    rows = tournament.matches.order_by("round", "slot").values_list(*BRACKET_FIELD_NAMES)
+    stored_matches = [BracketMatch(*row) for row in rows]
     edits_by_position = {edit.position: edit for edit in edits}
     ineligible = tournament.registrations.filter(
         Q(is_disqualified=True) | ~Q(player__status=UserStatus.ACTIVE)
@@ -76,10 +87,15 @@ def plan_bracket(tournament: Tournament, edits: Sequence[BracketMatch] = ()) -> 
         [edits_by_position.get(stored.position, stored) for stored in stored_matches],
         set(ineligible.values_list("player_id", flat=True)),
     )
-    changes = [
-        MatchChange(match, before, after, is_direct=before.position in edits_by_position)
-        for match, before, after in zip(matches, stored_matches, settled_matches, strict=True)
+    changed_pairs = [
+        (before, after)
+        for before, after in zip(stored_matches, settled_matches, strict=True)
         if before != after
+    ]
+    matches = load_matches(tournament, [before.position for before, _ in changed_pairs])
+    changes = [
+        MatchChange(matches[before.position], before, after, before.position in edits_by_position)
+        for before, after in changed_pairs
     ]
     return BracketPlan(tournament, settled_matches, changes)
 
