@@ -5,7 +5,7 @@ from typing import Any
 from django.utils.text import get_text_list
 
 from players.models import PlayerProfile
-from recruiting.fit import Fit, compute_fit, index_game_entries
+from recruiting.fit import Fit, list_fits
 from recruiting.models import Opening
 from schools.models import School
 
@@ -58,7 +58,7 @@ def describe_opening(opening: Opening, fit: Fit | None = None) -> dict[str, Any]
         {
             "kind": kind,
             "text": text,
-            "is_met": fit.is_met_by_kind[kind] if fit else None,
+            "is_met": kind in fit.met_kinds if fit else None,
             "player_value": player_values.get(kind),
         }
         for kind, text in build_requirement_texts(opening).items()
@@ -81,7 +81,4 @@ def describe_openings(school: School, player: PlayerProfile | None) -> list[dict
     openings = school.openings.select_related("game").order_by("created_at")
     if player is None:
         return [describe_opening(opening) for opening in openings]
-    entries = index_game_entries(player)
-    fits = [compute_fit(opening, player, entries) for opening in openings]
-    fits.sort(key=lambda fit: (not fit.is_met_by_kind["rank"], -fit.met_count))
-    return [describe_opening(fit.opening, fit) for fit in fits]
+    return [describe_opening(fit.opening, fit) for fit in list_fits(openings, player)]

@@ -23,10 +23,10 @@ FIT_ORDERING = ["-fit_rank", *NAME_ORDERING]
 
 
 def get_viewing_player(viewer: User) -> PlayerProfile | None:
-    """Return the viewer's profile with its game entries, or None for another role."""
+    """Return the viewer's profile, or None for another role."""
     if viewer.role != Role.PLAYER:
         return None
-    return PlayerProfile.objects.prefetch_related("game_entries").get(user_id=viewer.id)
+    return PlayerProfile.objects.get(user_id=viewer.id)
 
 
 def summarize_school(school: School) -> dict[str, Any]:

@@ -55,6 +55,16 @@ class School(UuidModel):
     search_aliases = models.TextField(default="")
     search_text = models.TextField(default="")
 
+    class Meta:
+        indexes = [
+            # Most rows are unverified directory entries, which the school list leaves out.
+            models.Index(
+                fields=["search_name", "id"],
+                condition=models.Q(verified=True),
+                name="verified_school_by_name",
+            ),
+        ]
+
     def save(self, **kwargs: Any) -> None:
         self.update_search_fields()
         if kwargs.get("update_fields"):

@@ -110,7 +110,13 @@ class Migration(migrations.Migration):
                 ("games", models.ManyToManyField(related_name="schools", to="games.game")),
             ],
             options={
-                "abstract": False,
+                "indexes": [
+                    models.Index(
+                        condition=models.Q(("verified", True)),
+                        fields=["search_name", "id"],
+                        name="verified_school_by_name",
+                    )
+                ],
             },
         ),
         migrations.CreateModel(

@@ -155,5 +155,32 @@ def test_sort_by_fit_pages_from_best_opening_to_no_shared_game(game):
     assert schools[0]["fit"] == {"game_name": "Skyfall", "met_count": 2, "requirement_count": 2}
 
 
+def test_requirements_that_an_opening_does_not_ask_are_not_counted(game):
+    OpeningFactory(game=game, grad_years=[2029])
+    player = GameEntryFactory(game=game, role="", player__gpa="3.00").player
+
+    [school] = create_client(player).get("/schools").json()["results"]
+
+    assert (school["fit"]["met_count"], school["fit"]["requirement_count"]) == (1, 2)
+
+
+def test_other_players_of_the_game_do_not_affect_the_fit(game):
+    OpeningFactory(game=game, min_rank_tier=7)
+    GameEntryFactory(game=game, rank_tier=10)
+    player = GameEntryFactory(game=game, rank_tier=6).player
+
+    [school] = create_client(player).get("/schools").json()["results"]
+
+    assert school["fit"]["met_count"] == 0
+
+
+def test_player_sees_openings_whose_rank_is_met_first(game):
+    school = OpeningFactory(game=game, min_rank_tier=9, grad_years=[2028], min_gpa=2).school
+    OpeningFactory(school=school, game=game, min_rank_tier=2)
+    player = GameEntryFactory(game=game, rank_tier=5, player__gpa="3.00").player
+
+    assert get_first_opening(player, school)["min_rank_tier"] == 2
+
+
 def test_recruiter_cannot_sort_by_fit(recruiter_client):
     assert "sort" in recruiter_client.get("/schools", {"sort": "fit"}).json()["fields"]
