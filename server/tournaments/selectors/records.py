@@ -29,29 +29,33 @@ def get_played_matches() -> QuerySet[Match]:
     return Match.objects.filter(outcome=MatchOutcome.PLAYED)
 
 
-def list_winners_and_losers(condition: Q) -> list[tuple[UUID, UUID]]:
-    matches = get_played_matches().filter(condition)
-    return [
-        (winner_id, player_b_id if winner_id == player_a_id else player_a_id)
-        for winner_id, player_a_id, player_b_id in matches.values_list(
-            "winner", "player_a", "player_b"
-        )
-    ]
-
-
 def get_match_records(player_ids: Collection[UUID]) -> dict[UUID, MatchRecord]:
-    results = list_winners_and_losers(Q(player_a__in=player_ids) | Q(player_b__in=player_ids))
-    win_counts = Counter(winner_id for winner_id, _ in results)
-    loss_counts = Counter(loser_id for _, loser_id in results)
+    match_counts: Counter[UUID] = Counter()
+    win_counts: Counter[UUID] = Counter()
+    for side in ("player_a", "player_b"):
+        matches = get_played_matches().filter(**{f"{side}__in": player_ids}).values_list(side)
+        for player_id, match_count, win_count in matches.annotate(
+            total=Count("id"), wins=Count("id", filter=Q(winner=F(side)))
+        ):
+            match_counts[player_id] += match_count
+            win_counts[player_id] += win_count
     return {
-        player_id: MatchRecord(win_counts[player_id], loss_counts[player_id])
+        player_id: MatchRecord(
+            win_counts[player_id], match_counts[player_id] - win_counts[player_id]
+        )
         for player_id in player_ids
     }
 
 
 def get_head_to_head_wins(player_ids: Collection[UUID]) -> Counter[tuple[UUID, UUID]]:
     """Count the matches among player_ids by (winner id, loser id)."""
-    return Counter(list_winners_and_losers(Q(player_a__in=player_ids, player_b__in=player_ids)))
+    matches = get_played_matches().filter(player_a__in=player_ids, player_b__in=player_ids)
+    return Counter(
+        (winner_id, player_b_id if winner_id == player_a_id else player_a_id)
+        for winner_id, player_a_id, player_b_id in matches.values_list(
+            "winner", "player_a", "player_b"
+        )
+    )
 
 
 def select_history_rows(player_id: UUID) -> RowQuerySet:
