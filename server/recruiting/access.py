@@ -4,11 +4,11 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from django.db.models import Exists, OuterRef
+from django.db.models import Q
 
 from accounts.models import User
 from players.cards import Card, build_player_cards
-from players.selectors import get_visible_players
+from players.selectors import build_visibility_condition
 from schools.models import RecruiterProfile
 
 Row = dict[str, Any]
@@ -19,9 +19,9 @@ def lock_recruiter(viewer: User) -> RecruiterProfile:
     return RecruiterProfile.objects.select_for_update(no_key=True).get(user_id=viewer.id)
 
 
-def build_visible_row_condition(viewer: User) -> Exists:
-    """Return the condition that viewer may see the player in a row's player_id column."""
-    return Exists(get_visible_players(viewer).filter(user_id=OuterRef("player_id")))
+def build_visible_row_condition(viewer: User) -> Q:
+    """Return the condition that viewer may see the player of a row."""
+    return build_visibility_condition(viewer, prefix="player__")
 
 
 def join_cards(rows: Sequence[Row], cards: dict[UUID, Card]) -> list[Row]:

@@ -18,6 +18,7 @@ from recruiting.pipeline import (
 from recruiting.saved_filters import (
     MAX_COUNTED_PLAYERS,
     NEW_MATCH_ORDERING,
+    SAVED_FILTER_COLUMNS,
     SAVED_FILTER_ORDERING,
     add_filter_names,
     get_new_matches,
@@ -49,10 +50,11 @@ def build_recruiter_home(viewer: User) -> dict[str, Any]:
     interested_rows = [{"player_id": player_id} for player_id in interested_ids[:PREVIEW_SIZE]]
     preview_rows: list[Any] = [*new_rows, *saved_rows, *interested_rows]
     cards = build_player_cards(viewer, [row["player_id"] for row in preview_rows])
+    saved_filters = get_saved_filters(viewer).order_by(*SAVED_FILTER_ORDERING)
     return {
         "stage_counts": count_stages(viewer),
         "saved_players": join_cards(saved_rows, cards),
-        "saved_filters": get_saved_filters(viewer).order_by(*SAVED_FILTER_ORDERING),
+        "saved_filters": list(saved_filters.values(*SAVED_FILTER_COLUMNS)),
         "new_player_count": len(new_matches),
         "new_matches": join_cards(new_rows, cards),
         "interested_player_count": len(interested_ids),

@@ -33,7 +33,7 @@ class RecruiterHomeView(SignedInView):
 
     @extend_schema(responses=RecruiterHomeSerializer)
     def get(self, request: Request) -> Response:
-        return Response(RecruiterHomeSerializer(build_recruiter_home(self.viewer)).data)
+        return Response(build_recruiter_home(self.viewer))
 
 
 class SavedPlayerListView(SignedInView):

@@ -22,6 +22,7 @@ MAX_SAVED_FILTERS = 50
 # Counting stops here, and the app shows "99+".
 MAX_COUNTED_PLAYERS = 100
 SAVED_FILTER_ORDERING = ["-created_at", "id"]
+SAVED_FILTER_COLUMNS = ["id", "name", "criteria", "notify", "new_player_count"]
 NEW_MATCH_ORDERING = ["-id"]
 
 
