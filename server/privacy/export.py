@@ -6,7 +6,7 @@ from typing import Any
 from django.utils import timezone
 from limits import RateLimitItemPerHour
 
-from accounts.models import User
+from accounts.models import Role, User
 from audit.models import AuditLogEntry
 from clips.models import Clip
 from clips.serializers import serialize_clip
@@ -19,15 +19,22 @@ EXPORT_LIMIT = RateLimit(
     "exports", RateLimitItemPerHour(10), "You can export your data 10 times an hour."
 )
 ACCOUNT_COLUMNS = ["id", "email", "apple_subject", "role", "terms_accepted_at", "created_at"]
+# The columns that get_display_name reads.
+NAME_COLUMNS_BY_SIDE = {
+    "player": ["role", "status", "player_profile__display_name"],
+    "recruiter": ["role", "status", "recruiter_profile__display_name", "recruiter_profile__title"],
+}
 
 Row = dict[str, Any]
 
 
 def export_conversations(user: User) -> list[Row]:
+    side = "recruiter" if user.role == Role.PLAYER else "player"
     conversations = (
         get_member_conversations(user)
         .exclude(last_message_at=None)
-        .select_related("player__player_profile", "recruiter__recruiter_profile")
+        .select_related(f"{side}__{side}_profile")
+        .only("player", "recruiter", *(f"{side}__{name}" for name in NAME_COLUMNS_BY_SIDE[side]))
     )
     return [
         {"id": conversation.id, "with": get_display_name(conversation.get_other_member(user))}

@@ -1,6 +1,9 @@
 import pytest
+from django.utils import timezone
 
+from messaging.selectors import get_display_name
 from privacy.deletion import delete_account
+from privacy.export import export_conversations
 from tests.client import create_client
 from tests.factories.accounts import OrganizerFactory
 from tests.factories.messaging import ConversationFactory
@@ -68,3 +71,14 @@ def test_export_does_not_name_a_recruiter_who_opened_a_conversation_and_sent_not
     conversation = ConversationFactory()
 
     assert "conversations" not in get_export(conversation.player).json()["sections"]
+
+
+@pytest.mark.parametrize(("side", "other_side"), [("player", "recruiter"), ("recruiter", "player")])
+def test_conversations_are_named_in_one_query(side, other_side, django_assert_num_queries):
+    conversation = ConversationFactory(last_message_at=timezone.now())
+    other_name = get_display_name(getattr(conversation, other_side))
+
+    with django_assert_num_queries(1):
+        rows = export_conversations(getattr(conversation, side))
+
+    assert rows == [{"id": conversation.id, "with": other_name}]
