@@ -66,13 +66,19 @@ def normalize_text(text: str) -> str:
     return DIGIT_WORD_PATTERN.sub(lambda match: str(DIGIT_WORDS.index(match[0])), ascii_text)
 
 
-def validate_no_contact_info(text: str) -> None:
-    """A serializer field validator that refuses emails, phone numbers and chat invitations."""
+def find_contact_info(text: str) -> str | None:
+    """Return the description of the first kind of contact information in text, or None."""
     normalized_text = normalize_text(text)
     for description, pattern in PATTERNS_BY_DESCRIPTION.items():
         if pattern.search(normalized_text):
-            raise ValidationError(
-                f"Remove {description}. For your safety, coaches reach you through "
-                "FirstPick messages.",
-                code="contact_info",
-            )
+            return description
+    return None
+
+
+def validate_no_contact_info(text: str) -> None:
+    """A serializer field validator that refuses emails, phone numbers and chat invitations."""
+    if description := find_contact_info(text):
+        raise ValidationError(
+            f"Remove {description}. For your safety, coaches reach you through FirstPick messages.",
+            code="contact_info",
+        )

@@ -1,7 +1,7 @@
 """Player cards: the summary that every list of players shows."""
 
 from collections import defaultdict
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from typing import Any
 from uuid import UUID
 
@@ -74,7 +74,7 @@ def get_card_games(player_ids: Sequence[UUID]) -> dict[UUID, list[dict[str, Any]
     return games_by_player_id
 
 
-def get_interested_player_ids(viewer: User, player_ids: Sequence[UUID]) -> set[UUID]:
+def get_interested_player_ids(viewer: User, player_ids: Iterable[UUID]) -> set[UUID]:
     """Return those of player_ids who follow the school of viewer, a verified recruiter."""
     if not is_verified_recruiter(viewer):
         return set()

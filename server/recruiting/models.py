@@ -1,7 +1,10 @@
+from typing import Any
+
 from django.db import models
 from django.db.models import Q
 from django.utils import timezone
 
+from core.contact_info import find_contact_info
 from core.models import UuidModel
 from games.models import TIER_COUNT, Game
 from players.models import PlayerProfile
@@ -43,6 +46,8 @@ class SavedPlayer(UuidModel):
     player = models.ForeignKey(PlayerProfile, models.CASCADE, related_name="saves")
     stage = models.CharField(max_length=16, choices=Stage, default=Stage.PROSPECT)
     note = models.CharField(max_length=2000, blank=True)
+    # Derived from note by save. Checking 2,000 long notes would add seconds to a CSV export.
+    note_has_contact_info = models.BooleanField(default=False)
     created_at = models.DateTimeField(default=timezone.now)
 
     class Meta:
@@ -52,6 +57,12 @@ class SavedPlayer(UuidModel):
         indexes = [
             models.Index(fields=["recruiter", "-created_at", "id"], name="saved_player_recency"),
         ]
+
+    def save(self, **kwargs: Any) -> None:
+        self.note_has_contact_info = find_contact_info(self.note) is not None
+        if kwargs.get("update_fields"):
+            kwargs["update_fields"] = {*kwargs["update_fields"], "note_has_contact_info"}
+        super().save(**kwargs)
 
 
 class SavedFilter(UuidModel):

@@ -5,6 +5,7 @@ from io import StringIO
 import pytest
 
 from recruiting.csv_export import WITHHELD_NOTE
+from tests.client import create_client
 from tests.factories.players import GameEntryFactory
 from tests.factories.recruiting import SavedPlayerFactory
 
@@ -78,3 +79,33 @@ def test_note_with_contact_information_is_withheld(recruiter, recruiter_client):
     SavedPlayerFactory(recruiter=recruiter, note="Her dad: 614-555-0142")
 
     assert export_rows(recruiter_client)[0]["Note"] == WITHHELD_NOTE
+
+
+@pytest.mark.parametrize(
+    ("old_note", "new_note", "expected_cell"),
+    [("Calm", "Her dad: 614-555-0142", WITHHELD_NOTE), ("Her dad: 614-555-0142", "Calm", "Calm")],
+)
+def test_edited_note_is_checked_again(
+    recruiter, recruiter_client, old_note, new_note, expected_cell
+):
+    saved = SavedPlayerFactory(recruiter=recruiter, note=old_note)
+
+    recruiter_client.put(f"/saved-players/{saved.player_id}", {"note": new_note})
+
+    assert export_rows(recruiter_client)[0]["Note"] == expected_cell
+
+
+def test_games_are_listed_highest_tier_first(recruiter, recruiter_client, game):
+    player = SavedPlayerFactory(recruiter=recruiter).player
+    GameEntryFactory(player=player, game__name="Arena", rank_tier=2)
+    GameEntryFactory(player=player, game=game, rank_tier=9)
+
+    assert export_rows(recruiter_client)[0]["Games"] == "Skyfall (Tier 9) / Arena (Tier 2)"
+
+
+def test_row_tells_whether_the_player_follows_the_school(recruiter, recruiter_client):
+    follower = SavedPlayerFactory(recruiter=recruiter, stage="prospect").player
+    SavedPlayerFactory(recruiter=recruiter, stage="offered")
+    create_client(follower).put(f"/schools/{recruiter.school_id}/follow")
+
+    assert [row["Follows your school"] for row in export_rows(recruiter_client)] == ["Yes", "No"]
