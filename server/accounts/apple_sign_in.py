@@ -9,12 +9,13 @@ from django.conf import settings
 from django.db import transaction
 from limits import RateLimitItemPerDay
 
+from accounts.apple_api import APPLE_ISSUER, REQUEST_TIMEOUT_SECONDS
 from accounts.models import User
+from accounts.tasks import fetch_apple_grant
 from core.errors import RefusalError, UnavailableError
+from core.jobs import enqueue_after_commit
 from core.rate_limits import RateLimit
 
-APPLE_ISSUER = "https://appleid.apple.com"
-KEY_FETCH_TIMEOUT_SECONDS = 5
 KEY_CACHE_SECONDS = 3600
 CLOCK_SKEW_SECONDS = 30
 INVALID_TOKEN_MESSAGE = "Apple couldn't confirm it's you. Try again, or use your email."
@@ -30,20 +31,22 @@ class InvalidAppleTokenError(RefusalError):
 @dataclass(frozen=True)
 class AppleIdentity:
     subject: str
+    bundle_id: str
     verified_email: str | None
 
 
 @cache
 def get_key_client(keys_url: str) -> jwt.PyJWKClient:
-    return jwt.PyJWKClient(keys_url, lifespan=KEY_CACHE_SECONDS, timeout=KEY_FETCH_TIMEOUT_SECONDS)
+    return jwt.PyJWKClient(keys_url, lifespan=KEY_CACHE_SECONDS, timeout=REQUEST_TIMEOUT_SECONDS)
 
 
 def verify_identity_token(identity_token: str, nonce: str) -> AppleIdentity:
     """Check identity_token, whose nonce claim must be the SHA-256 hex digest of nonce."""
+    key_client = get_key_client(f"{settings.APPLE_AUTH_URL}/keys")
     try:
         claims = jwt.decode(
             identity_token,
-            get_key_client(settings.APPLE_KEYS_URL).get_signing_key_from_jwt(identity_token),
+            key_client.get_signing_key_from_jwt(identity_token),
             algorithms=["RS256"],
             issuer=APPLE_ISSUER,
             audience=settings.APPLE_BUNDLE_IDS,
@@ -62,7 +65,8 @@ def verify_identity_token(identity_token: str, nonce: str) -> AppleIdentity:
     NONCE_LIMIT.enforce(claims["nonce"])
     # Apple sends email_verified as either a boolean or a string.
     is_email_verified = "email" in claims and claims.get("email_verified") in (True, "true")
-    return AppleIdentity(claims["sub"], claims["email"].lower() if is_email_verified else None)
+    verified_email = claims["email"].lower() if is_email_verified else None
+    return AppleIdentity(claims["sub"], claims["aud"], verified_email)
 
 
 @transaction.atomic
@@ -75,3 +79,11 @@ def get_or_create_apple_user(identity: AppleIdentity) -> User:
     return User.objects.update_or_create(
         email=identity.verified_email, defaults={"apple_subject": identity.subject}
     )[0]
+
+
+def sign_in_with_apple(*, identity_token: str, nonce: str, authorization_code: str = "") -> User:
+    identity = verify_identity_token(identity_token, nonce)
+    user = get_or_create_apple_user(identity)
+    if authorization_code:
+        enqueue_after_commit(fetch_apple_grant, identity.bundle_id, authorization_code)
+    return user

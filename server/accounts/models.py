@@ -62,3 +62,20 @@ class SignInCode(models.Model):
     code_hash = models.CharField(max_length=64)
     attempt_count = models.PositiveSmallIntegerField(default=0)
     expires_at = models.DateTimeField()
+
+
+class AppleGrant(models.Model):
+    """Apple's refresh token for one Apple account and bundle id, kept only to be revoked."""
+
+    # Null once the account is deleted or erased, which marks the grant for revocation.
+    user = models.ForeignKey(User, models.SET_NULL, null=True, related_name="apple_grants")
+    subject = models.CharField(max_length=255)
+    client_id = models.CharField(max_length=255)
+    refresh_token = models.TextField()
+    # When its revocation was first attempted.
+    first_attempt_at = models.DateTimeField(null=True)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(fields=["subject", "client_id"], name="one_grant_per_client"),
+        ]

@@ -54,6 +54,9 @@ class AppleSignInSerializer(serializers.Serializer[Any]):
     nonce = serializers.CharField(
         max_length=256, help_text="The value whose SHA-256 hex digest was given to Apple."
     )
+    authorization_code = serializers.CharField(
+        required=False, max_length=1024, help_text="Lets account deletion revoke the sign-in."
+    )
 
 
 class CurrentPlayerSerializer(serializers.Serializer[Any]):

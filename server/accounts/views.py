@@ -2,7 +2,7 @@ from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from accounts.apple_sign_in import get_or_create_apple_user, verify_identity_token
+from accounts.apple_sign_in import sign_in_with_apple
 from accounts.base_views import PublicView, SignedInView
 from accounts.permissions import IsSignedIn
 from accounts.serializers import (
@@ -34,8 +34,7 @@ class VerifyCodeView(PublicView):
 class AppleSignInView(PublicView):
     @extend_schema(request=AppleSignInSerializer, responses=SessionSerializer)
     def post(self, request: Request) -> Response:
-        identity = verify_identity_token(**validate_data(AppleSignInSerializer, request.data))
-        user = get_or_create_apple_user(identity)
+        user = sign_in_with_apple(**validate_data(AppleSignInSerializer, request.data))
         return Response(SessionSerializer({"token": start_session(user), "user": user}).data)
 
 

@@ -105,7 +105,10 @@ if "MEDIA_BUCKET" in env:
 # Sign in with Apple
 
 APPLE_BUNDLE_IDS = env.list("APPLE_BUNDLE_IDS", default=["app.firstpick.mobile"])
-APPLE_KEYS_URL = env.str("APPLE_KEYS_URL", default="https://appleid.apple.com/auth/keys")
+APPLE_AUTH_URL = env.str("APPLE_AUTH_URL", default="https://appleid.apple.com/auth")
+APPLE_TEAM_ID = env.str("APPLE_TEAM_ID", default="")
+APPLE_KEY_ID = env.str("APPLE_KEY_ID", default="")
+APPLE_PRIVATE_KEY = env.str("APPLE_PRIVATE_KEY", default="", multiline=True)
 
 # Mail
 
@@ -167,6 +170,10 @@ CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
     "delete-expired-sign-ins": {
         "task": "accounts.tasks.delete_expired_sign_ins",
         "schedule": crontab(hour=8, minute=10),
+    },
+    "revoke-apple-grants": {
+        "task": "accounts.tasks.revoke_apple_grants",
+        "schedule": crontab(minute=5),
     },
     "advance-tournaments": {"task": "tournaments.tasks.advance_tournaments", "schedule": crontab()},
     "resume-stalled-clips": {"task": "clips.tasks.resume_stalled_clips", "schedule": crontab()},

@@ -6,8 +6,10 @@ from django.db import connection, transaction
 from django.utils import timezone
 
 from accounts.models import SignInCode, UserStatus
+from accounts.tasks import revoke_apple_grants
 from clips.services import delete_player_clips
 from core.events import get_user_group, publish_frame
+from core.jobs import enqueue_after_commit
 from messaging.models import Conversation
 from messaging.selectors import get_member_conversations
 from moderation.suspension import deactivate_user, lock_user
@@ -29,6 +31,8 @@ def delete_account(user_id: UUID) -> None:
     user.deleted_at = timezone.now()
     user.save()
     PendingPurge.objects.create(user=user)
+    if user.apple_grants.update(user=None):
+        enqueue_after_commit(revoke_apple_grants)
 
     for player_id, recruiter_id in get_member_conversations(user).values_list(
         "player", "recruiter"

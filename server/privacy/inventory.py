@@ -10,7 +10,7 @@ from uuid import UUID
 
 from django.db.models import Model, QuerySet
 
-from accounts.models import Session
+from accounts.models import AppleGrant, Session
 from audit.models import AuditLogEntry
 from clips.models import Clip
 from messaging.models import Block, Conversation, Message
@@ -179,9 +179,13 @@ DERIVED_RELATIONS: Sequence[UserRelation] = [
     UserRelation(PendingPurge, "user", delete_rows),
 ]
 
+# Not exported, because they are credentials. Deletion detaches a grant, and revocation deletes it.
+CREDENTIAL_RELATIONS: Sequence[UserRelation] = [UserRelation(AppleGrant, "user", keep_rows)]
+
 USER_RELATIONS = [
     *EXPORTED_RELATIONS,
     *CUSTOM_EXPORT_RELATIONS,
     *OTHER_USERS_RELATIONS,
     *DERIVED_RELATIONS,
+    *CREDENTIAL_RELATIONS,
 ]

@@ -11,7 +11,11 @@ export async function verifySignInCode({ email, code }) {
 }
 
 /** @returns {Promise<{ token: string, user: object }>} */
-export async function verifyAppleToken({ identityToken, nonce }) {
-  const { data } = await apiClient.post('/auth/apple', { identity_token: identityToken, nonce });
+export async function verifyAppleToken({ identityToken, authorizationCode, nonce }) {
+  const { data } = await apiClient.post('/auth/apple', {
+    identity_token: identityToken,
+    authorization_code: authorizationCode,
+    nonce,
+  });
   return data;
 }

@@ -19,17 +19,17 @@ function SignInButton({ onPress }) {
 }
 
 /**
- * Resolves to `{ identityToken, nonce }`, or to null when the user cancels. The token holds only the
- * nonce's digest, so the token alone cannot sign in.
+ * Resolves to `{ identityToken, authorizationCode, nonce }`, or to null when the user cancels. The
+ * token holds only the nonce's digest, so the token alone cannot sign in.
  */
 async function requestCredential() {
   const nonce = randomUUID();
   try {
-    const { identityToken } = await AppleAuthentication.signInAsync({
+    const { identityToken, authorizationCode } = await AppleAuthentication.signInAsync({
       requestedScopes: [AppleAuthentication.AppleAuthenticationScope.EMAIL],
       nonce: await digestStringAsync(CryptoDigestAlgorithm.SHA256, nonce),
     });
-    return { identityToken, nonce };
+    return { identityToken, authorizationCode, nonce };
   } catch (error) {
     if (error.code === 'ERR_REQUEST_CANCELED') return null;
     throw error;

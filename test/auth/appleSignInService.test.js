@@ -26,6 +26,12 @@ it("gives Apple the nonce's digest and returns the nonce", async () => {
   expect(identityToken).toBe(`token:${createHash('sha256').update(nonce).digest('hex')}`);
 });
 
+it('returns the authorization code', async () => {
+  signInAsync.mockResolvedValue({ identityToken: 'token', authorizationCode: 'code' });
+
+  expect((await appleSignIn.requestCredential()).authorizationCode).toBe('code');
+});
+
 it('resolves to null when the user cancels', async () => {
   signInAsync.mockRejectedValue(buildError('ERR_REQUEST_CANCELED'));
 

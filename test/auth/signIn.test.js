@@ -194,7 +194,7 @@ describe('Apple', () => {
   const renderWithApple = (overrides) =>
     renderApp({ services: { appleSignIn: createFakeAppleSignIn(overrides) } });
 
-  it('signs in with the token and its nonce', async () => {
+  it('signs in with the token, its nonce and the authorization code', async () => {
     await renderApp();
 
     await press('Continue with Apple');
@@ -202,6 +202,7 @@ describe('Apple', () => {
     expect(await screen.findByText('Signed in with Apple')).toBeOnTheScreen();
     expect(fakeApi.getRequests('POST /auth/apple')[0].body).toEqual({
       identity_token: APPLE_CREDENTIAL.identityToken,
+      authorization_code: APPLE_CREDENTIAL.authorizationCode,
       nonce: APPLE_CREDENTIAL.nonce,
     });
   });

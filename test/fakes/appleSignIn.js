@@ -1,6 +1,10 @@
 import { Button } from '../../components/ui';
 
-export const APPLE_CREDENTIAL = { identityToken: 'identity-token', nonce: 'nonce' };
+export const APPLE_CREDENTIAL = {
+  identityToken: 'identity-token',
+  authorizationCode: 'authorization-code',
+  nonce: 'nonce',
+};
 
 export function createFakeAppleSignIn(overrides) {
   return {

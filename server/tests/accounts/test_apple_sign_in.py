@@ -97,7 +97,7 @@ def test_credential_signs_in_only_once():
 
 def test_key_server_outage_returns_503(settings):
     credential = build_apple_credential()
-    settings.APPLE_KEYS_URL += "/unavailable"
+    settings.APPLE_AUTH_URL += "/unavailable"
 
     response = post_credential(credential)
 
