@@ -4404,6 +4404,11 @@ components:
           minLength: 1
           description: The value whose SHA-256 hex digest was given to Apple.
           maxLength: 256
+        authorization_code:
+          type: string
+          minLength: 1
+          description: Lets account deletion revoke the sign-in.
+          maxLength: 1024
       required:
       - identity_token
       - nonce
