@@ -7,7 +7,7 @@ export const MANAGED_STATE_BADGES = {
   open: { label: 'Open', tone: 'success' },
   closed: { label: 'Not seeded', tone: 'warning' },
   live: LIVE_BADGE,
-  complete: { label: 'Complete', tone: 'info' },
+  complete: { label: 'Finished', tone: 'info' },
   cancelled: { label: 'Cancelled', tone: 'neutral' },
 };
 

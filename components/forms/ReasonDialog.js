@@ -1,6 +1,8 @@
 import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { colors } from '../../styles';
 import { Chip, Row } from '../ui';
 import { FormDialog } from './FormDialog';
 import { TextField } from './TextField';
@@ -22,6 +24,7 @@ export function ReasonDialog({
           <Chip
             key={label}
             label={label}
+            style={styles.preset}
             onPress={() => form.setValue('reason', reason, { shouldValidate: true })}
           />
         ))}
@@ -37,3 +40,8 @@ export function ReasonDialog({
     </FormDialog>
   );
 }
+
+const styles = StyleSheet.create({
+  // A chip's own colour is that of the dialog.
+  preset: { backgroundColor: colors.raised },
+});

@@ -1,16 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { isAfter } from 'date-fns/isAfter';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useTournamentSubscription } from '../../hooks/realtime/useTournamentSubscription';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useNow } from '../../hooks/useNow';
+import { spacing } from '../../styles';
 import { formatTimeUntil } from '../../utils/dates';
 import { getContestant, getMatchStatus, getPlayerSide } from '../../utils/matches';
 import { AppText, Badge, Card, Row } from '../ui';
 import { ContestantAvatar } from './ContestantAvatar';
 
 const CLOCK_INTERVAL_MS = 20_000;
+// Below this window width, in points at the default text size, a gamer tag goes under its avatar.
+const MIN_INLINE_WIDTH = 360;
 
 function getBadge(match, now) {
   if (match.state !== 'ready') return getMatchStatus(match);
@@ -22,14 +25,17 @@ function getBadge(match, now) {
 }
 
 function Contestant({ contestant, style }) {
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width / fontScale < MIN_INLINE_WIDTH;
+
   return (
-    <Row style={[styles.contestant, style]}>
+    <Row style={[styles.contestant, style, isStacked && styles.stacked]}>
       <ContestantAvatar contestant={contestant} size={38} />
       <AppText
         variant={contestant.id ? 'bodyStrong' : 'caption'}
         color={contestant.id ? 'text' : 'dim'}
         numberOfLines={contestant.id ? 1 : 2}
-        style={styles.shrink}
+        style={styles.name}
       >
         {contestant.name}
       </AppText>
@@ -74,5 +80,7 @@ export function NextMatchCard({ match }) {
 const styles = StyleSheet.create({
   contestant: { flex: 1 },
   reversed: { flexDirection: 'row-reverse' },
+  stacked: { flexDirection: 'column', gap: spacing.xs },
+  name: { flexShrink: 1, maxWidth: '100%' },
   shrink: { flexShrink: 1 },
 });

@@ -1,10 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
 import { STAGES } from '../../constants/stages';
+import { openPlayerSearch } from '../../hooks/recruiting/openPlayerSearch';
 import { openScreen } from '../../navigation/navigationRef';
 import { colors, radii, spacing, tones } from '../../styles';
 import { formatNumber } from '../../utils/numbers';
-import { AppText, HeroCard, Row, Touchable } from '../ui';
+import { AppText, Button, HeroCard, Row, Touchable } from '../ui';
 
 function StageBar({ stageCounts }) {
   return (
@@ -37,11 +38,28 @@ function StageCount({ stage, count }) {
   );
 }
 
+function EmptyPipeline({ schoolName }) {
+  return (
+    <HeroCard>
+      <View>
+        <AppText role="heading" variant="overline" color="muted">
+          {schoolName}
+        </AppText>
+        <AppText variant="title">Build your pipeline</AppText>
+      </View>
+      <AppText color="muted">Bookmark players to track them from prospect to commitment.</AppText>
+      <Button compact icon="magnify" label="Search players" onPress={() => openPlayerSearch()} />
+    </HeroCard>
+  );
+}
+
 /** The hero of Recruiter Home. Each count opens that stage. */
 export function PipelineSummary({ schoolName, stageCounts }) {
   const playerCount = STAGES.reduce((sum, { value }) => sum + stageCounts[value], 0);
+  if (playerCount === 0) return <EmptyPipeline schoolName={schoolName} />;
+
   return (
-    <HeroCard>
+    <HeroCard style={styles.card}>
       <View>
         <AppText role="heading" variant="overline" color="muted">
           {schoolName}
@@ -64,6 +82,7 @@ export function PipelineSummary({ schoolName, stageCounts }) {
 }
 
 const styles = StyleSheet.create({
+  card: { paddingHorizontal: 14 },
   total: { alignItems: 'baseline' },
   bar: {
     flexDirection: 'row',
@@ -74,6 +93,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   stages: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
-  stage: { minWidth: '33%', paddingVertical: spacing.xxs },
+  stage: { minWidth: '33%', paddingRight: spacing.xs, paddingVertical: spacing.xxs },
   dot: { width: spacing.sm, height: spacing.sm, borderRadius: radii.round },
 });

@@ -39,7 +39,7 @@ export function SavedFilterSheet({ title, summary, values, onSubmit, footer, ...
           control={form.control}
           name="notify"
           title="Notify me"
-          subtitle="About new matches, at most hourly"
+          subtitle="Of new players, at most hourly"
         />
       </RowGroup>
     </Sheet>

@@ -1,17 +1,15 @@
-import { AppText, Chip, Notice, Row, Section } from '../ui';
+import { getGameArt } from '../../styles';
+import { AppText, Chip, EmptyState, Notice, Row, Section } from '../ui';
 import { CommitmentSection } from './CommitmentSection';
 import { OpeningCard } from './OpeningCard';
 import { OwnOpeningsSection } from './OwnOpeningsSection';
 import { RecruiterRows } from './RecruiterRows';
 import { ScholarshipCard } from './ScholarshipCard';
 
-function Placeholder({ children }) {
-  return <AppText color="dim">{children}</AppText>;
-}
-
 /** The body of a school's profile. */
 export function SchoolDetails({ school, viewer }) {
   const isOwnSchool = viewer.recruiter?.school.id === school.id;
+  const isBlank = school.game_names.length === 0 && !school.looking_for;
   return (
     <>
       {!school.verified && (
@@ -26,22 +24,34 @@ export function SchoolDetails({ school, viewer }) {
       )}
       <ScholarshipCard school={school} />
 
-      <Section title="Competes in">
-        <Row wrap>
-          {school.game_names.map((name) => (
-            <Chip key={name} label={name} />
-          ))}
-          {school.game_names.length === 0 && <Placeholder>No games listed yet.</Placeholder>}
-        </Row>
-      </Section>
+      {isBlank && (
+        <EmptyState
+          compact
+          icon="school-outline"
+          title="No program details yet"
+          message={
+            school.can_edit
+              ? 'Add your games and what you look for, so that players can find you.'
+              : "The school hasn't listed its games or what it looks for."
+          }
+        />
+      )}
 
-      <Section title="Looking for">
-        {school.looking_for ? (
+      {school.game_names.length > 0 && (
+        <Section title="Competes in">
+          <Row wrap>
+            {school.game_names.map((name) => (
+              <Chip key={name} icon={getGameArt(name).glyph} label={name} />
+            ))}
+          </Row>
+        </Section>
+      )}
+
+      {Boolean(school.looking_for) && (
+        <Section title="Looking for">
           <AppText color="muted">{school.looking_for}</AppText>
-        ) : (
-          <Placeholder>No description yet.</Placeholder>
-        )}
-      </Section>
+        </Section>
+      )}
 
       {school.can_edit ? (
         <OwnOpeningsSection openings={school.openings} />
@@ -49,13 +59,11 @@ export function SchoolDetails({ school, viewer }) {
         school.openings.map((opening) => <OpeningCard key={opening.id} opening={opening} />)
       )}
 
-      <Section title="Recruiters">
-        {school.recruiters.length > 0 ? (
+      {school.recruiters.length > 0 && (
+        <Section title="Recruiters">
           <RecruiterRows recruiters={school.recruiters} />
-        ) : (
-          <Placeholder>No verified recruiters yet.</Placeholder>
-        )}
-      </Section>
+        </Section>
+      )}
 
       {viewer.role === 'player' && (
         <CommitmentSection school={school} isCommitted={school.is_committed} />

@@ -8,8 +8,14 @@ import { hasBracket, isUpcoming } from '../../utils/tournaments';
 import { AppText, Button, Card, Icon, Row, Touchable } from '../ui';
 import { CapacityBar, TournamentBanner, TournamentFacts } from './TournamentParts';
 
-function describeViewerPart({ registration, is_scouting: isScouting, state }) {
-  if (registration?.final_place) return `You placed ${formatOrdinal(registration.final_place)}`;
+function describeViewerPart({
+  registration,
+  registered_count: playerCount,
+  is_scouting: isScouting,
+  state,
+}) {
+  if (registration?.final_place)
+    return `You: ${formatOrdinal(registration.final_place)} of ${playerCount}`;
   if (state !== 'live') return null;
   if (registration?.seed) return `You're seed ${registration.seed}`;
   return isScouting ? 'Your school is scouting' : null;
@@ -18,7 +24,7 @@ function describeViewerPart({ registration, is_scouting: isScouting, state }) {
 function Turnout({ tournament }) {
   const champion = tournament.champion_gamer_tag;
   const players = formatCount(tournament.registered_count, 'player');
-  const details = [champion && players, describeViewerPart(tournament)].filter(Boolean).join(' · ');
+  const details = describeViewerPart(tournament) ?? (champion && players);
 
   return (
     <Row style={styles.summary}>
@@ -27,7 +33,7 @@ function Turnout({ tournament }) {
         <AppText variant="bodyStrong" numberOfLines={1}>
           {champion ?? players}
         </AppText>
-        {details !== '' && (
+        {details && (
           <AppText variant="small" color="dim">
             {details}
           </AppText>

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 
 import { useTournamentHistoryQuery } from '../../hooks/tournaments/useTournamentLists';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { formatDate } from '../../utils/dates';
 import { formatCount, formatOrdinal, formatSignedNumber } from '../../utils/numbers';
 import { getMedalColor } from '../../utils/tournaments';
-import { AppText, EmptyState, ListRow } from '../ui';
+import { AppText, Column, EmptyState, GameGlyph, Icon, ListRow } from '../ui';
 import { PreviewSection } from './PreviewSection';
 
 const PREVIEW_ROW_COUNT = 3;
@@ -25,14 +26,16 @@ export function TournamentHistoryRow({ entry }) {
 
   return (
     <ListRow
-      icon={medalColor ? 'trophy' : 'tournament'}
-      iconColor={medalColor ?? 'dim'}
+      leading={<GameGlyph gameName={entry.game_name} />}
       title={entry.name}
       subtitle={describeEntry(entry)}
       trailing={
-        <AppText variant="bodyStrong" color={entry.points > 0 ? 'success' : 'muted'}>
-          {formatSignedNumber(entry.points)}
-        </AppText>
+        <Column gap="xxs" style={styles.result}>
+          {medalColor && <Icon name="trophy" color={medalColor} />}
+          <AppText variant="bodyStrong" color={entry.points > 0 ? 'success' : 'muted'}>
+            {formatSignedNumber(entry.points)}
+          </AppText>
+        </Column>
       }
       onPress={() => navigation.navigate('TournamentDetail', { tournamentId: entry.tournament_id })}
     />
@@ -65,3 +68,7 @@ export function TournamentHistorySection({ playerId }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  result: { alignItems: 'center' },
+});

@@ -137,7 +137,7 @@ function OpeningForm({ title, school, games, openingId }) {
   }
   return (
     <FormScreen title={title} form={form} onSubmit={save} confirmDiscard={confirmDiscard}>
-      <AppText color="muted">Players see each requirement as met or not.</AppText>
+      <AppText color="muted">Players see which of these they meet.</AppText>
       <OpeningFields form={form} games={games} />
       {opening && (
         <Button

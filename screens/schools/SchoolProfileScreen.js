@@ -38,6 +38,7 @@ export default function SchoolProfileScreen({ navigation, route }) {
     <Screen
       header={
         <ScreenHeader
+          title={school ? undefined : 'School'}
           backgroundColor={school && gradients.schoolHeader[0]}
           right={school && isPlayer && <FollowSchoolButton school={school} />}
         />

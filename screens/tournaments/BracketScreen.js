@@ -25,7 +25,7 @@ function TournamentSummary({ tournament }) {
   return (
     <Row style={styles.shrink}>
       <Badge {...getTournamentBadge(tournament)} />
-      <AppText variant="caption" color="dim" numberOfLines={1} style={styles.shrink}>
+      <AppText variant="caption" color="dim" numberOfLines={2} style={styles.shrink}>
         {tournament.scouting_count > 0
           ? `${tournament.game_name} · ${scouts}`
           : tournament.game_name}

@@ -14,7 +14,7 @@ export default function TournamentHistoryScreen({ route }) {
       <PagedList
         query={query}
         keyExtractor={(entry) => entry.tournament_id}
-        empty={<NoTournamentHistory />}
+        empty={<NoTournamentHistory message="Results appear here after the first match." />}
         renderItem={({ item }) => (
           <Card padded={false}>
             <TournamentHistoryRow entry={item} />

@@ -21,13 +21,20 @@ async function openProfile(fields, user = buildPlayerUser()) {
   const school = buildSchool(fields);
   fakeApi.state.schools = [school];
   await renderApp({ user, route: 'SchoolProfile', params: { schoolId: school.id } });
-  await screen.findByText('Competes in');
+  await screen.findByText(school.name);
   return school;
 }
 
 function getMessagedIds() {
   return fakeApi.getRequests('POST /conversations').map((request) => request.body.member_id);
 }
+
+it('says once that a school has listed nothing', async () => {
+  await openProfile({ games: [], game_names: [], looking_for: '' });
+
+  expect(screen.getByText('No program details yet')).toBeOnTheScreen();
+  expect(screen.queryByText('Competes in')).toBeNull();
+});
 
 it('marks each requirement as met or not', async () => {
   const requirements = [

@@ -49,7 +49,7 @@ it('shows the champion and the place of the viewer under Past', async () => {
   await press('Past', 'tab');
 
   expect(await screen.findByText('nova')).toBeOnTheScreen();
-  expect(screen.getByText('6 players · You placed 3rd')).toBeOnTheScreen();
+  expect(screen.getByText('You: 3rd of 6')).toBeOnTheScreen();
 });
 
 it('opens the bracket of a live tournament', async () => {
