@@ -15,6 +15,14 @@ import { addPlayer, addSavedPlayer, openAsRecruiter } from './arrange';
 const REMOVE_LABEL = 'Remove Jonah T. from Saved';
 const EDIT_LABEL = 'Edit stage and note for Jonah T.';
 
+it('leads from an empty pipeline on Home to the search', async () => {
+  await openAsRecruiter('Home');
+
+  await press('Search players');
+
+  expect(getCurrentRoute().name).toBe('Players');
+});
+
 describe('the bookmark', () => {
   it('saves a player from search', async () => {
     const player = addPlayer();
