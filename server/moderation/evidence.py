@@ -28,6 +28,8 @@ class Evidence:
     subtitle: str = ""
     text: str = ""
     messages: list[EvidenceMessage] = field(default_factory=list)
+    # For a match, the players whom title names.
+    player_ids: list[str] = field(default_factory=list)
 
 
 def collect_user_evidence(reporter: User, user_id: UUID) -> tuple[User, Evidence]:
@@ -71,7 +73,9 @@ def collect_match_evidence(reporter: User, match_id: UUID) -> tuple[None, Eviden
     match = get_match_detail(reporter, match_id)
     title = " vs ".join(match[key] or "To be decided" for key in ("gamer_tag_a", "gamer_tag_b"))
     score = "" if match["score_a"] is None else f"Score {match['score_a']}–{match['score_b']}"
-    return None, Evidence(title, f"{match['tournament_name']} · {match['round_name']}", score)
+    subtitle = f"{match['tournament_name']} · {match['round_name']}"
+    player_ids = [str(match[key]) for key in ("player_a", "player_b") if match[key]]
+    return None, Evidence(title, subtitle, score, player_ids=player_ids)
 
 
 def collect_evidence(

@@ -20,7 +20,7 @@ class ReportStatus(models.TextChoices):
 class Report(UuidModel):
     reporter = models.ForeignKey(User, models.PROTECT, related_name="filed_reports")
     target_type = models.CharField(max_length=16, choices=TargetType)
-    target_id = models.UUIDField()
+    target_id = models.UUIDField(db_index=True)
     reason = models.CharField(max_length=1000)
     # The author of the target. Null for a match.
     reported_user = models.ForeignKey(

@@ -2,6 +2,8 @@
 
 from uuid import UUID
 
+from django.db.models import Exists
+
 from accounts.models import Role, User, UserStatus
 from clips.models import Clip
 from clips.selectors import get_visible_clips
@@ -9,9 +11,9 @@ from moderation.models import Report
 
 
 def is_reported_clip(clip_id: UUID) -> bool:
-    reports = Report.objects.filter(target_id=clip_id)
-    owner_ids = Clip.objects.filter(id=clip_id).values("player_id")
-    return reports.filter(reported_user__in=owner_ids).exists()
+    return Clip.objects.filter(
+        Exists(Report.objects.filter(target_id=clip_id)), id=clip_id
+    ).exists()
 
 
 def can_view_clip_files(viewer_id: UUID, clip_id: UUID) -> bool:

@@ -14,6 +14,7 @@ from accounts.models import AppleGrant, Session
 from audit.models import AuditLogEntry
 from clips.models import Clip
 from messaging.models import Block, Conversation, Message
+from moderation.evidence_erasure import erase_author_evidence, erase_match_evidence
 from moderation.models import Report
 from notifications.models import Notification, NotificationSettings
 from players.models import (
@@ -106,7 +107,7 @@ EXPORTED_RELATIONS: Sequence[UserRelation] = [
     UserRelation(
         Registration,
         "player",
-        keep_rows,
+        erase_match_evidence,
         "registrations",
         "tournament__name status seed is_disqualified final_place registered_at",
     ),
@@ -165,7 +166,7 @@ OTHER_USERS_RELATIONS: Sequence[UserRelation] = [
     UserRelation(SavedPlayer, "player", delete_rows),
     UserRelation(Block, "blocked", delete_rows),
     UserRelation(Notification, "named_users", delete_rows),
-    UserRelation(Report, "reported_user", clear_columns("resolution_note")),
+    UserRelation(Report, "reported_user", erase_author_evidence),
 ]
 
 # Not exported, because they are derived from exported data.

@@ -35,7 +35,7 @@ class Migration(migrations.Migration):
                         max_length=16,
                     ),
                 ),
-                ("target_id", models.UUIDField()),
+                ("target_id", models.UUIDField(db_index=True)),
                 ("reason", models.CharField(max_length=1000)),
                 ("evidence", models.JSONField()),
                 (

@@ -1,7 +1,6 @@
 from pathlib import Path
 
 import pytest
-from django.apps import apps
 from django.db import connection
 
 from accounts.models import User
@@ -14,13 +13,9 @@ from scores.ranking import recompute_national_ranks
 from tests.client import create_client
 from tests.factories.accounts import UserFactory
 from tests.factories.players import RankablePlayerFactory, build_new_player_body
+from tests.privacy.database import dump_database
 
 pytestmark = pytest.mark.django_db
-
-
-def dump_database():
-    models = apps.get_models(include_auto_created=True)
-    return str([list(model._base_manager.values_list()) for model in models]).lower()
 
 
 def test_deletion_ends_every_session(player):

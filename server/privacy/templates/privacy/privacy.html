@@ -8,7 +8,7 @@
 <ul>
   <li><strong>Your account:</strong> your email, or the identifier that Apple gives us.</li>
   <li><strong>Your profile:</strong> name, gamer tag, graduation year, state, GPA, games, stats and clips. For recruiters: name, title and school.</li>
-  <li><strong>What you do:</strong> matches, scores, messages, reports, blocks, follows and saved players.</li>
+  <li><strong>What you do:</strong> matches, scores, messages, reports, blocks, follows, saved players and searches, and which profiles a recruiter opens.</li>
   <li><strong>Your phone:</strong> a notification token, if you allow notifications. Your IP address is used to limit abuse.</li>
   <li><strong>Crashes:</strong> the error and your user id go to Bugsnag, never your messages.</li>
 </ul>
@@ -28,7 +28,7 @@
 <p>In Settings you can change who sees your profile, turn notifications off, export your data and delete your account. You can also <a href="/legal/delete-account">delete it here</a>.</p>
 
 <h2>After you delete your account</h2>
-<p>Your profile disappears at once. We erase it, with your clips and saved records, within 30 days. Messages you sent and matches you played stay, and show "Deleted user". We keep the evidence in a report to protect other users.</p>
+<p>Your profile disappears at once. We erase it, with your clips and saved records, within 30 days. Messages you sent and matches you played stay, and show "Deleted user". If a message of yours was reported, the report keeps it with your name and the messages around it, to protect other users. What other people wrote about you stays too.</p>
 
 <h2>Parents and guardians</h2>
 <p>To ask about your child's account, or to tell us about a user under 13, write to <a href="mailto:{{ support_email }}">{{ support_email }}</a>.</p>
