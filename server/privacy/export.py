@@ -9,7 +9,7 @@ from limits import RateLimitItemPerHour
 from accounts.models import Role, User
 from audit.models import AuditLogEntry
 from clips.models import Clip
-from clips.serializers import serialize_clip
+from clips.serializers import ClipSerializer
 from core.rate_limits import RateLimit
 from messaging.selectors import get_display_name, get_member_conversations
 from privacy.inventory import EXPORTED_RELATIONS
@@ -44,7 +44,7 @@ def export_conversations(user: User) -> list[Row]:
 
 def export_clips(user: User) -> list[Row]:
     clips = Clip.objects.filter(player_id=user.id).select_related("game")
-    return [serialize_clip(clip, user.id) for clip in clips]
+    return list(ClipSerializer(clips, many=True, context={"viewer_id": user.id}).data)
 
 
 def export_saved_players(user: User) -> list[Any]:
