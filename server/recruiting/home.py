@@ -1,13 +1,12 @@
 """The summary that Recruiter Home shows."""
 
 from typing import Any
-from uuid import UUID
 
 from accounts.models import User
 from core.jobs import enqueue_after_commit
 from players.cards import build_player_cards
 from players.search import SEARCH_ORDERING, filter_players
-from recruiting.access import join_cards
+from recruiting.access import Row, join_cards
 from recruiting.match_tracking import replace_outdated_baselines
 from recruiting.pipeline import (
     SAVED_PLAYER_COLUMNS,
@@ -30,12 +29,18 @@ from schools.permissions import is_verified_recruiter
 PREVIEW_SIZE = 3
 
 
-def list_interested_player_ids(viewer: User) -> list[UUID]:
+def count_interested_players(viewer: User) -> int:
     if not is_verified_recruiter(viewer):
-        return []
+        return 0
     players = filter_players(viewer, {"interested": True}, row_limit=MAX_COUNTED_PLAYERS)
+    return players[:MAX_COUNTED_PLAYERS].count()
+
+
+def list_top_interested_players(viewer: User) -> list[Row]:
+    """Return {player_id} rows. Unlike the count, this needs a sort, so it asks for few players."""
+    players = filter_players(viewer, {"interested": True}, row_limit=PREVIEW_SIZE)
     player_ids = players.order_by(*SEARCH_ORDERING).values_list("user_id", flat=True)
-    return list(player_ids[:MAX_COUNTED_PLAYERS])
+    return [{"player_id": player_id} for player_id in player_ids[:PREVIEW_SIZE]]
 
 
 def build_recruiter_home(viewer: User) -> dict[str, Any]:
@@ -46,8 +51,8 @@ def build_recruiter_home(viewer: User) -> dict[str, Any]:
     new_rows = add_filter_names(viewer, new_matches[:PREVIEW_SIZE])
     saved_players = get_saved_players(viewer).order_by(*SAVED_PLAYER_ORDERING)
     saved_rows = list(saved_players.values(*SAVED_PLAYER_COLUMNS)[:PREVIEW_SIZE])
-    interested_ids = list_interested_player_ids(viewer)
-    interested_rows = [{"player_id": player_id} for player_id in interested_ids[:PREVIEW_SIZE]]
+    interested_count = count_interested_players(viewer)
+    interested_rows = list_top_interested_players(viewer) if interested_count else []
     preview_rows: list[Any] = [*new_rows, *saved_rows, *interested_rows]
     cards = build_player_cards(viewer, [row["player_id"] for row in preview_rows])
     saved_filters = get_saved_filters(viewer).order_by(*SAVED_FILTER_ORDERING)
@@ -57,6 +62,6 @@ def build_recruiter_home(viewer: User) -> dict[str, Any]:
         "saved_filters": list(saved_filters.values(*SAVED_FILTER_COLUMNS)),
         "new_player_count": len(new_matches),
         "new_matches": join_cards(new_rows, cards),
-        "interested_player_count": len(interested_ids),
+        "interested_player_count": interested_count,
         "interested_players": [row["player"] for row in join_cards(interested_rows, cards)],
     }

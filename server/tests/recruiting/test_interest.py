@@ -124,3 +124,14 @@ def test_scouting_lists_only_unfinished_tournaments_that_the_player_entered(play
     rows = list_results(player_client, "/me/scouting-schools")
 
     assert [row["tournament_name"] for row in rows] == ["Winter Open"]
+
+
+def test_home_shows_the_three_followers_with_the_highest_scores(recruiter, recruiter_client):
+    for varsity_score in [1010, 1040, 1020, 1030]:
+        follower = PlayerFactory(varsity_score=varsity_score)
+        create_client(follower).put(f"/schools/{recruiter.school_id}/follow")
+
+    home = recruiter_client.get("/recruiter-home").json()
+
+    assert [card["varsity_score"] for card in home["interested_players"]] == [1040, 1030, 1020]
+    assert home["interested_player_count"] == 4
