@@ -3,7 +3,7 @@ from datetime import UTC, datetime, timedelta
 import pytest
 
 from tests.client import create_client
-from tests.factories.players import GameEntryFactory
+from tests.factories.players import GameEntryFactory, PlayerFactory
 from tests.factories.recruiting import OpeningFactory
 from tests.factories.schools import RecruiterFactory, SchoolFactory
 from tests.factories.tournaments import RegistrationFactory
