@@ -6,7 +6,7 @@ from core.models import UuidModel
 
 
 class AuditLogEntry(UuidModel):
-    """One Organizer action. Rows are append-only."""
+    """One Organizer action. Rows are append-only, except that the purge erases note."""
 
     organizer = models.ForeignKey(User, models.PROTECT, related_name="audit_log_entries")
     # "<target type>.<verb>", such as "recruiter.approve".

@@ -164,7 +164,8 @@ CUSTOM_EXPORT_RELATIONS: Sequence[UserRelation] = [
 # Not exported, because they are private to another user.
 OTHER_USERS_RELATIONS: Sequence[UserRelation] = [
     UserRelation(SavedPlayer, "player", delete_rows),
-    UserRelation(Block, "blocked", delete_rows),
+    # Without the block, the conversation would return to the inbox of the blocker.
+    UserRelation(Block, "blocked", keep_rows),
     UserRelation(Notification, "named_users", delete_rows),
     UserRelation(Report, "reported_user", erase_author_evidence),
 ]

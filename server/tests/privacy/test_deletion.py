@@ -96,6 +96,16 @@ def test_sent_messages_stay_after_the_purge_as_from_deleted_user(player, recruit
     assert "I would love to" in inbox_text
 
 
+def test_blocked_conversation_stays_hidden_after_the_purge(player, recruiter):
+    client = create_client(player)
+    client.post("/blocks", {"user_id": recruiter.pk})
+    delete_account(recruiter.pk)
+
+    purge_deleted_users()
+
+    assert client.get("/conversations").json()["results"] == []
+
+
 def test_bracket_shows_deleted_user_after_the_purge(player, recruiter):
     tournament_id = player.user.registrations.get().tournament_id
     delete_account(player.pk)
