@@ -58,7 +58,7 @@ def test_new_tournament_takes_its_state_from_reg_opens(
         ("starts_at", "2099-01-01T19:00", "time zone"),
         ("starts_at", "0001-01-01T00:00Z", "year"),
         ("name", "  ", "name"),
-        ("game_id", "00000000-0000-4000-8000-000000000000", "Pick a game"),
+        ("game_id", "00000000-0000-4000-8000-000000000000", "Choose a game"),
     ],
 )
 def test_invalid_field_is_refused_by_name(organizer_client, field_name, value, expected_text):

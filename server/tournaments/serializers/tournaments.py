@@ -5,6 +5,7 @@ from rest_framework import serializers
 
 from core.media import build_media_url
 from core.pagination import PageQuerySerializer
+from games.fields import GameField
 from games.models import Game
 from players.ledger import POINTS_BY_REASON
 from schools.models import School
@@ -27,7 +28,7 @@ class TournamentInputSerializer(serializers.Serializer[Any]):
     name = serializers.CharField(
         max_length=60, error_messages={"blank": "Give the tournament a name."}
     )
-    game_id = serializers.UUIDField()
+    game_id = GameField()
     format = serializers.ChoiceField(TournamentFormat.choices, required=False)
     capacity = serializers.ChoiceField(
         CAPACITIES,
@@ -38,10 +39,8 @@ class TournamentInputSerializer(serializers.Serializer[Any]):
     starts_at = InstantField()
     rules = serializers.CharField(max_length=MAX_RULES_LENGTH, allow_blank=True, required=False)
 
-    def validate_game_id(self, game_id: UUID) -> UUID:
-        if not Game.objects.filter(id=game_id).exists():
-            raise serializers.ValidationError("Pick a game from the list.")
-        return game_id
+    def validate_game_id(self, game: Game) -> UUID:
+        return game.id
 
 
 class OptionalReasonSerializer(serializers.Serializer[Any]):
