@@ -1,8 +1,8 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { useIsRestoring } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 
+import { SheetProvider } from '../components/ui/SheetProvider';
 import { useCurrentUserQuery } from '../hooks/useCurrentUser';
 import { useServices } from '../hooks/useServices';
 import { LaunchScreen } from '../screens/LaunchScreen';
@@ -30,10 +30,10 @@ function AudienceNavigator({ audience }) {
       linking={linking}
       documentTitle={DOCUMENT_TITLE}
     >
-      <BottomSheetModalProvider>
+      <SheetProvider>
         <StackNavigator audience={audience} />
         {ALL_ROLES.includes(audience) && <SignedInEffects />}
-      </BottomSheetModalProvider>
+      </SheetProvider>
     </NavigationContainer>
   );
 }

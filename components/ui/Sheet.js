@@ -1,5 +1,5 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetView } from '@gorhom/bottom-sheet';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useId, useRef } from 'react';
 import {
   BackHandler,
   Keyboard,
@@ -11,6 +11,7 @@ import {
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { registerOpenSheet, useOpenSheetsStore } from '../../stores/openSheets';
 import { colors, radii, spacing } from '../../styles';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -57,7 +58,8 @@ function Handle() {
   );
 }
 
-function SheetContent({ title, footer, onClose, children }) {
+function SheetContent({ sheetId, title, footer, onClose, children }) {
+  const isTopmost = useOpenSheetsStore(({ sheetIds }) => sheetIds.at(-1) === sheetId);
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
@@ -71,6 +73,7 @@ function SheetContent({ title, footer, onClose, children }) {
       role="dialog"
       aria-modal
       aria-label={title}
+      importantForAccessibility={isTopmost ? 'auto' : 'no-hide-descendants'}
       onAccessibilityEscape={onClose}
       style={bounds}
     >
@@ -88,6 +91,7 @@ function SheetContent({ title, footer, onClose, children }) {
 
 /** A bottom sheet as tall as its content. `footer` stays below the content and above the keyboard. */
 export function Sheet({ visible, onClose, ...contentProps }) {
+  const sheetId = useId();
   const modalRef = useRef(null);
   const isPresentedRef = useRef(false);
   const handleBackPress = useEffectEvent(() => {
@@ -103,6 +107,8 @@ export function Sheet({ visible, onClose, ...contentProps }) {
     if (visible) modalRef.current.present();
     else modalRef.current.dismiss();
   }, [visible]);
+
+  useEffect(() => (visible ? registerOpenSheet(sheetId) : undefined), [visible, sheetId]);
 
   useEffect(() => {
     if (!visible || Platform.OS !== 'android') return undefined;
@@ -131,7 +137,7 @@ export function Sheet({ visible, onClose, ...contentProps }) {
       accessibilityLabel={null}
     >
       <BottomSheetView>
-        <SheetContent onClose={onClose} {...contentProps} />
+        <SheetContent sheetId={sheetId} onClose={onClose} {...contentProps} />
       </BottomSheetView>
     </BottomSheetModal>
   );
@@ -155,7 +161,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.borderStrong,
   },
   header: { paddingLeft: spacing.gutter, paddingRight: spacing.xs, paddingBottom: spacing.sm },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   body: { gap: spacing.lg, paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg },
   footer: {
     gap: spacing.sm,

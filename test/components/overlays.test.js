@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 import { ErrorBoundary } from '../../components/layout/ErrorBoundary';
-import { ActionSheet, AppText, Button } from '../../components/ui';
+import { ActionSheet, AppText, Button, FilterChip, Sheet } from '../../components/ui';
 import { useConfirm } from '../../hooks/useConfirm';
 import { createOfflineError } from '../../services/api/errors';
 import { showErrorToast, showToast } from '../../stores/toast';
@@ -58,6 +58,43 @@ describe('ActionSheet', () => {
     await press('More');
 
     expect(screen.getByText('Options')).toBeOnTheScreen();
+  });
+});
+
+describe('screen readers', () => {
+  const GAME_FILTER = (
+    <FilterChip label="Game" placeholder="All games" options={[]} onChange={() => {}} />
+  );
+  const queryFilterChip = () => screen.queryByRole('button', { name: 'Game: All games' });
+
+  it('cannot reach the screen behind a sheet', async () => {
+    await renderComponent(GAME_FILTER);
+
+    await press('Game: All games');
+
+    expect(queryFilterChip()).toBeNull();
+  });
+
+  it('reach the screen again once the sheet closes', async () => {
+    await renderComponent(GAME_FILTER);
+    await press('Game: All games');
+
+    await press('Close');
+
+    expect(queryFilterChip()).toBeOnTheScreen();
+  });
+
+  it('reach only the upper of two sheets', async () => {
+    await renderComponent(
+      <Sheet visible title="Filters" onClose={() => {}}>
+        {GAME_FILTER}
+      </Sheet>,
+    );
+
+    await press('Game: All games');
+
+    expect(queryFilterChip()).toBeNull();
+    expect(screen.getByRole('radio', { name: /All games/ })).toBeOnTheScreen();
   });
 });
 

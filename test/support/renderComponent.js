@@ -4,6 +4,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { render } from '@testing-library/react-native';
 
 import { ConfirmHost } from '../../components/ui/ConfirmHost';
+import { SheetProvider } from '../../components/ui/SheetProvider';
 import { ToastHost } from '../../components/ui/ToastHost';
 import { ServicesContext } from '../../hooks/useServices';
 import { navigationRef } from '../../navigation/navigationRef';
@@ -22,10 +23,12 @@ export async function renderComponent(element) {
     <ServicesContext value={services}>
       <QueryClientProvider client={queryClient}>
         <NavigationContainer ref={navigationRef} initialState={INITIAL_STATE}>
-          <Stack.Navigator screenOptions={{ headerShown: false, animation: 'none' }}>
-            <Stack.Screen name="Previous">{() => null}</Stack.Screen>
-            <Stack.Screen name="Subject">{() => element}</Stack.Screen>
-          </Stack.Navigator>
+          <SheetProvider>
+            <Stack.Navigator screenOptions={{ headerShown: false, animation: 'none' }}>
+              <Stack.Screen name="Previous">{() => null}</Stack.Screen>
+              <Stack.Screen name="Subject">{() => element}</Stack.Screen>
+            </Stack.Navigator>
+          </SheetProvider>
         </NavigationContainer>
         <ConfirmHost />
         <ToastHost />
