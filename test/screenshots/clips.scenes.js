@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 
 import { fillClipDetails, pickVideo } from '../e2e/support/clips';
@@ -6,6 +7,7 @@ import {
   capture,
   clickFirstButton,
   expect,
+  findGame,
   goOffline,
   restoreApi,
   stallApi,
@@ -59,6 +61,17 @@ test('tiles and menus', async ({ demo, openApp }) => {
   await clickFirstButton(page, `Options for ${LONG_TITLE}`);
   await clickFirstButton(page, 'Rename');
   await capture(page, 'rename');
+});
+
+test('clip that is a link', async ({ captureStates, createPlayer }) => {
+  const player = await createPlayer({ visibility: 'recruiters' });
+  const { id } = await player.api.post('/clips', {
+    client_id: randomUUID(),
+    title: LONG_TITLE,
+    game_id: (await findGame(player, 'Valorant')).id,
+    url: 'https://youtu.be/aB3_dE6-gH9',
+  });
+  await captureStates('clip', { user: player, path: `/clips/${id}`, api: `/clips/${id}` });
 });
 
 test('playback', async ({ demo, openApp }) => {

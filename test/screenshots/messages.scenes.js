@@ -1,4 +1,13 @@
-import { capture, expect, goOffline, goOnline, sendMessage, stubApi, test } from './support';
+import {
+  capture,
+  expect,
+  failApi,
+  goOffline,
+  goOnline,
+  sendMessage,
+  stubApi,
+  test,
+} from './support';
 
 async function findConversation(user, memberName) {
   const { results } = await user.api.get('/conversations');
@@ -44,11 +53,11 @@ test('conversation with a queued message, and its menus', async ({ demo, openApp
   await capture(page, 'block-confirmation');
 });
 
-test('long name and long draft', async ({ demo, openApp }) => {
+test('long draft', async ({ demo, openApp }) => {
   const path = await findConversation(demo.player, 'Alexandria Montgomery-Featherstonehaugh');
   const page = await openApp(demo.player, path);
   await page.getByRole('textbox', { name: 'Message' }).fill('I would love to visit. '.repeat(90));
-  await capture(page, 'conversation-long');
+  await capture(page, 'conversation-long-draft');
 });
 
 test('refused message', async ({ createPlayer, createVerifiedRecruiter, openApp }) => {
@@ -68,6 +77,15 @@ test('refused message', async ({ createPlayer, createVerifiedRecruiter, openApp 
 
   await page.getByLabel(/^You: Following up/).click();
   await capture(page, 'refused-message-menu');
+});
+
+test('conversation that cannot be loaded', async ({ demo, openApp }) => {
+  const path = await findConversation(demo.player, 'Renee Bell');
+  const page = await openApp(demo.player, path, {
+    beforeLoad: (newPage) => failApi(newPage, path),
+  });
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await capture(page, 'conversation-header-error');
 });
 
 test('deleted member', async ({ demo, openApp }) => {

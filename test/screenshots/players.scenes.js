@@ -44,6 +44,8 @@ test('rankings', async ({ captureStates, demo, openApp }) => {
   const page = await openApp(demo.recruiter, '/players');
   await page.getByRole('tab', { name: 'Rankings' }).click();
   await capture(page, 'rankings-recruiter');
+  await clickFirstButton(page, /^Game:/);
+  await capture(page, 'rankings-filter');
 });
 
 test('search', async ({ captureStates, demo }) => {
@@ -53,6 +55,13 @@ test('search', async ({ captureStates, demo }) => {
     api: '/players',
     empty: true,
   });
+});
+
+test('search without a match', async ({ demo, openApp }) => {
+  const page = await openApp(demo.recruiter, '/players');
+  await page.getByRole('searchbox').fill('zzqqxx');
+  await expect(page.getByText('No players match')).toBeVisible();
+  await capture(page, 'search-no-match');
 });
 
 test('search filters', async ({ demo, openApp }) => {
@@ -80,17 +89,20 @@ test('profile by viewer', async ({ demo, openApp }) => {
   await capture(await openApp(demo.organizer, `/players/${demo.player.id}`), 'profile-organizer');
 });
 
-test('profile editor', async ({ demo, openApp }) => {
+test('profile editor', async ({ captureStates, demo, openApp }) => {
+  const api = `/players/${demo.player.id}`;
+  await captureStates('edit-profile', { user: demo.player, path: '/profile/edit', api });
+
   const page = await openApp(demo.player, '/profile/edit');
-  await capture(page, 'edit-profile');
   await page.getByRole('button', { name: 'Add a game' }).scrollIntoViewIfNeeded();
   await capture(page, 'edit-profile-games');
   await clickFirstButton(page, 'Preview what a coach sees');
   await capture(page, 'profile-preview');
 });
 
-test('game entry editor', async ({ demo, openApp }) => {
-  await capture(await openApp(demo.player, '/profile/games'), 'game-choice');
+test('game entry editor', async ({ captureStates, demo, openApp }) => {
+  await captureStates('game-choice', { user: demo.player, path: '/profile/games', api: '/games' });
+
   const game = await findGame(demo.player, 'Valorant');
   const page = await openApp(demo.player, `/profile/games/${game.id}`);
   await capture(page, 'edit-game');

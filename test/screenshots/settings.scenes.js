@@ -1,4 +1,4 @@
-import { capture, goOffline, test } from './support';
+import { capture, goOffline, stubLongValues, test } from './support';
 
 test('notifications', async ({ captureStates, demo }) => {
   await captureStates('notifications', {
@@ -18,7 +18,11 @@ test('notification settings', async ({ captureStates, demo }) => {
 });
 
 test('settings', async ({ demo, openApp }) => {
-  await capture(await openApp(demo.recruiter, '/settings'), 'settings-recruiter');
+  await capture(
+    await openApp(demo.recruiter, '/settings', { beforeLoad: stubLongValues }),
+    'settings-recruiter-long',
+  );
+  await capture(await openApp(demo.organizer, '/settings'), 'settings-organizer');
   const page = await openApp(demo.player, '/settings');
   await capture(page, 'settings');
   await page
