@@ -41,5 +41,8 @@ export const typography = {
 /** Has no lineHeight, which misplaces the text of a single-line TextInput on iOS. */
 export const inputTypography = { fontFamily: fonts.regular, fontSize: 16 };
 
+/** Caps the scaling of large type, as the platforms do, so that a word still fits on a line. */
+export const maxFontScales = { hero: 1.3, display: 1.3, title: 1.5, heading: 1.7 };
+
 /** Caps text scaling in bars of fixed width: the header and the tab bar. */
 export const BAR_MAX_FONT_SCALE = 1.2;

@@ -16,7 +16,7 @@ export function ResendCodeButton({ sentAt, onPress }) {
   if (!isCoolingDown) return <Button variant="text" label="Send a new code" onPress={onPress} />;
   return (
     <AppText color="dim" align="center" style={styles.countdown}>
-      Ask for a new code in {COOLDOWN_S - elapsedSeconds} s
+      Ask for a new code in {COOLDOWN_S - elapsedSeconds}&nbsp;s
     </AppText>
   );
 }

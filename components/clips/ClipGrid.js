@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useOpenClip } from '../../hooks/clips/useOpenClip';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useSheetTarget } from '../../hooks/useSheetTarget';
 import { radii, spacing } from '../../styles';
 import { Skeleton, SkeletonGroup } from '../ui';
@@ -12,6 +13,7 @@ import { ClipTile } from './ClipTile';
 export function ClipGrid({ clips, isOwner }) {
   const user = useCurrentUser();
   const openClip = useOpenClip();
+  const isLargeText = useIsLargeText();
   const menu = useSheetTarget();
   const menuClip = clips.find((clip) => clip.client_id === menu.target);
   const openMenu = (clip) => menu.open(clip.client_id);
@@ -19,7 +21,7 @@ export function ClipGrid({ clips, isOwner }) {
   return (
     <View style={styles.grid}>
       {clips.map((clip) => (
-        <View key={clip.client_id} style={styles.cell}>
+        <View key={clip.client_id} style={[styles.cell, isLargeText && styles.wideCell]}>
           <ClipTile
             clip={clip}
             onPress={() => (clip.status === 'ready' ? openClip(clip) : openMenu(clip))}
@@ -62,5 +64,6 @@ const styles = StyleSheet.create({
     marginHorizontal: -COLUMN_GAP / 2,
   },
   cell: { width: '50%', gap: spacing.sm, paddingHorizontal: COLUMN_GAP / 2 },
+  wideCell: { width: '100%' },
   artSkeleton: { aspectRatio: CLIP_ASPECT_RATIO },
 });

@@ -5,7 +5,7 @@ import { useEffect, useRef, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { colors } from '../../styles';
-import { EmptyState } from '../ui';
+import { createRetryAction, EmptyState } from '../ui';
 
 // The app is locked to portrait, and most gameplay is landscape.
 const FULLSCREEN_OPTIONS = { enable: true, orientation: 'landscape' };
@@ -72,7 +72,7 @@ export function ClipVideo({ initialUrl, fetchUrl }) {
         tone="danger"
         title="This clip won't play"
         message="Check your connection and try again."
-        action={{ label: 'Retry', onPress: () => setPlayback({ ...playback, hasFailed: false }) }}
+        action={createRetryAction(() => setPlayback({ ...playback, hasFailed: false }))}
       />
     );
   }

@@ -32,6 +32,7 @@ export function FormScreen({
   const [actionBarHeight, setActionBarHeight] = useState(0);
   const bottomInset = useBottomInset();
   const submit = useFormSubmit(form, onSubmit);
+  const hasSeveralFields = Object.keys(form.getValues()).length > 1;
   const hasFieldErrors = isSubmitted && Object.keys(errors).some((name) => name !== 'root');
   useDiscardGuard(confirmDiscard && isDirty && !isSubmitting);
 
@@ -48,7 +49,7 @@ export function FormScreen({
       <KeyboardStickyView offset={{ opened: bottomInset }}>
         <ActionBar onLayout={(event) => setActionBarHeight(event.nativeEvent.layout.height)}>
           <FormError control={form.control} />
-          {hasFieldErrors && (
+          {hasFieldErrors && hasSeveralFields && (
             <AppText variant="caption" color="error" align="center">
               Check the marked fields above.
             </AppText>

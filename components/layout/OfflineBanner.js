@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { spacing, tones } from '../../styles';
+import { BAR_MAX_FONT_SCALE, spacing, tones } from '../../styles';
 import { formatTimeAgo } from '../../utils/dates';
 import { AppText, Icon, Row } from '../ui';
 
@@ -13,7 +13,12 @@ export function OfflineBanner({ message, updatedAt }) {
   return (
     <Row accessible role="status" aria-live="polite" style={styles.banner}>
       <Icon name="wifi-off" size={16} color="gold" />
-      <AppText variant="caption" color="gold" style={styles.text}>
+      <AppText
+        variant="caption"
+        color="gold"
+        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+        style={styles.text}
+      >
         {`You're offline. ${detail}`.trim()}
       </AppText>
     </Row>

@@ -1,22 +1,29 @@
+import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { colors, spacing } from '../../styles';
-import { PullToRefresh } from '../ui';
+import { Gradient, PullToRefresh } from '../ui';
 import { ActionBar } from './ActionBar';
+import { HeroScrollContext } from './HeroScrollContext';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader } from './ScreenHeader';
+
+const HERO_NAME_BOTTOM = 40;
+const SCROLL_EVENT_INTERVAL_MS = 50;
 
 /**
  * The frame of every screen: header, offline banner, content and pinned `footer`.
  *
  * A stack screen passes `title`, or its own `header`. A tab passes neither. The content scrolls inside
  * the gutter, below the full-width `hero`. With `scroll={false}` it is a bare column, for a list.
+ * `backdrop`, an entry of `gradients`, tints the top of the screen.
  */
 export function Screen({
   title,
   header = title !== undefined && <ScreenHeader title={title} />,
   hero,
+  backdrop,
   footer,
   scroll = true,
   onRefresh,
@@ -26,14 +33,22 @@ export function Screen({
 }) {
   const bottomInset = useBottomInset();
   const paddingBottom = spacing.gutter + (footer ? 0 : bottomInset);
+  const [isHeroScrolled, setIsHeroScrolled] = useState(false);
+
+  function handleScroll({ nativeEvent }) {
+    setIsHeroScrolled(nativeEvent.contentOffset.y > HERO_NAME_BOTTOM);
+  }
 
   return (
     <View style={styles.screen}>
-      {header}
+      {backdrop && <Gradient vertical colors={backdrop} style={styles.backdrop} />}
+      <HeroScrollContext value={isHeroScrolled}>{header}</HeroScrollContext>
       <OfflineBanner message={offlineMessage} updatedAt={updatedAt} />
       {scroll ? (
         <ScrollView
           refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
+          onScroll={hero ? handleScroll : undefined}
+          scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.scrollContent}
         >
@@ -50,6 +65,7 @@ export function Screen({
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
+  backdrop: { position: 'absolute', top: 0, right: 0, left: 0, height: 280 },
   fill: { flex: 1 },
   scrollContent: { flexGrow: 1 },
   content: {

@@ -1,16 +1,22 @@
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
+import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BAR_MAX_FONT_SCALE, sizes, spacing } from '../../styles';
 import { AppText, IconButton } from '../ui';
+import { HeroScrollContext } from './HeroScrollContext';
 
-/** The bar of a stack screen. `children` replace the centred `title`, and `right` holds icon buttons. */
-export function ScreenHeader({ title, right, backgroundColor, children }) {
+/**
+ * The bar of a stack screen. `children` replace the centred `title`, and `right` holds icon buttons.
+ * `scrolledTitle` shows once the Screen's `hero` has scrolled away.
+ */
+export function ScreenHeader({ title, scrolledTitle, right, backgroundColor, children }) {
   const navigation = useNavigation();
   const route = useRoute();
   const isFirstScreen = useNavigationState((state) => state.routes[0].key === route.key);
   const insets = useSafeAreaInsets();
+  const visibleTitle = title ?? (use(HeroScrollContext) && scrolledTitle);
 
   return (
     <View style={[styles.header, { paddingTop: insets.top + spacing.xs, backgroundColor }]}>
@@ -21,7 +27,7 @@ export function ScreenHeader({ title, right, backgroundColor, children }) {
       </View>
       <View style={styles.center}>
         {children}
-        {!children && Boolean(title) && (
+        {!children && Boolean(visibleTitle) && (
           <AppText
             role="heading"
             variant="subheading"
@@ -29,7 +35,7 @@ export function ScreenHeader({ title, right, backgroundColor, children }) {
             numberOfLines={1}
             maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
           >
-            {title}
+            {visibleTitle}
           </AppText>
         )}
       </View>

@@ -1,6 +1,7 @@
 import { isToday } from 'date-fns/isToday';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useDraft } from '../../stores/drafts';
 import { useOutboxStore } from '../../stores/outbox';
 import { fonts } from '../../styles';
@@ -31,6 +32,7 @@ function usePreview({ id, member, last_message: lastMessage, unread_count: unrea
 export function ConversationRow({ conversation, onPress }) {
   const { member, last_message: lastMessage, unread_count: unreadCount } = conversation;
   const preview = usePreview(conversation);
+  const isLargeText = useIsLargeText();
   const isUnread = unreadCount > 0;
   const time = (isToday(lastMessage.sent_at) ? formatTime : formatDay)(lastMessage.sent_at);
   const label = [member.display_name, isUnread && `${unreadCount} unread`, time]
@@ -46,7 +48,7 @@ export function ConversationRow({ conversation, onPress }) {
       <Row gap="md">
         <MemberAvatar member={member} size={46} />
         <View style={styles.fill}>
-          <Row spread>
+          <Row spread wrap={isLargeText} style={styles.nameRow}>
             <MemberName member={member} />
             <AppText variant="small" color={isUnread ? 'accent' : 'dim'} style={styles.time}>
               {time}
@@ -61,7 +63,7 @@ export function ConversationRow({ conversation, onPress }) {
             <AppText
               variant="caption"
               color={isUnread ? 'text' : 'muted'}
-              numberOfLines={1}
+              numberOfLines={isLargeText ? 2 : 1}
               style={[styles.fill, isUnread && styles.unread]}
             >
               <AppText variant="caption" color={preview.color}>
@@ -79,6 +81,7 @@ export function ConversationRow({ conversation, onPress }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  nameRow: { rowGap: 0 },
   time: { flexShrink: 0 },
   previewRow: { marginTop: 3 },
   unread: { fontFamily: fonts.semibold },

@@ -9,7 +9,7 @@ import { useSheetTarget } from '../../hooks/useSheetTarget';
 import { useOutboxStore } from '../../stores/outbox';
 import { spacing } from '../../styles';
 import { formatDay } from '../../utils/dates';
-import { AppText, Column } from '../ui';
+import { Column, EmptyState } from '../ui';
 import { loadNextPage, PageStatus } from '../ui/PagedList';
 import { QueryFallback } from '../ui/QueryView';
 import { MessageBubble } from './MessageBubble';
@@ -47,11 +47,15 @@ function HistoryStart({ query, member, isEmpty }) {
     <Column gap="xl">
       <SafetyNote member={member} />
       {isEmpty && (
-        <AppText color="dim" align="center">
-          {member.role === 'player'
-            ? 'No messages yet. Introduce your program and say what caught your eye.'
-            : 'No messages yet. Say who you are, what you play and when you graduate.'}
-        </AppText>
+        <EmptyState
+          icon="message-text"
+          title="Start the conversation"
+          message={
+            member.role === 'player'
+              ? 'Introduce your program and say what caught your eye.'
+              : 'Say who you are, what you play and when you graduate.'
+          }
+        />
       )}
     </Column>
   );

@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.md,
     paddingBottom: spacing.sm,
   },
-  brand: { flex: 1, alignItems: 'flex-start', overflow: 'hidden' },
+  brand: { flex: 1, alignItems: 'flex-start' },
   pillTarget: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   pill: {
     minHeight: 30,

@@ -20,18 +20,16 @@ function TabButton({ name, icon, isSelected, unreadCount = 0, onPress }) {
         <Icon name={icon} size={25} color={color} />
         <CountBadge count={unreadCount} style={styles.badge} />
       </View>
-      <View style={styles.label}>
-        <AppText
-          variant="tab"
-          color={color}
-          align="center"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-        >
-          {name}
-        </AppText>
-      </View>
+      <AppText
+        variant="tab"
+        color={color}
+        align="center"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+      >
+        {name}
+      </AppText>
       <View style={[styles.underline, isSelected && styles.selectedUnderline]} />
     </Touchable>
   );
@@ -81,10 +79,16 @@ const styles = StyleSheet.create({
     borderTopColor: colors.border,
     borderTopWidth: 1,
   },
-  tab: { flex: 1, alignItems: 'center', gap: 1, paddingTop: spacing.sm },
-  // Wider than its tab, so that "Tournaments" stays whole on a narrow phone.
-  label: { alignSelf: 'stretch', marginHorizontal: -5, pointerEvents: 'none' },
-  badge: { position: 'absolute', top: -4, left: 16 },
+  // A long label widens its tab, so that "Tournaments" stays whole on a narrow phone.
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: 56,
+    alignItems: 'center',
+    gap: 1,
+    paddingTop: spacing.sm,
+  },
+  badge: { position: 'absolute', top: -4, right: -10 },
   underline: { width: 36, height: 3, marginTop: 5, borderRadius: radii.round },
   selectedUnderline: { backgroundColor: colors.text },
 });

@@ -2,12 +2,15 @@ import { useFieldArray } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { useGamesQuery } from '../../hooks/useGamesQuery';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../styles';
 import { playSelectionHaptic } from '../../utils/haptics';
 import { getGameEntryValues } from '../../utils/profileForm';
 import { AppText, Card, GameGlyph, Icon, QueryView, Row } from '../ui';
 
 function GameTile({ game, isSelected, onPress }) {
+  const width = useIsLargeText() ? '48%' : '31.4%';
+
   return (
     <Card
       role="checkbox"
@@ -16,7 +19,7 @@ function GameTile({ game, isSelected, onPress }) {
       padded={false}
       highlighted={isSelected}
       onPress={onPress}
-      style={styles.tile}
+      style={[styles.tile, { width }]}
     >
       <GameGlyph gameName={game.name} size={48} />
       <AppText variant="label" align="center">
@@ -61,7 +64,6 @@ export function GameChoiceFields({ control }) {
 const styles = StyleSheet.create({
   grid: { alignItems: 'stretch', justifyContent: 'center' },
   tile: {
-    width: '31.4%',
     minHeight: 116,
     alignItems: 'center',
     gap: spacing.sm,

@@ -19,43 +19,43 @@ export function PlayerCard({ player, gameId, onPress, action, children, ...cardP
   return (
     <View>
       <Card onPress={onPress} style={styles.card} {...cardProps}>
-        <Row gap="md" style={action && styles.besideAction}>
+        <Row gap="md" style={[styles.header, action && styles.besideAction]}>
           <Avatar name={player.display_name} size={44} />
           <View style={styles.fill}>
-            <AppText variant="bodyStrong">
-              {player.display_name}{' '}
-              <AppText variant="caption" color="dim">
+            <Row wrap style={styles.names}>
+              <AppText variant="bodyStrong" numberOfLines={2} style={styles.name}>
+                {player.display_name}
+              </AppText>
+              <AppText variant="caption" color="dim" numberOfLines={1} style={styles.name}>
                 {player.gamer_tag}
               </AppText>
-            </AppText>
+            </Row>
             <AppText variant="caption" color="dim">
               {[formatClassAndState(player), entry?.role].filter(Boolean).join(' · ')}
             </AppText>
           </View>
         </Row>
-        <Row style={styles.footer}>
-          <Row wrap style={[styles.fill, styles.badges]}>
-            {entry && (
-              <Badge
-                label={filteredEntry ? entry.tier_name : `${entry.game_name} · ${entry.tier_name}`}
-                tone={getTierTone(entry.rank_tier)}
-              />
-            )}
-            <GpaBadge player={player} />
-            {player.ready_clip_count > 0 && (
-              <Badge
-                icon="play"
-                label={String(player.ready_clip_count)}
-                role="img"
-                aria-label={formatCount(player.ready_clip_count, 'clip')}
-              />
-            )}
-            {player.is_interested && <Badge icon="heart" label="Interested in you" tone="accent" />}
-            {player.committed_school_name && (
-              <Badge icon="school" label={`Committed to ${player.committed_school_name}`} />
-            )}
-          </Row>
-          <AppText variant="subheading" color="gold">
+        <Row wrap style={styles.badges}>
+          {entry && (
+            <Badge
+              label={filteredEntry ? entry.tier_name : `${entry.game_name} · ${entry.tier_name}`}
+              tone={getTierTone(entry.rank_tier)}
+            />
+          )}
+          <GpaBadge player={player} />
+          {player.ready_clip_count > 0 && (
+            <Badge
+              icon="play"
+              label={String(player.ready_clip_count)}
+              role="img"
+              aria-label={formatCount(player.ready_clip_count, 'clip')}
+            />
+          )}
+          {player.is_interested && <Badge icon="heart" label="Interested in you" tone="accent" />}
+          {player.committed_school_name && (
+            <Badge icon="school" label={`Committed to ${player.committed_school_name}`} />
+          )}
+          <AppText variant="subheading" color="gold" style={styles.score}>
             {formatNumber(player.varsity_score)}
           </AppText>
         </Row>
@@ -70,7 +70,10 @@ const styles = StyleSheet.create({
   card: { gap: 10 },
   fill: { flex: 1 },
   besideAction: { paddingRight: sizes.touchTarget - spacing.md },
-  footer: { alignItems: 'flex-end' },
+  header: { alignItems: 'flex-start' },
+  names: { alignItems: 'baseline', columnGap: spacing.xs, rowGap: 0 },
+  name: { maxWidth: '100%' },
+  score: { marginLeft: 'auto' },
   badges: { gap: 6 },
   action: { position: 'absolute', top: spacing.md, right: spacing.xs },
 });

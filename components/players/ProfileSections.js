@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../styles';
 import { formatNumber } from '../../utils/numbers';
 import { formatGpa, formatNationalRank, getGpaStatus } from '../../utils/players';
@@ -59,9 +60,11 @@ function GamesSection({ entries, isEditable }) {
 
 /** The body of a profile. `isEditable` adds the owner's shortcuts. */
 export function ProfileSections({ player, isEditable = false }) {
+  const isLargeText = useIsLargeText();
+
   return (
     <>
-      <Card style={styles.numbers}>
+      <Card style={!isLargeText && styles.numbers}>
         <StatColumns
           stats={[
             { label: 'Varsity Score', value: formatNumber(player.varsity_score), color: 'gold' },

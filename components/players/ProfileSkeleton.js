@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { radii } from '../../styles';
-import { Column, Row, Skeleton, SkeletonGroup } from '../ui';
+import { Column, Row, Skeleton, SkeletonCards, SkeletonGroup } from '../ui';
 
 export function ProfileSkeleton() {
   return (
@@ -15,8 +15,7 @@ export function ProfileSkeleton() {
         </Column>
       </Row>
       <Skeleton height={74} radius={radii.card} />
-      <Skeleton height={150} radius={radii.card} />
-      <Skeleton height={150} radius={radii.card} />
+      <SkeletonCards count={2} height={150} />
     </SkeletonGroup>
   );
 }

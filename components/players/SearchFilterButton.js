@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { usePlayerCountQuery } from '../../hooks/players/usePlayerSearch';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { buildCriteria, formatPlayerCount, getFilterValues } from '../../utils/searchCriteria';
 import { Button, Row, Sheet } from '../ui';
 import { SearchFilterFields } from './SearchFilterFields';
@@ -37,6 +38,7 @@ function FilterActions({ form, nameQuery, onApply }) {
 export function SearchFilterButton({ criteria, filterCount, onChange }) {
   const [isOpen, setIsOpen] = useState(false);
   const form = useForm({ defaultValues: getFilterValues(criteria) });
+  const idleLabel = useIsLargeText() ? null : 'Filters';
 
   function openSheet() {
     form.reset(getFilterValues(criteria));
@@ -52,7 +54,7 @@ export function SearchFilterButton({ criteria, filterCount, onChange }) {
     <>
       <Button
         icon="tune-variant"
-        label={filterCount > 0 ? String(filterCount) : 'Filters'}
+        label={filterCount > 0 ? String(filterCount) : idleLabel}
         aria-label={filterCount > 0 ? `Filters, ${filterCount} applied` : 'Filters'}
         variant={filterCount > 0 ? 'selected' : 'secondary'}
         compact

@@ -21,6 +21,7 @@ export function OwnRankingRow({ player, computedAt }) {
     <View style={styles.bar}>
       <RankingRow
         highlighted
+        pinned
         nationalRank={ranking?.national_rank ?? null}
         name={player.display_name}
         title={ranking ? 'You' : 'You · Unranked'}

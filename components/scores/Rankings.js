@@ -10,10 +10,11 @@ import {
   useRankingsQuery,
 } from '../../hooks/scores/useRankingsQuery';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { getPagedResults } from '../../hooks/usePagedQuery';
 import { useRefetchActiveQueries } from '../../hooks/useRefetchActiveQueries';
 import { openScreen } from '../../navigation/navigationRef';
-import { spacing } from '../../styles';
+import { BAR_MAX_FONT_SCALE, spacing } from '../../styles';
 import { formatDateTime, formatTime } from '../../utils/dates';
 import { getGradYearOptions } from '../../utils/players';
 import { GameFilterChip } from '../games/GameFilterChip';
@@ -26,7 +27,7 @@ import { RankingRow } from './RankingRow';
 function UpdatedTime({ computedAt }) {
   if (!computedAt) return null;
   return (
-    <AppText variant="caption" color="dim">
+    <AppText variant="caption" color="dim" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
       Updated {isToday(computedAt) ? formatTime(computedAt) : formatDateTime(computedAt)}
     </AppText>
   );
@@ -86,7 +87,8 @@ export function Rankings({ tabs }) {
   const query = useRankingsQuery(filters);
   const refetchActiveQueries = useRefetchActiveQueries();
   const rows = getPagedResults(query.data);
-  const hasPodium = rows.length >= PODIUM_SIZE;
+  const hasPodium = !useIsLargeText() && rows.length >= PODIUM_SIZE;
+  const hasOwnRow = Boolean(user.player) && (query.isLoading || rows.length > 0);
   const computedAt = query.data?.pages[0].computed_at;
   const updatedTime = <UpdatedTime computedAt={computedAt} />;
   const openProfile = (row) => navigation.navigate('PlayerProfile', { playerId: row.id });
@@ -125,7 +127,7 @@ export function Rankings({ tabs }) {
           />
         )}
       />
-      {user.player && <OwnRankingRow player={user.player} computedAt={computedAt} />}
+      {hasOwnRow && <OwnRankingRow player={user.player} computedAt={computedAt} />}
     </Screen>
   );
 }

@@ -3,16 +3,17 @@ import { format } from 'date-fns/format';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../styles';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { radii, spacing } from '../../styles';
 import { formatDay } from '../../utils/dates';
 import { formatNumber } from '../../utils/numbers';
 import { formatNationalRank, formatRankChange } from '../../utils/players';
 import { sampleDailyScores } from '../../utils/scores';
-import { AppText, Badge, Column, HeroCard, Row, TextLink } from '../ui';
+import { AppText, Badge, Column, HeroCard, Row, Skeleton, SkeletonGroup, TextLink } from '../ui';
 import { ScoreChart } from './ScoreChart';
 
-// The hero numbers are already three times the body size.
-const MAX_NUMBER_FONT_SCALE = 1.3;
+// Five digits at the hero size leave no room for the rank on a narrow phone.
+const MIN_LONG_SCORE = 10_000;
 
 function RankChangeBadge({ rankChange }) {
   if (rankChange === 0) return <Badge label={formatRankChange(0)} />;
@@ -36,32 +37,32 @@ export function ScoreHero({ summary }) {
   const points = sampleDailyScores(summary.history);
   const selectedPoint = points[selectedIndex];
   const { ranking } = summary;
+  const isLargeText = useIsLargeText();
+  const historyLink = (
+    <TextLink label="How you earned it" onPress={() => navigation.navigate('ScoreHistory')} />
+  );
 
   return (
     <HeroCard style={styles.card}>
-      <Row spread wrap style={styles.numbers}>
+      <View style={[styles.numbers, !isLargeText && styles.inline]}>
         <View>
           <AppText variant="overline" color="muted">
             {selectedPoint ? formatDay(selectedPoint.date) : 'Varsity Score'}
           </AppText>
-          <AppText variant="hero" maxFontSizeMultiplier={MAX_NUMBER_FONT_SCALE}>
+          <AppText variant={summary.varsity_score < MIN_LONG_SCORE ? 'hero' : 'display'}>
             {formatNumber(selectedPoint?.score ?? summary.varsity_score)}
           </AppText>
         </View>
-        <Column gap="xxs" style={styles.rank}>
-          <AppText variant="overline" color="muted">
+        <Column gap="xxs" style={isLargeText ? styles.stackedRank : styles.inlineRank}>
+          <AppText variant="overline" color="muted" align="right">
             National rank
           </AppText>
-          <AppText
-            variant={ranking ? 'title' : 'heading'}
-            color={ranking ? 'gold' : 'muted'}
-            maxFontSizeMultiplier={MAX_NUMBER_FONT_SCALE}
-          >
+          <AppText variant={ranking ? 'title' : 'heading'} color={ranking ? 'gold' : 'muted'}>
             {formatNationalRank(ranking?.national_rank)}
           </AppText>
           {ranking && <RankChangeBadge rankChange={ranking.rank_change} />}
         </Column>
-      </Row>
+      </View>
       <ScoreChart
         points={points}
         selectedIndex={selectedPoint ? selectedIndex : null}
@@ -71,17 +72,38 @@ export function ScoreHero({ summary }) {
         <AppText variant="caption" color="dim">
           {format(points[0].date, 'MMM d')}
         </AppText>
-        <TextLink label="How you earned it" onPress={() => navigation.navigate('ScoreHistory')} />
+        {!isLargeText && historyLink}
         <AppText variant="caption" color="dim">
           Today
         </AppText>
       </Row>
+      {isLargeText && historyLink}
     </HeroCard>
+  );
+}
+
+export function ScoreHeroSkeleton() {
+  return (
+    <SkeletonGroup>
+      <HeroCard>
+        <Row spread>
+          <Skeleton width="38%" height={12} />
+          <Skeleton width="38%" height={12} />
+        </Row>
+        <Row spread>
+          <Skeleton width="46%" height={48} />
+          <Skeleton width="24%" height={28} />
+        </Row>
+        <Skeleton height={114} radius={radii.row} />
+      </HeroCard>
+    </SkeletonGroup>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingBottom: 14 },
-  numbers: { alignItems: 'flex-start' },
-  rank: { flexGrow: 1, alignItems: 'flex-end' },
+  numbers: { gap: spacing.xs },
+  inline: { flexDirection: 'row' },
+  inlineRank: { flex: 1, alignItems: 'flex-end' },
+  stackedRank: { alignItems: 'flex-start' },
 });

@@ -1,9 +1,9 @@
 import { useScoreSummaryQuery } from '../../hooks/scores/useScoreQueries';
 import { openScreen } from '../../navigation/navigationRef';
 import { getUnrankedHint } from '../../utils/scores';
-import { ListRow, QueryView, RowGroup, SkeletonCards } from '../ui';
+import { ListRow, QueryView, RowGroup } from '../ui';
 import { BonusChecklist } from './BonusChecklist';
-import { ScoreHero } from './ScoreHero';
+import { ScoreHero, ScoreHeroSkeleton } from './ScoreHero';
 
 function UnrankedNotice({ summary }) {
   const hasPlayed = summary.completed_match_count > 0;
@@ -24,11 +24,7 @@ function UnrankedNotice({ summary }) {
 /** The top of Player Home: the score hero, then the player's next steps. */
 export function ScoreSection() {
   return (
-    <QueryView
-      query={useScoreSummaryQuery()}
-      compact
-      skeleton={<SkeletonCards count={1} height={228} />}
-    >
+    <QueryView query={useScoreSummaryQuery()} compact skeleton={<ScoreHeroSkeleton />}>
       {(summary) => (
         <>
           <ScoreHero summary={summary} />

@@ -59,9 +59,11 @@ export function Button({
     >
       <View style={[styles.content, isBusy && styles.hidden]}>
         {icon && <Icon name={icon} color={color} />}
-        <AppText variant="bodyStrong" color={color} align="center" style={styles.label}>
-          {label}
-        </AppText>
+        {Boolean(label) && (
+          <AppText variant="bodyStrong" color={color} align="center" style={styles.label}>
+            {label}
+          </AppText>
+        )}
       </View>
       {isBusy && <ActivityIndicator aria-hidden color={color} style={StyleSheet.absoluteFill} />}
     </Touchable>

@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     backgroundColor: colors.card,
-    borderColor: colors.border,
+    borderColor: colors.borderStrong,
     borderRadius: radii.chip,
     borderWidth: 1,
   },

@@ -35,12 +35,7 @@ export function EmptyState({ icon, title, message, action, tone = 'accent', comp
 
 const styles = StyleSheet.create({
   state: { alignItems: 'center', alignSelf: 'stretch', justifyContent: 'center' },
-  full: {
-    flexGrow: 1,
-    gap: spacing.lg,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xxl,
-  },
+  full: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg },
   compact: {
     gap: spacing.md,
     padding: spacing.lg,

@@ -2,7 +2,7 @@ import { getErrorMessage, isUnavailableError } from '../../services/api/errors';
 import { recheckConnectivity } from '../../services/connectivity';
 import { EmptyState } from './EmptyState';
 
-function createRetryAction(onPress) {
+export function createRetryAction(onPress) {
   return { label: 'Retry', icon: 'refresh', variant: 'secondary', onPress };
 }
 

@@ -32,7 +32,7 @@ export function ListRow({
     <View style={styles.wrapper}>
       <Container
         {...(onPress && { onPress, disabled })}
-        style={[styles.row, disabled && styles.disabled, style]}
+        style={[styles.row, action && styles.besideAction, disabled && styles.disabled, style]}
         {...props}
       >
         {leading}
@@ -74,6 +74,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 10,
   },
+  besideAction: { paddingRight: 0 },
   disabled: { opacity: DISABLED_OPACITY },
   text: { flex: 1 },
   value: { maxWidth: '55%' },

@@ -82,6 +82,6 @@ export function PagedList({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
+  content: { flexGrow: 1, paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
   header: { paddingBottom: spacing.md },
 });

@@ -5,6 +5,9 @@ import { playSelectionHaptic } from '../../utils/haptics';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
+// The tabs share one line.
+const MAX_FONT_SCALE = 1.5;
+
 /** `options` are `{ value, label }`. */
 export function SegmentedTabs({ options, value, onChange, style }) {
   return (
@@ -23,7 +26,12 @@ export function SegmentedTabs({ options, value, onChange, style }) {
             }}
             style={[styles.tab, isSelected && styles.selected]}
           >
-            <AppText variant="label" color={isSelected ? 'text' : 'muted'} align="center">
+            <AppText
+              variant="label"
+              color={isSelected ? 'text' : 'muted'}
+              align="center"
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
               {option.label}
             </AppText>
           </Touchable>

@@ -1,10 +1,35 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { colors, spacing, typography } from '../../styles';
 import { AppText } from './AppText';
+import { Column } from './Column';
+import { Row } from './Row';
 
-/** `stats` are `{ label, value, color, variant }`. `compact` suits values that are words. */
+function StatLines({ stats, compact, style }) {
+  return (
+    <Column gap="sm" style={style}>
+      {stats.map(({ label, value, color }) => (
+        <Row key={label} accessible spread wrap style={styles.line}>
+          <AppText variant="small" color="dim" style={styles.lineText}>
+            {label}
+          </AppText>
+          <AppText variant={compact ? 'label' : 'bodyStrong'} color={color} style={styles.lineText}>
+            {value}
+          </AppText>
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
+/**
+ * `stats` are `{ label, value, color, variant }`. `compact` suits values that are words. With large
+ * text, each takes a line.
+ */
 export function StatColumns({ stats, compact = false, style }) {
+  if (useIsLargeText()) return <StatLines stats={stats} compact={compact} style={style} />;
+
   return (
     <View style={[styles.row, style]}>
       {stats.map(({ label, value, color, variant = 'heading' }, index) => (
@@ -31,4 +56,6 @@ const styles = StyleSheet.create({
   column: { flex: 1, gap: spacing.xxs, paddingHorizontal: spacing.xxs },
   value: { lineHeight: typography.heading.lineHeight },
   divided: { borderLeftColor: colors.border, borderLeftWidth: 1 },
+  line: { rowGap: 0 },
+  lineText: { flexShrink: 1 },
 });

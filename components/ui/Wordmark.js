@@ -26,12 +26,19 @@ export function Logo({ size }) {
   );
 }
 
+/** Shows the logo alone where the name does not fit beside it. */
 export function Wordmark({ size = 'regular' }) {
   const { logoSize, fontSize } = SIZES[size];
-  const textStyle = [styles.text, { fontSize, lineHeight: fontSize * 1.4 }];
+  const textStyle = [styles.text, { fontSize, lineHeight: logoSize }];
 
   return (
-    <Row accessible role="img" aria-label="FirstPick">
+    <Row
+      accessible
+      wrap
+      role="img"
+      aria-label="FirstPick"
+      style={[styles.row, { height: logoSize }]}
+    >
       <Logo size={logoSize} />
       <AppText allowFontScaling={false} numberOfLines={1} style={textStyle}>
         First
@@ -44,5 +51,6 @@ export function Wordmark({ size = 'regular' }) {
 }
 
 const styles = StyleSheet.create({
+  row: { overflow: 'hidden' },
   text: { fontFamily: typography.heading.fontFamily },
 });

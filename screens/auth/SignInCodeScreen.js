@@ -3,6 +3,7 @@ import { useForm } from 'react-hook-form';
 
 import { CodeField } from '../../components/auth/CodeField';
 import { ResendCodeButton } from '../../components/auth/ResendCodeButton';
+import { WordmarkHeader } from '../../components/auth/WordmarkHeader';
 import { FormScreen } from '../../components/forms';
 import { ScreenTitle } from '../../components/layout';
 import { Button, Column, ListRow, RowGroup, TextLink } from '../../components/ui';
@@ -10,6 +11,7 @@ import { applyServerError, useFormSubmit } from '../../hooks/useFormSubmit';
 import { requestSignInCode, verifySignInCode } from '../../services/api/auth';
 import { signIn } from '../../services/session';
 import { showToast } from '../../stores/toast';
+import { gradients } from '../../styles';
 import { CODE_LENGTH, extractCode } from '../../utils/signInCode';
 
 export default function SignInCodeScreen({ navigation, route }) {
@@ -46,12 +48,13 @@ export default function SignInCodeScreen({ navigation, route }) {
 
   return (
     <FormScreen
-      title=""
+      header={<WordmarkHeader />}
+      backdrop={gradients.playerHeader}
       form={form}
       onSubmit={verifyCode}
       submitLabel="Sign in"
       confirmDiscard={false}
-      offlineMessage="You're offline. Reconnect to sign in."
+      offlineMessage="Reconnect to sign in."
     >
       <ScreenTitle
         title="Check your email"

@@ -1,10 +1,12 @@
 import { useForm } from 'react-hook-form';
 
+import { WordmarkHeader } from '../../components/auth/WordmarkHeader';
 import { FormScreen, TextField } from '../../components/forms';
 import { ScreenTitle } from '../../components/layout';
 import { Button } from '../../components/ui';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { requestSignInCode } from '../../services/api/auth';
+import { gradients } from '../../styles';
 
 const EMAIL_RULES = {
   required: 'Enter your email.',
@@ -28,12 +30,13 @@ export default function SignInEmailScreen({ navigation }) {
 
   return (
     <FormScreen
-      title=""
+      header={<WordmarkHeader />}
+      backdrop={gradients.playerHeader}
       form={form}
       onSubmit={sendCode}
       submitLabel="Send code"
       confirmDiscard={false}
-      offlineMessage="You're offline. Reconnect to sign in."
+      offlineMessage="Reconnect to sign in."
     >
       <ScreenTitle
         title="What's your email?"

@@ -9,9 +9,7 @@ import { formatCount } from '../../utils/numbers';
 
 export default function PlayerClipsScreen({ route }) {
   const { query, clips, isOwner } = usePlayerClips(route.params.playerId);
-  const summary = isOwner
-    ? `${clips.length} of ${MAX_CLIPS_PER_PLAYER} clips`
-    : formatCount(clips.length, 'clip');
+  const detail = isOwner ? `you can keep up to ${MAX_CLIPS_PER_PLAYER}` : 'newest first';
 
   return (
     <Screen
@@ -27,7 +25,7 @@ export default function PlayerClipsScreen({ route }) {
           ) : (
             <>
               <AppText variant="caption" color="dim">
-                {summary} · newest first
+                {formatCount(clips.length, 'clip')} · {detail}
               </AppText>
               <ClipGrid clips={clips} isOwner={isOwner} />
             </>

@@ -2,11 +2,21 @@ import { Screen } from '../../components/layout';
 import { MemberAvatar } from '../../components/messages/MemberAvatar';
 import { AppText, Button, EmptyState, ListRow, PagedList, RowGroup } from '../../components/ui';
 import { useBlocksQuery, useUnblockUser } from '../../hooks/messages/useBlocks';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { getPagedResults } from '../../hooks/usePagedQuery';
 import { formatDate } from '../../utils/dates';
 
 function BlockRow({ block: { user, created_at: blockedAt } }) {
   const unblockUser = useUnblockUser();
+  const isLargeText = useIsLargeText();
+  const unblockButton = (
+    <Button
+      variant="text"
+      label="Unblock"
+      aria-label={`Unblock ${user.display_name}`}
+      onPress={() => unblockUser(user)}
+    />
+  );
 
   return (
     <RowGroup>
@@ -14,15 +24,9 @@ function BlockRow({ block: { user, created_at: blockedAt } }) {
         leading={<MemberAvatar member={user} />}
         title={user.display_name}
         subtitle={user.recruiter?.school_name ?? `Blocked ${formatDate(blockedAt)}`}
-        action={
-          <Button
-            variant="text"
-            label="Unblock"
-            aria-label={`Unblock ${user.display_name}`}
-            onPress={() => unblockUser(user)}
-          />
-        }
+        action={!isLargeText && unblockButton}
       />
+      {isLargeText && unblockButton}
     </RowGroup>
   );
 }

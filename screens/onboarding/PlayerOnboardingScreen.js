@@ -15,6 +15,7 @@ import { applyServerError } from '../../hooks/useFormSubmit';
 import { checkAge, checkProfile, createPlayer } from '../../services/api/onboarding';
 import { completeOnboarding } from '../../services/onboarding';
 import { endSession } from '../../services/session';
+import { gradients } from '../../styles';
 import { buildGameEntryBody, buildProfileBody, getProfileValues } from '../../utils/profileForm';
 
 function PrivacyFields({ control }) {
@@ -124,6 +125,7 @@ export default function PlayerOnboardingScreen() {
     <FormScreen
       key={stepIndex}
       header={<StepHeader stepIndex={stepIndex} stepCount={steps.length} />}
+      backdrop={gradients.playerHeader}
       form={step.form}
       onSubmit={submitStep}
       submitLabel="Continue"

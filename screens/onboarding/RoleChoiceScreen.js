@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Screen, ScreenHeader, ScreenTitle } from '../../components/layout';
+import { WordmarkHeader } from '../../components/auth/WordmarkHeader';
+import { Screen, ScreenTitle } from '../../components/layout';
 import { RoleCard } from '../../components/onboarding/RoleCard';
-import { AppText, Button, Wordmark } from '../../components/ui';
+import { AppText, Button } from '../../components/ui';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { signOut } from '../../services/session';
 import { gradients, spacing } from '../../styles';
@@ -11,15 +12,7 @@ export default function RoleChoiceScreen({ navigation }) {
   const { email } = useCurrentUser();
 
   return (
-    <Screen
-      header={
-        <ScreenHeader>
-          <View style={styles.wordmark}>
-            <Wordmark />
-          </View>
-        </ScreenHeader>
-      }
-    >
+    <Screen header={<WordmarkHeader />} backdrop={gradients.playerHeader}>
       <ScreenTitle title="What brings you here?" subtitle="You can't switch roles later." />
       <RoleCard
         title="I'm a player"
@@ -56,6 +49,5 @@ export default function RoleChoiceScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  wordmark: { alignItems: 'center' },
   account: { flexGrow: 1, justifyContent: 'flex-end', paddingTop: spacing.sm },
 });

@@ -99,6 +99,7 @@ export default function PlayerProfileScreen({ navigation, route }) {
     <Screen
       header={
         <ScreenHeader
+          scrolledTitle={player?.display_name}
           backgroundColor={player ? gradients.playerHeader[0] : undefined}
           right={player && !isOwnProfile && <ProfileMenu player={player} />}
         />

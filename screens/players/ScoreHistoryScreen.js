@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Screen, ScreenHeader } from '../../components/layout';
 import {
   AppText,
+  Divider,
   EmptyState,
   HeroCard,
   IconButton,
@@ -12,9 +13,11 @@ import {
   PagedList,
   RowGroup,
   Sheet,
+  StatColumns,
 } from '../../components/ui';
 import { useScoreEventsQuery, useScoreSummaryQuery } from '../../hooks/scores/useScoreQueries';
 import { openScreen } from '../../navigation/navigationRef';
+import { BAR_MAX_FONT_SCALE } from '../../styles';
 import { formatDay } from '../../utils/dates';
 import { formatNumber, formatSignedNumber } from '../../utils/numbers';
 
@@ -38,7 +41,12 @@ function PointsRow({ reason, points, date, ...rowProps }) {
             {formatSignedNumber(points)}
           </AppText>
           {date && (
-            <AppText variant="small" color="dim" align="right">
+            <AppText
+              variant="small"
+              color="dim"
+              align="right"
+              maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+            >
               {formatDay(date)}
             </AppText>
           )}
@@ -96,17 +104,29 @@ function ScoringRulesButton({ pointsByReason }) {
 }
 
 function ScoreTotal({ summary }) {
+  const earnedPoints = summary.varsity_score - summary.starting_score;
+  const stats = [
+    { label: 'Starting score', value: formatNumber(summary.starting_score) },
+    {
+      label: 'Earned',
+      value: formatSignedNumber(earnedPoints),
+      color: earnedPoints < 0 ? 'error' : 'success',
+    },
+    { label: 'Matches', value: formatNumber(summary.completed_match_count) },
+  ];
+
   return (
     <HeroCard>
       <View>
-        <AppText variant="overline" color="muted">
+        <AppText variant="overline" color="muted" align="center">
           Varsity Score
         </AppText>
-        <AppText variant="display">{formatNumber(summary.varsity_score)}</AppText>
-        <AppText variant="caption" color="muted">
-          Every player starts at {formatNumber(summary.starting_score)}.
+        <AppText variant="display" align="center">
+          {formatNumber(summary.varsity_score)}
         </AppText>
       </View>
+      <Divider />
+      <StatColumns stats={stats} />
     </HeroCard>
   );
 }

@@ -104,6 +104,14 @@ describe('How you earned it', () => {
     }
   });
 
+  it('sums the points earned since the starting score', async () => {
+    fakeApi.state.scoreSummary = { varsity_score: 1385, starting_score: 1000 };
+
+    await renderApp({ user: buildPlayerUser(), route: 'ScoreHistory' });
+
+    expect(await screen.findByText('+385')).toBeOnTheScreen();
+  });
+
   it("explains the server's scoring rules", async () => {
     await renderApp({ user: buildPlayerUser(), route: 'ScoreHistory' });
 

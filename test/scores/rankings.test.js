@@ -12,6 +12,7 @@ import {
   renderApp,
   restartApp,
   runAction,
+  setFontScale,
   setOffline,
 } from '../support';
 
@@ -34,6 +35,24 @@ describe('rankings', () => {
       'ranked3',
       'ranked7',
     ]);
+  });
+
+  it('lists the first three in order, without a podium, when text is large', async () => {
+    setFontScale(2);
+    await openRankings();
+
+    const tags = await screen.findAllByText(/^ranked[123]$/);
+
+    expect(tags.map((tag) => tag.props.children)).toEqual(['ranked1', 'ranked2', 'ranked3']);
+  });
+
+  it("leaves the player's own row out of the error state", async () => {
+    fakeApi.refuse('GET /rankings');
+    await openRankings();
+
+    await screen.findByRole('button', { name: 'Retry' });
+
+    expect(screen.queryByText(/^You/)).toBeNull();
   });
 
   it('shows when the ranks were computed', async () => {

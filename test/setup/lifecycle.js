@@ -8,6 +8,7 @@ import { resetUserStores } from '../../stores/userStore';
 import { motion } from '../../styles';
 import { fakeApi } from '../fake-api';
 import { fakeSocket, FakeWebSocket } from '../fake-api/socket';
+import { setFontScale } from '../support/textSize';
 
 configure({ asyncUtilTimeout: 10_000 });
 
@@ -33,6 +34,8 @@ beforeEach(() => {
   fakeApi.reset();
   fakeSocket.reset();
   onlineManager.setOnline(true);
+  // React Native's jest preset reports 2.
+  setFontScale(1);
 });
 
 afterEach(async () => {

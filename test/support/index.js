@@ -10,3 +10,4 @@ export * from './actions';
 export * from './clock';
 export * from './renderApp';
 export * from './renderComponent';
+export * from './textSize';
