@@ -7,7 +7,7 @@ half-written ranking, and no writer waits for more than one batch.
 from collections.abc import Sequence
 
 from django.db import connection, transaction
-from django.db.models import CharField, Max, Value
+from django.db.models import CharField, F, Max, Value
 from django.db.models.functions import Cast, Replace
 
 from players.models import PlayerProfile, RankEntry, RankLookupShard, RankSnapshot
@@ -21,8 +21,11 @@ from scores.rank_history import (
     record_ranks,
 )
 
-RANK_ORDERING = ["-varsity_score", "score_reached_at", "user_id"]
-ENTRY_BATCH_SIZE = 4000
+# Negated, because "-varsity_score" makes SQLite read every profile through an index, at random.
+RANK_ORDERING = [-F("varsity_score"), F("score_reached_at"), F("user_id")]
+# Each batch holds the write lock for about 30 ms.
+ENTRY_BATCH_SIZE = 6000
+DELETION_BATCH_SIZE = 12_000
 # bulk_create spends over four times as long building SQL as the database spends storing the rows.
 INSERT_ENTRY_SQL = f"""
     INSERT INTO {RankEntry._meta.db_table}
@@ -68,7 +71,7 @@ def delete_old_snapshots() -> None:
     old_snapshots.update(is_published=False)
     for snapshot in old_snapshots:
         last_rank = snapshot.entries.aggregate(rank=Max("national_rank", default=0))["rank"]
-        for ranks in iterate_batches(range(1, last_rank + 1), ENTRY_BATCH_SIZE):
+        for ranks in iterate_batches(range(1, last_rank + 1), DELETION_BATCH_SIZE):
             snapshot.entries.filter(national_rank__lte=ranks[-1]).delete()
         snapshot.delete()
 

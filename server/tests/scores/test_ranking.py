@@ -82,6 +82,7 @@ def test_interrupted_run_leaves_the_current_ranks_in_place(monkeypatch):
 
 def test_only_two_snapshots_are_kept(monkeypatch):
     monkeypatch.setattr(ranking, "ENTRY_BATCH_SIZE", 2)
+    monkeypatch.setattr(ranking, "DELETION_BATCH_SIZE", 2)
     RankablePlayerFactory.create_batch(3)
 
     for _ in range(4):
