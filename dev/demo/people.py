@@ -7,6 +7,7 @@ from accounts.models import Role
 from demo import vocabulary
 from demo.world import ACCOUNT_EMAILS, World
 from games.models import TIER_COUNT, Game
+from players.entry_copies import build_entry_copies
 from players.gamer_tags import build_gamer_tag_key
 from players.models import GameEntry, PlayerProfile, Visibility
 from players.search_terms import index_player_names
@@ -58,11 +59,14 @@ def create_game_entry(
         "stats": generate_stats(world, game, rank_tier),
         "updated_at": world.pick_past_time(1, 30),
     }
+    # Matches may have changed the score since player was loaded.
+    player.refresh_from_db()
     GameEntry.objects.create(
         id=world.generate_id(),
         player=player,
         game=game,
         rank_tier=rank_tier,
+        **build_entry_copies(player),
         **(generated_fields | fields),
     )
 

@@ -6,7 +6,7 @@ from decimal import Decimal
 from demo.people import get_senior_grad_year
 from demo.world import World
 from players.models import GameEntry, PlayerProfile, SchoolFollow
-from players.services import save_game_entry
+from players.services import mark_player_changed, save_game_entry
 from recruiting.match_notices import send_new_match_notice
 from recruiting.match_tracking import refresh_new_matches
 from recruiting.models import Opening, ProfileView, SavedPlayer, Stage
@@ -61,8 +61,7 @@ def create_pipeline(world: World, players: list[PlayerProfile]) -> None:
             created_at=world.now - timedelta(days=2 * index + 1),
         )
         if stage == Stage.COMMITTED:
-            committed_player = PlayerProfile.objects.filter(pk=player.pk)
-            committed_player.update(committed_school=world.recruiter.school)
+            mark_player_changed(player.pk, committed_school=world.recruiter.school)
 
 
 def create_interest(world: World) -> None:

@@ -6,7 +6,7 @@ from functools import cache
 from typing import Any
 
 from django.core import signing
-from django.db.models import Q, QuerySet
+from django.db.models import Model, Q, QuerySet
 from drf_spectacular.utils import inline_serializer
 from rest_framework import serializers
 
@@ -49,9 +49,17 @@ def build_page_serializer(serializer_class: type[serializers.BaseSerializer[Any]
     )
 
 
-def get_cursor_signer(queryset: QuerySet[Any, Any], ordering: Sequence[str]) -> signing.Signer:
+def get_cursor_signer(model: type[Model], ordering: Sequence[str]) -> signing.Signer:
     # The salt makes a cursor from one list invalid in every other list.
-    return signing.Signer(salt=f"cursor:{queryset.model._meta.label}:{','.join(ordering)}")
+    return signing.Signer(salt=f"cursor:{model._meta.label}:{','.join(ordering)}")
+
+
+def read_cursor(cursor: str, model: type[Model], ordering: Sequence[str]) -> list[str]:
+    """Return the sort key of the row that cursor follows."""
+    try:
+        return list(get_cursor_signer(model, ordering).unsign_object(cursor))
+    except signing.BadSignature:
+        raise InvalidFieldError("cursor", "This list is out of date. Refresh it.") from None
 
 
 def get_sort_key(row: Any, ordering: Sequence[str]) -> list[str]:
@@ -81,13 +89,11 @@ def paginate(queryset: QuerySet[Any, Any], ordering: Sequence[str], query: dict[
     ordering names non-null columns or annotations that are unique together. query is the
     validated data of a PageQuerySerializer.
     """
-    signer = get_cursor_signer(queryset, ordering)
+    signer = get_cursor_signer(queryset.model, ordering)
     ranges = [Q()]
     if "cursor" in query:
-        try:
-            ranges = build_ranges_after(signer.unsign_object(query["cursor"]), ordering)
-        except signing.BadSignature:
-            raise InvalidFieldError("cursor", "This list is out of date. Refresh it.") from None
+        sort_key = read_cursor(query["cursor"], queryset.model, ordering)
+        ranges = build_ranges_after(sort_key, ordering)
 
     limit = query["limit"]
     rows: list[Any] = []

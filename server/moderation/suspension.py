@@ -2,14 +2,13 @@ from uuid import UUID
 
 from django.db import transaction
 from django.shortcuts import get_object_or_404
-from django.utils import timezone
 
 from accounts.models import Role, User, UserStatus
 from accounts.sessions import end_all_sessions
 from audit.services import record_organizer_action
 from core.errors import ConflictError
 from notifications.services import delete_notifications_naming
-from players.models import PlayerProfile
+from players.services import mark_player_changed
 from tournaments.services.entrants import remove_player_from_tournaments
 
 
@@ -23,7 +22,7 @@ def deactivate_user(user: User, status: UserStatus) -> None:
     remove_player_from_tournaments(user.id)
     user.status = status
     user.save(update_fields=["status"])
-    PlayerProfile.objects.filter(user=user).update(is_active=False)
+    mark_player_changed(user.id, is_active=False)
     delete_notifications_naming(user)
     end_all_sessions(user)
 
@@ -57,7 +56,7 @@ def reinstate_user(organizer: User, user_id: UUID) -> None:
     user.status = UserStatus.ACTIVE
     user.suspension_reason = ""
     user.save(update_fields=["status", "suspension_reason"])
-    PlayerProfile.objects.filter(user=user).update(is_active=True, changed_at=timezone.now())
+    mark_player_changed(user.id, is_active=True)
     record_organizer_action(
         organizer, "user.reinstate", user.id, "Reinstated an account", subject_user_id=user.id
     )

@@ -6,6 +6,7 @@ from django.db import transaction
 from django.db.models import QuerySet
 from django.utils import timezone
 
+from players.entry_copies import update_entry_copies
 from players.models import PlayerProfile, ScoreEvent, ScoreReason
 
 POINTS_BY_REASON = {
@@ -33,6 +34,7 @@ def append_event(event: ScoreEvent) -> None:
         player.score_reached_at = event.created_at
         player.changed_at = timezone.now()
         player.save(update_fields=["varsity_score", "score_reached_at", "changed_at"])
+        update_entry_copies(player)
 
 
 def award_points(

@@ -20,6 +20,19 @@ SEARCH_INDEX_FIELDS = [
     "visibility",
     "is_active",
     "committed_school",
+    "name_words",
+]
+ENTRY_INDEX_FIELDS = [
+    "-player_varsity_score",
+    "player",
+    "rank_tier",
+    "role",
+    "player_grad_year",
+    "player_gpa",
+    "player_visibility",
+    "player_is_active",
+    "player_committed_school_id",
+    "player_name_words",
 ]
 
 
@@ -50,6 +63,8 @@ class PlayerProfile(models.Model):
     changed_at = models.DateTimeField(default=timezone.now, db_index=True)
 
     # Copies of facts from other tables, so that lists need no join.
+    # The player's search terms, each after a space. players.search_terms writes it.
+    name_words = models.TextField(default="")
     is_active = models.BooleanField(default=True)
     ready_clip_count = models.PositiveSmallIntegerField(default=0)
     completed_match_count = models.PositiveIntegerField(default=0)
@@ -104,6 +119,17 @@ class GameEntry(UuidModel):
     stats = models.JSONField(default=dict)
     updated_at = models.DateTimeField(default=timezone.now)
 
+    # Copies of the profile's columns, so that a search in one game filters and sorts in one index.
+    # players.entry_copies writes them.
+    player_varsity_score = models.PositiveIntegerField()
+    player_grad_year = models.PositiveSmallIntegerField()
+    player_state = models.CharField(max_length=2)
+    player_gpa = models.DecimalField(max_digits=3, decimal_places=2, null=True)
+    player_visibility = models.CharField(max_length=16)
+    player_is_active = models.BooleanField()
+    player_committed_school_id = models.UUIDField(null=True)
+    player_name_words = models.TextField()
+
     class Meta:
         constraints = [
             models.UniqueConstraint(fields=["player", "game"], name="one_entry_per_game"),
@@ -112,7 +138,13 @@ class GameEntry(UuidModel):
             ),
         ]
         indexes = [
-            models.Index(fields=["game", "rank_tier", "role", "player"], name="entry_by_game_tier"),
+            models.Index(
+                fields=["game", *ENTRY_INDEX_FIELDS, "player_state"], name="entry_by_score"
+            ),
+            models.Index(
+                fields=["game", "player_state", *ENTRY_INDEX_FIELDS],
+                name="entry_by_state_and_score",
+            ),
         ]
 
 

@@ -4,16 +4,17 @@ import math
 from collections.abc import Mapping
 from typing import Any
 
-from django.db.models import Exists, OuterRef, Q, QuerySet
+from django.db.models import Exists, F, OuterRef, Q, QuerySet
 from rest_framework import serializers
 
 from accounts.models import User
 from core.errors import ForbiddenError
 from core.fields import StateField
+from players.entry_copies import COPY_PREFIX
 from players.fields import GpaField, RankTierField
 from players.models import GameEntry, PlayerProfile, SchoolFollow
-from players.search_terms import find_terms_starting_with, split_query
-from players.selectors import get_visible_players
+from players.search_terms import split_query
+from players.selectors import build_visibility_condition, get_visible_players
 from schools.permissions import is_verified_recruiter
 
 SEARCH_ORDERING = ["-varsity_score", "user_id"]
@@ -76,21 +77,35 @@ def build_lookups(criteria: Mapping[str, Any], lookup_by_name: dict[str, str]) -
     }
 
 
+def list_query_words(criteria: Mapping[str, Any]) -> list[str]:
+    name_query = criteria.get("q")
+    # A query without letters or digits stays as it is, and matches no name.
+    return (split_query(name_query) or [name_query]) if name_query else []
+
+
+def build_profile_condition(criteria: Mapping[str, Any], *, prefix: str = "") -> Q:
+    """Return the condition on the profile's columns, or with prefix on an entry's copies."""
+    lookups = list(build_lookups(criteria, LOOKUP_BY_PROFILE_CRITERION).items())
+    lookups += [("name_words__contains", f" {word}") for word in list_query_words(criteria)]
+    if not criteria.get("include_committed"):
+        lookups.append(("committed_school_id", None))
+    return Q(*((f"{prefix}{lookup}", value) for lookup, value in lookups))
+
+
+def get_school_follows(viewer: User) -> QuerySet[SchoolFollow]:
+    if not is_verified_recruiter(viewer):
+        raise ForbiddenError("Only verified recruiters can see who follows their school.")
+    return SchoolFollow.objects.filter(school_id=viewer.recruiter_profile.school_id)
+
+
 def list_required_rows(viewer: User, criteria: Mapping[str, Any]) -> list[QuerySet[Any]]:
     """Return querysets of related rows. A matching player has at least one row in each."""
     required_rows: list[QuerySet[Any]] = []
     # One queryset, so that the tier and the role come from the same game.
     if entry_lookups := build_lookups(criteria, LOOKUP_BY_ENTRY_CRITERION):
         required_rows.append(GameEntry.objects.filter(**entry_lookups))
-    if name_query := criteria.get("q"):
-        # A query without letters or digits stays as it is, and matches no term.
-        words = split_query(name_query) or [name_query]
-        required_rows += map(find_terms_starting_with, words)
     if criteria.get("interested"):
-        if not is_verified_recruiter(viewer):
-            raise ForbiddenError("Only verified recruiters can see who follows their school.")
-        school_id = viewer.recruiter_profile.school_id
-        required_rows.append(SchoolFollow.objects.filter(school_id=school_id))
+        required_rows.append(get_school_follows(viewer))
     return required_rows
 
 
@@ -109,13 +124,10 @@ def build_search_condition(
     viewer: User, criteria: Mapping[str, Any], row_limit: int | None = None
 ) -> Q:
     """Return the condition "meets criteria". It does not check that viewer may see the player."""
-    lookups = build_lookups(criteria, LOOKUP_BY_PROFILE_CRITERION)
-    if not criteria.get("include_committed"):
-        lookups["committed_school"] = None
     conditions = [
         build_row_condition(rows, row_limit) for rows in list_required_rows(viewer, criteria)
     ]
-    return Q(*conditions, **lookups)
+    return Q(build_profile_condition(criteria), *conditions)
 
 
 def filter_players(
@@ -128,3 +140,15 @@ def filter_players(
     chooses the plan. The players are the same either way.
     """
     return get_visible_players(viewer).filter(build_search_condition(viewer, criteria, row_limit))
+
+
+def filter_game_entries(viewer: User, criteria: Mapping[str, Any]) -> QuerySet[GameEntry]:
+    """Return one entry for each player of filter_players. criteria must have a game_id."""
+    entries = GameEntry.objects.alias(player_user_id=F("player_id")).filter(
+        build_visibility_condition(viewer, prefix=COPY_PREFIX),
+        build_profile_condition(criteria, prefix=COPY_PREFIX),
+        **build_lookups(criteria, LOOKUP_BY_ENTRY_CRITERION),
+    )
+    if criteria.get("interested"):
+        return entries.filter(player__in=get_school_follows(viewer).values("player_id"))
+    return entries

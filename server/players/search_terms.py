@@ -10,6 +10,8 @@ from core.text import normalize_search_text
 from players.models import MAX_SEARCH_TERM_LENGTH, PlayerProfile, SearchTerm
 
 MAX_QUERY_WORD_COUNT = 4
+# Transliteration can multiply a name's length, and PostgreSQL limits an index row to 2,704 bytes.
+MAX_NAME_WORDS_LENGTH = 2000
 # Splits "xX_NovaStrike99" into x, X, Nova, Strike and 99.
 WORD_PART_PATTERN = re.compile(r"[A-Z]?[a-z]+|[A-Z]+(?![a-z])|[0-9]+")
 
@@ -29,14 +31,18 @@ def build_search_terms(player: PlayerProfile) -> set[str]:
     return set(split_words(" ".join([text, unbroken_tag, *word_parts])))
 
 
+def build_name_words(terms: set[str]) -> str:
+    return "".join(f" {term}" for term in sorted(terms))[:MAX_NAME_WORDS_LENGTH]
+
+
 def index_player_names(players: Sequence[PlayerProfile]) -> None:
-    """Replace the search terms of players. Call after writing display_name or gamer_tag."""
+    """Write name_words and the search terms. Call after writing display_name or gamer_tag."""
     SearchTerm.objects.filter(player__in=players).delete()
-    SearchTerm.objects.bulk_create(
-        SearchTerm(player=player, term=term)
-        for player in players
-        for term in build_search_terms(player)
-    )
+    for player in players:
+        terms = build_search_terms(player)
+        SearchTerm.objects.bulk_create(SearchTerm(player=player, term=term) for term in terms)
+        player.name_words = build_name_words(terms)
+        player.save(update_fields=["name_words"])
 
 
 def find_terms_starting_with(prefix: str) -> QuerySet[SearchTerm]:

@@ -13,6 +13,7 @@ from core.errors import ConflictError, ForbiddenError, InvalidFieldError, NotFou
 from games.models import Game
 from notifications.models import NotificationKind
 from notifications.services import NotificationDraft, send_notifications
+from players.entry_copies import build_entry_copies, update_entry_copies
 from players.gamer_tags import build_gamer_tag_key
 from players.ledger import grant_profile_bonus_if_earned, lock_player
 from players.models import GameEntry, PlayerProfile
@@ -70,7 +71,9 @@ def create_player(
     complete_onboarding(user, Role.PLAYER)
     player = PlayerProfile(user=user, **profile_fields)
     save_profile(player)
-    GameEntry.objects.bulk_create(GameEntry(player=player, **entry) for entry in game_entries)
+    GameEntry.objects.bulk_create(
+        GameEntry(player=player, **entry, **build_entry_copies(player)) for entry in game_entries
+    )
     return player
 
 
@@ -85,20 +88,27 @@ def update_profile(player_id: UUID, changes: dict[str, Any]) -> None:
     for field_name, value in changes.items():
         setattr(player, field_name, value)
     save_profile(player)
+    update_entry_copies(player)
     grant_profile_bonus_if_earned(player_id)
 
 
+@transaction.atomic
 def mark_player_changed(player_id: UUID, **changes: Any) -> None:
     """Write changes and changed_at. This locks the player's row until the transaction ends."""
-    PlayerProfile.objects.filter(user_id=player_id).update(changed_at=timezone.now(), **changes)
+    players = PlayerProfile.objects.filter(user_id=player_id)
+    if players.update(changed_at=timezone.now(), **changes) and changes:
+        update_entry_copies(players.get())
 
 
 @transaction.atomic
 def save_game_entry(player_id: UUID, game: Game, **entry_fields: Any) -> None:
     """Create or replace the player's entry for game."""
     mark_player_changed(player_id)
+    copies = build_entry_copies(lock_player(player_id))
     GameEntry.objects.update_or_create(
-        player_id=player_id, game=game, defaults={**entry_fields, "updated_at": timezone.now()}
+        player_id=player_id,
+        game=game,
+        defaults={**entry_fields, **copies, "updated_at": timezone.now()},
     )
     grant_profile_bonus_if_earned(player_id)
 

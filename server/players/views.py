@@ -9,12 +9,13 @@ from accounts.models import User
 from accounts.permissions import IsNotOnboarded, IsOrganizer, IsPlayer
 from accounts.serializers import CurrentUserSerializer
 from core.errors import ForbiddenError
-from core.pagination import build_page_serializer, paginate
+from core.pagination import build_page_serializer
 from core.validation import validate_data, validate_query
 from players import services
-from players.cards import PlayerCardSerializer, complete_cards, select_card_columns
+from players.cards import PlayerCardSerializer
 from players.profiles import get_profiles
-from players.search import SEARCH_ORDERING, SearchCriteriaSerializer, filter_players
+from players.search import SearchCriteriaSerializer
+from players.search_results import count_search_results, get_search_page
 from players.selectors import get_visible_player
 from players.serializers import (
     BirthDateSerializer,
@@ -26,8 +27,6 @@ from players.serializers import (
     SearchCountSerializer,
     SearchQuerySerializer,
 )
-
-MAX_SEARCH_COUNT = 1000
 
 
 def render_profile(viewer: User, player_id: UUID) -> Response:
@@ -53,10 +52,7 @@ class PlayerListView(SignedInView):
     )
     def get(self, request: Request) -> Response:
         query = validate_query(SearchQuerySerializer, request)
-        players = filter_players(self.viewer, query, row_limit=query["limit"])
-        page = paginate(select_card_columns(players), SEARCH_ORDERING, query)
-        cards = complete_cards(self.viewer, page.rows)
-        return Response({"results": cards, "next": page.next_cursor})
+        return Response(get_search_page(self.viewer, query))
 
     @extend_schema(request=NewPlayerSerializer, responses={201: CurrentUserSerializer})
     def post(self, request: Request) -> Response:
@@ -95,11 +91,7 @@ class PlayerCountView(SignedInView):
     @extend_schema(parameters=[SearchCriteriaSerializer], responses=SearchCountSerializer)
     def get(self, request: Request) -> Response:
         criteria = validate_query(SearchCriteriaSerializer, request)
-        players = filter_players(self.viewer, criteria, row_limit=MAX_SEARCH_COUNT)
-        count = players.values("pk")[: MAX_SEARCH_COUNT + 1].count()
-        return Response(
-            {"count": min(count, MAX_SEARCH_COUNT), "is_capped": count > MAX_SEARCH_COUNT}
-        )
+        return Response(count_search_results(self.viewer, criteria))
 
 
 class PlayerDetailView(SignedInView):

@@ -2,6 +2,7 @@ import factory
 from django.utils import timezone
 
 from accounts.models import Role, User
+from players.entry_copies import build_entry_copies
 from players.gamer_tags import build_gamer_tag_key
 from players.models import GameEntry, PlayerProfile, Visibility
 from players.search_terms import index_player_names
@@ -39,6 +40,10 @@ class GameEntryFactory(factory.django.DjangoModelFactory):
     player = factory.SubFactory(PlayerFactory)
     game = factory.SubFactory(GameFactory)
     rank_tier = 5
+
+    @classmethod
+    def _adjust_kwargs(cls, **kwargs):
+        return kwargs | build_entry_copies(kwargs["player"])
 
 
 def build_new_player_body(**overrides):

@@ -1,6 +1,6 @@
 import pytest
 
-from players import search, views
+from players import search, search_results
 from players.cards import build_player_cards
 from players.models import SchoolFollow
 from schools.models import RecruiterStatus
@@ -17,10 +17,11 @@ def recruiter():
     return RecruiterFactory()
 
 
-@pytest.fixture(params=[0, search.EXPECTED_PLAYER_COUNT], ids=["index_scan", "sort"])
+@pytest.fixture(params=[0, search.EXPECTED_PLAYER_COUNT], ids=["index_scan", "lookups"])
 def search_tags(request, monkeypatch, recruiter):
     """Searches as recruiter, once with each query plan, and returns the gamer tags found."""
     monkeypatch.setattr(search, "EXPECTED_PLAYER_COUNT", request.param)
+    monkeypatch.setattr(search_results, "EXPECTED_PLAYER_COUNT", request.param)
     client = create_client(recruiter)
     return lambda **query: [
         card["gamer_tag"] for card in client.get("/players", query).data["results"]
@@ -78,9 +79,16 @@ def test_query_matches_a_name_in_another_script(search_tags):
     assert search_tags(q="李") == ["match"]
 
 
-@pytest.mark.parametrize("query", ["%", "_", "'"])
-def test_punctuation_matches_nobody(search_tags, query):
-    PlayerFactory()
+def test_name_with_a_long_transliteration_can_be_saved_and_found(search_tags):
+    emoji = [chr(code_point) for code_point in range(0x1F600, 0x1F640)]
+    PlayerFactory(display_name="".join(emoji[:40]), gamer_tag="".join(emoji[40:]))
+
+    assert len(search_tags(q=emoji[0])) == 1
+
+
+@pytest.mark.parametrize("query", ["%", "_", "'", "layer"])
+def test_punctuation_or_the_middle_of_a_word_matches_nobody(search_tags, query):
+    PlayerFactory(display_name="Player")
 
     assert search_tags(q=query) == []
 
@@ -128,7 +136,7 @@ def test_list_and_count_apply_visibility(status, expected_count):
 
 
 def test_count_is_capped(recruiter, monkeypatch):
-    monkeypatch.setattr(views, "MAX_SEARCH_COUNT", 2)
+    monkeypatch.setattr(search_results, "MAX_SEARCH_COUNT", 2)
     PlayerFactory.create_batch(3)
 
     assert create_client(recruiter).get("/players/count").data == {"count": 2, "is_capped": True}
@@ -163,6 +171,34 @@ def test_paging_5000_players_tied_at_1000_returns_each_once(recruiter):
         cursor = page["next"]
 
     assert sorted(player_ids) == sorted(player.pk for player in players)
+
+
+@pytest.mark.parametrize("has_game", [False, True])
+def test_paging_keeps_to_the_score_range(recruiter, has_game):
+    game = GameFactory()
+    for score in [1200, 1100, 1100, 1050, 990]:
+        GameEntryFactory(game=game, player__varsity_score=score)
+    query = {"min_score": 1000, "max_score": 1100, "game_id": game.id if has_game else ""}
+    client = create_client(recruiter)
+
+    scores, cursor = [], ""
+    while cursor is not None:
+        page = client.get("/players", {**query, "limit": 1, "cursor": cursor}).data
+        scores += [card["varsity_score"] for card in page["results"]]
+        cursor = page["next"]
+
+    assert scores == [1100, 1100, 1050]
+
+
+def test_max_score_applies_to_a_cursor_above_it(recruiter):
+    for score in [1300, 1200, 1000]:
+        PlayerFactory(varsity_score=score)
+    client = create_client(recruiter)
+    cursor = client.get("/players", {"limit": 1}).data["next"]
+
+    page = client.get("/players", {"max_score": 1100, "cursor": cursor}).data
+
+    assert [card["varsity_score"] for card in page["results"]] == [1000]
 
 
 def test_cards_leave_out_players_whom_the_viewer_may_not_see():
