@@ -5,6 +5,7 @@ half-written ranking, and no writer waits for more than one batch.
 """
 
 from collections.abc import Sequence
+from typing import Any
 
 from django.db import connection, transaction
 from django.db.models import CharField, F, Max, Value
@@ -22,7 +23,7 @@ from scores.rank_history import (
 )
 
 # Negated, because "-varsity_score" makes SQLite read every profile through an index, at random.
-RANK_ORDERING = [-F("varsity_score"), F("score_reached_at"), F("user_id")]
+RANK_ORDERING: list[Any] = [-F("varsity_score"), "score_reached_at", "user_id"]
 # Each batch holds the write lock for about 30 ms.
 ENTRY_BATCH_SIZE = 6000
 DELETION_BATCH_SIZE = 12_000
