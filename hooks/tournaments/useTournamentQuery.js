@@ -4,7 +4,7 @@ import { fetchTournament } from '../../services/api/tournaments';
 import { isUpcoming } from '../../utils/tournaments';
 import { tournamentKeys } from './queryKeys';
 
-// No event announces a registration, or the time passing `reg_closes` or `check_in_opens`.
+// No event announces the time passing `reg_closes` or `check_in_opens`.
 const UPCOMING_POLL_INTERVAL_MS = 30_000;
 
 export function useTournamentQuery(tournamentId) {

@@ -6,6 +6,8 @@ import { useCurrentUser } from '../useCurrentUser';
 import { matchKeys, tournamentKeys } from './queryKeys';
 
 const TOURNAMENT_NOTIFICATION_KINDS = ['tournament', 'match'];
+// Up to this count, a new entrant changes the players that the detail screen previews.
+const MAX_PREVIEWED_ENTRANT_COUNT = 5;
 
 function applyToBracket(tournamentId, match) {
   const queryKey = tournamentKeys.bracket(tournamentId);
@@ -37,6 +39,22 @@ function refetchTournament(tournamentId) {
   restartQueries(matchKeys.details);
 }
 
+/** Each registration reaches every viewer, so most of them take its counts without a request. */
+function applyEntrantCounts(frame, user) {
+  const { tournament_id: tournamentId, state, registered_count, checked_in_count } = frame;
+  const queryKey = tournamentKeys.detail(tournamentId);
+  const cached = queryClient.getQueryData(queryKey);
+  const isPreviewAffected = registered_count <= MAX_PREVIEWED_ENTRANT_COUNT;
+
+  if (user.role === 'organizer' || cached?.state !== state || isPreviewAffected) {
+    restartQueries(queryKey);
+  } else {
+    queryClient.setQueryData(queryKey, { ...cached, registered_count, checked_in_count });
+    queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
+  }
+  queryClient.invalidateQueries({ queryKey: tournamentKeys.lists, refetchType: 'none' });
+}
+
 /** Refetches what a result changes for its player: next match, history and Varsity Score. */
 function refetchOwnProgress() {
   restartQueries(matchKeys.upcoming);
@@ -58,6 +76,8 @@ export function useTournamentSync() {
     refetchMatchDetail(match);
     if (getPlayerSide(match, user.id)) refetchOwnProgress();
   });
+
+  useSocketEvent('entrants.changed', (frame) => applyEntrantCounts(frame, user));
 
   useSocketEvent('bracket.changed', (frame) => {
     refetchTournament(frame.tournament_id);

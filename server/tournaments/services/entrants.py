@@ -13,7 +13,7 @@ from tournaments.choices import (
     RegistrationStatus,
     TournamentState,
 )
-from tournaments.events import publish_bracket_changed
+from tournaments.events import publish_bracket_changed, publish_entrant_counts
 from tournaments.lifecycle import lock_tournament, require_state
 from tournaments.models import Registration, Tournament
 from tournaments.notices import notify_players
@@ -36,6 +36,7 @@ def remove_entrant(organizer: User, tournament_id: UUID, player_id: UUID) -> Non
     registration.status = RegistrationStatus.WITHDRAWN
     registration.is_disqualified = True
     registration.save()
+    publish_entrant_counts(tournament)
     notify_players(
         tournament, [player_id], f"You're out of {tournament.name}", "An organizer removed you."
     )
@@ -106,6 +107,7 @@ def remove_player_from_tournaments(player_id: UUID) -> None:
         registration = registrations.filter(tournament=tournament)
         if tournament.state in UPCOMING_STATES:
             registration.update(status=RegistrationStatus.WITHDRAWN)
+            publish_entrant_counts(tournament)
         elif tournament.state == TournamentState.LIVE:
             registration.update(is_disqualified=True)
             plans.append(plan_bracket(tournament))

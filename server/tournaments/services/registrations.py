@@ -15,6 +15,7 @@ from tournaments.choices import (
     RegistrationStatus,
     TournamentState,
 )
+from tournaments.events import publish_entrant_counts
 from tournaments.lifecycle import close_if_full, lock_published_tournament, require_state
 from tournaments.models import CHECK_IN_WINDOW, Registration, Tournament
 
@@ -47,6 +48,7 @@ def register_player(player: User, tournament_id: UUID) -> None:
     registration.registered_at = timezone.now()
     registration.save()
     close_if_full(tournament)
+    publish_entrant_counts(tournament)
 
 
 @transaction.atomic
@@ -54,6 +56,7 @@ def withdraw_player(player: User, tournament_id: UUID) -> None:
     tournament = lock_published_tournament(tournament_id)
     require_state(tournament, [TournamentState.OPEN])
     tournament.registrations.filter(player=player).update(status=RegistrationStatus.WITHDRAWN)
+    publish_entrant_counts(tournament)
 
 
 @transaction.atomic
@@ -68,6 +71,7 @@ def check_in_player(player: User, tournament_id: UUID) -> None:
     registrations = tournament.registrations.exclude_withdrawn().filter(player=player)
     if not registrations.update(status=RegistrationStatus.CHECKED_IN):
         raise ConflictError("You aren't registered for this tournament.", code="not_registered")
+    publish_entrant_counts(tournament)
 
 
 @transaction.atomic

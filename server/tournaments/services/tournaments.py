@@ -10,7 +10,7 @@ from accounts.models import User
 from audit.services import record_organizer_action
 from core.errors import InvalidFieldError
 from tournaments.choices import UNFINISHED_STATES, TournamentState
-from tournaments.events import publish_bracket_changed
+from tournaments.events import publish_bracket_changed, publish_entrant_counts
 from tournaments.lifecycle import (
     STATE_DESCRIPTIONS,
     change_state,
@@ -90,6 +90,7 @@ def update_tournament(organizer: User, tournament_id: UUID, **fields: Any) -> No
     if is_extended and tournament.state == TournamentState.CLOSED:
         reopen_registration(tournament, entrant_count)
     close_if_full(tournament)
+    publish_bracket_changed(tournament.id)
     record_organizer_action(
         organizer, "tournament.update", tournament.id, f"Edited {tournament.name}"
     )
@@ -101,6 +102,7 @@ def close_registration(organizer: User, tournament_id: UUID) -> None:
     if tournament.state == TournamentState.CLOSED:
         return
     change_state(tournament, TournamentState.CLOSED)
+    publish_entrant_counts(tournament)
     record_organizer_action(
         organizer, "tournament.close", tournament.id, f"Closed registration for {tournament.name}"
     )
