@@ -4,9 +4,10 @@ import { useGamesQuery } from '../../hooks/useGamesQuery';
 import { Screen } from '../layout';
 import { EmptyState, hasDisplayableData, QueryFallback } from '../ui';
 
-/** Renders `children({ school, games })` once the viewer's school is loaded and editable. */
-export function OwnSchoolLoader({ title, children }) {
-  const schoolQuery = useSchoolQuery(useCurrentUser().recruiter.school.id);
+/** Renders `children({ school, games })` once `schoolId`, or the viewer's own, is editable. */
+export function EditableSchoolLoader({ title, schoolId, children }) {
+  const { recruiter } = useCurrentUser();
+  const schoolQuery = useSchoolQuery(schoolId ?? recruiter?.school.id);
   const gamesQuery = useGamesQuery();
   const missingQuery = [schoolQuery, gamesQuery].find((query) => !hasDisplayableData(query));
 

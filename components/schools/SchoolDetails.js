@@ -5,6 +5,7 @@ import { OpeningCard } from './OpeningCard';
 import { OwnOpeningsSection } from './OwnOpeningsSection';
 import { RecruiterRows } from './RecruiterRows';
 import { ScholarshipCard } from './ScholarshipCard';
+import { SchoolListingRow } from './SchoolListingRow';
 
 /** The body of a school's profile. */
 export function SchoolDetails({ school, viewer }) {
@@ -15,8 +16,8 @@ export function SchoolDetails({ school, viewer }) {
       {!school.verified && (
         <Notice
           tone="warning"
-          title="Not verified yet"
-          message="Players can't see this school until FirstPick verifies it."
+          title={school.is_unlisted ? 'Unlisted' : 'Not verified yet'}
+          message={`Players can't see this school until FirstPick ${school.is_unlisted ? 'lists it again' : 'verifies it'}.`}
         />
       )}
       {isOwnSchool && !school.can_edit && (
@@ -53,7 +54,7 @@ export function SchoolDetails({ school, viewer }) {
         </Section>
       )}
 
-      {school.can_edit ? (
+      {isOwnSchool && school.can_edit ? (
         <OwnOpeningsSection openings={school.openings} />
       ) : (
         school.openings.map((opening) => <OpeningCard key={opening.id} opening={opening} />)
@@ -68,6 +69,7 @@ export function SchoolDetails({ school, viewer }) {
       {viewer.role === 'player' && (
         <CommitmentSection school={school} isCommitted={school.is_committed} />
       )}
+      {viewer.role === 'organizer' && <SchoolListingRow school={school} />}
     </>
   );
 }

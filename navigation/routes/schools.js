@@ -17,7 +17,7 @@ export const schoolsRoutes = [
   },
   {
     name: 'EditSchool',
-    roles: ['recruiter'],
+    roles: ['recruiter', 'organizer'],
     path: 'my-school/edit',
     getComponent: () => require('../../screens/schools/EditSchoolScreen').default,
   },

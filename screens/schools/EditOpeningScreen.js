@@ -3,7 +3,7 @@ import { useForm, useWatch } from 'react-hook-form';
 
 import { ChoiceField, FormScreen, SelectField, TextField } from '../../components/forms';
 import { Screen } from '../../components/layout';
-import { OwnSchoolLoader } from '../../components/schools/OwnSchoolLoader';
+import { EditableSchoolLoader } from '../../components/schools/EditableSchoolLoader';
 import { AppText, Button, EmptyState } from '../../components/ui';
 import { useSchoolMutation } from '../../hooks/schools/useSchoolMutation';
 import { useConfirm } from '../../hooks/useConfirm';
@@ -157,8 +157,8 @@ export default function EditOpeningScreen({ route }) {
   const openingId = route.params?.openingId;
   const title = openingId ? 'Edit opening' : 'New opening';
   return (
-    <OwnSchoolLoader title={title}>
+    <EditableSchoolLoader title={title}>
       {(props) => <OpeningForm title={title} openingId={openingId} {...props} />}
-    </OwnSchoolLoader>
+    </EditableSchoolLoader>
   );
 }

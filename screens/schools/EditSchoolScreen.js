@@ -1,21 +1,65 @@
 import { useForm } from 'react-hook-form';
 
-import { ChoiceField, FormScreen, SwitchField, TextField } from '../../components/forms';
+import {
+  ChoiceField,
+  FormScreen,
+  SelectField,
+  SwitchField,
+  TextField,
+} from '../../components/forms';
 import { LogoField } from '../../components/schools/LogoField';
-import { OwnSchoolLoader } from '../../components/schools/OwnSchoolLoader';
+import { EditableSchoolLoader } from '../../components/schools/EditableSchoolLoader';
 import { ListRow, RowGroup } from '../../components/ui';
-import { getStateName } from '../../constants/states';
+import { getStateName, STATE_OPTIONS } from '../../constants/states';
 import { useSchoolMutation } from '../../hooks/schools/useSchoolMutation';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { updateSchool } from '../../services/api/schools';
 import { showToast } from '../../stores/toast';
 import { getGameOptions } from '../../utils/players';
 
 const TITLE = 'Edit school';
 
+/** Only an Organizer changes the name and state. */
+function IdentityFields({ school, control }) {
+  if (useCurrentUser().role === 'organizer') {
+    return (
+      <>
+        <TextField
+          control={control}
+          name="name"
+          label="Name"
+          maxLength={120}
+          autoCapitalize="words"
+          rules={{ required: "Enter the school's full name." }}
+        />
+        <SelectField control={control} name="state" label="State" options={STATE_OPTIONS} />
+      </>
+    );
+  }
+  return (
+    <RowGroup>
+      <ListRow
+        icon="check-decagram"
+        iconColor="teal"
+        title={`${school.name} · ${getStateName(school.state)}`}
+        subtitle="Verified by FirstPick. Contact support to change the name or state."
+      />
+    </RowGroup>
+  );
+}
+
 function SchoolForm({ school, games, onSaved }) {
-  const { city, offers_scholarship, scholarship_note, looking_for } = school;
+  const { name, state, city, offers_scholarship, scholarship_note, looking_for } = school;
   const form = useForm({
-    values: { city, games: school.games, offers_scholarship, scholarship_note, looking_for },
+    values: {
+      name,
+      state,
+      city,
+      games: school.games,
+      offers_scholarship,
+      scholarship_note,
+      looking_for,
+    },
     resetOptions: { keepDirtyValues: true },
   });
   const { control, formState } = form;
@@ -24,7 +68,7 @@ function SchoolForm({ school, games, onSaved }) {
 
   async function save(values) {
     // Sending only the edited fields keeps what a colleague changed meanwhile.
-    const editedEntries = Object.entries(values).filter(([name]) => name in dirtyFields);
+    const editedEntries = Object.entries(values).filter(([key]) => key in dirtyFields);
     await mutation.mutateAsync(Object.fromEntries(editedEntries));
     showToast('School updated');
     onSaved();
@@ -32,14 +76,7 @@ function SchoolForm({ school, games, onSaved }) {
 
   return (
     <FormScreen title={TITLE} form={form} onSubmit={save}>
-      <RowGroup>
-        <ListRow
-          icon="check-decagram"
-          iconColor="teal"
-          title={`${school.name} · ${getStateName(school.state)}`}
-          subtitle="Verified by FirstPick. Contact support to change the name or state."
-        />
-      </RowGroup>
+      <IdentityFields school={school} control={control} />
       <LogoField school={school} />
       <TextField control={control} name="city" label="City" maxLength={60} autoCapitalize="words" />
       <ChoiceField
@@ -78,10 +115,10 @@ function SchoolForm({ school, games, onSaved }) {
   );
 }
 
-export default function EditSchoolScreen({ navigation }) {
+export default function EditSchoolScreen({ navigation, route }) {
   return (
-    <OwnSchoolLoader title={TITLE}>
+    <EditableSchoolLoader title={TITLE} schoolId={route.params?.schoolId}>
       {(props) => <SchoolForm {...props} onSaved={() => navigation.goBack()} />}
-    </OwnSchoolLoader>
+    </EditableSchoolLoader>
   );
 }

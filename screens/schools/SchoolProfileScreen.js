@@ -30,7 +30,11 @@ export default function SchoolProfileScreen({ navigation, route }) {
     if (isPlayer) return <MessageSchoolButton school={school} />;
     if (!school.can_edit) return null;
     return (
-      <Button label="Edit school" icon="pencil" onPress={() => navigation.navigate('EditSchool')} />
+      <Button
+        label="Edit school"
+        icon="pencil"
+        onPress={() => navigation.navigate('EditSchool', { schoolId: school.id })}
+      />
     );
   }
 

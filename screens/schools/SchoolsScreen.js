@@ -18,7 +18,13 @@ import { useSchoolsQuery } from '../../hooks/schools/useSchoolQueries';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 
-const NO_FILTERS = { game_id: null, state: null, offers_scholarship: null, followed: null };
+const NO_FILTERS = {
+  game_id: null,
+  state: null,
+  offers_scholarship: null,
+  followed: null,
+  unlisted: null,
+};
 const MAX_QUERY_LENGTH = 120;
 
 function SortLink({ sort, onChange }) {
@@ -33,7 +39,7 @@ function SortLink({ sort, onChange }) {
   );
 }
 
-function FilterChips({ filters, canFollow, onChange }) {
+function FilterChips({ filters, role, onChange }) {
   const bindValue = (name) => ({
     value: filters[name],
     onChange: (value) => onChange({ ...filters, [name]: value }),
@@ -53,13 +59,15 @@ function FilterChips({ filters, canFollow, onChange }) {
         options={STATE_OPTIONS}
         {...bindValue('state')}
       />
-      {canFollow && <Chip label="Following" {...bindFlag('followed')} />}
+      {role === 'player' && <Chip label="Following" {...bindFlag('followed')} />}
+      {role === 'organizer' && <Chip label="Unlisted" {...bindFlag('unlisted')} />}
     </ChipRow>
   );
 }
 
 export default function SchoolsScreen() {
-  const isPlayer = useCurrentUser().role === 'player';
+  const { role } = useCurrentUser();
+  const isPlayer = role === 'player';
   const [searchText, setSearchText] = useState('');
   const [filters, setFilters] = useState(NO_FILTERS);
   const [sort, setSort] = useState(isPlayer ? 'fit' : 'name');
@@ -84,7 +92,7 @@ export default function SchoolsScreen() {
         value={searchText}
         onChangeText={setSearchText}
       />
-      <FilterChips filters={filters} canFollow={isPlayer} onChange={setFilters} />
+      <FilterChips filters={filters} role={role} onChange={setFilters} />
     </>
   );
   const empty = isFiltered ? (

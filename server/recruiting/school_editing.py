@@ -5,11 +5,12 @@ from uuid import UUID
 
 from django.db import transaction
 
+from accounts.models import Role, User
 from core.errors import ConflictError, InvalidFieldError, NotFoundError
 from games.models import Game
 from recruiting.models import Opening
 from schools.models import School
-from schools.profiles import lock_school
+from schools.profiles import lock_school, record_school_edit
 
 MAX_OPENINGS = 20
 
@@ -22,15 +23,26 @@ def set_school_games(school: School, games: list[Game]) -> None:
     school.games.set(games)
 
 
+def refuse_identity_change(school: School, changes: dict[str, Any]) -> None:
+    """An Organizer verified the name and state. Changing them would pass for another college."""
+    for name in ("name", "state"):
+        if name in changes and changes[name] != getattr(school, name):
+            message = f"A verified school's {name} can't be edited. Contact support."
+            raise InvalidFieldError(name, message)
+
+
 @transaction.atomic
-def update_school(school: School, changes: dict[str, Any]) -> School:
+def update_school(editor: User, school: School, changes: dict[str, Any]) -> School:
     school = lock_school(school)
+    if editor.role != Role.ORGANIZER:
+        refuse_identity_change(school, changes)
     for name, value in changes.items():
         if name == "games":
             set_school_games(school, value)
         else:
             setattr(school, name, value)
     school.save()
+    record_school_edit(editor, school, f"Edited the page of {school.name}")
     return school
 
 

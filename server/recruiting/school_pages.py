@@ -7,7 +7,7 @@ from uuid import UUID
 from django.db.models import Count
 
 from accounts.models import Role, User
-from core.errors import InvalidFieldError
+from core.errors import ForbiddenError, InvalidFieldError
 from core.media import build_media_url
 from core.pagination import paginate
 from games.models import Game
@@ -69,6 +69,8 @@ def build_school_cards(schools: list[School], player: PlayerProfile | None) -> l
 
 
 def list_schools(viewer: User, query: dict[str, Any]) -> dict[str, Any]:
+    if query["unlisted"] and viewer.role != Role.ORGANIZER:
+        raise ForbiddenError("Only organizers can see unlisted schools.")
     player = get_viewing_player(viewer)
     schools, ordering = filter_schools(query), NAME_ORDERING
     if query["followed"]:
@@ -92,5 +94,6 @@ def build_school_profile(viewer: User, school: School) -> dict[str, Any]:
             {"id": recruiter.pk, "display_name": recruiter.display_name, "title": recruiter.title}
             for recruiter in get_school_recruiters(school)
         ],
+        "is_unlisted": school.rejected,
         "can_edit": can_edit_school(viewer, school.id),
     }

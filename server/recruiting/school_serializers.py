@@ -17,6 +17,7 @@ class SchoolQuerySerializer(PageQuerySerializer):
     state = StateField(SCHOOL_STATE_NAMES, required=False)
     offers_scholarship = serializers.BooleanField(required=False)
     followed = serializers.BooleanField(default=False)
+    unlisted = serializers.BooleanField(default=False, help_text="Organizers only.")
     sort = serializers.ChoiceField(["name", "fit"], default="name")
 
 
@@ -75,24 +76,18 @@ class SchoolProfileSerializer(SchoolCardSerializer):
     looking_for = serializers.CharField()
     openings = OpeningSerializer(many=True)
     recruiters = SchoolRecruiterSerializer(many=True)
+    is_unlisted = serializers.BooleanField()
     can_edit = serializers.BooleanField()
 
 
 class SchoolChangesSerializer(serializers.Serializer[Any]):
+    name = ProfileTextField(min_length=2, max_length=120, help_text="Organizers only.")
+    state = StateField(SCHOOL_STATE_NAMES, help_text="Organizers only.")
     city = ProfileTextField(max_length=60, allow_blank=True)
     games = serializers.ListField(child=GameField(), max_length=100)
     offers_scholarship = serializers.BooleanField()
     scholarship_note = ProfileTextField(max_length=500, allow_blank=True, is_multiline=True)
     looking_for = ProfileTextField(max_length=1000, allow_blank=True, is_multiline=True)
-
-    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
-        # An Organizer verified these. Changing them would pass for another college.
-        for name in ("name", "state"):
-            verified_value = getattr(self.context["school"], name)
-            if self.initial_data.get(name, verified_value) != verified_value:
-                message = f"A verified school's {name} can't be edited. Contact support."
-                raise serializers.ValidationError({name: message})
-        return attrs
 
 
 class OpeningInputSerializer(serializers.Serializer[Any]):

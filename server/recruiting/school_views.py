@@ -18,7 +18,7 @@ from recruiting.school_serializers import (
     SchoolProfileSerializer,
     SchoolQuerySerializer,
 )
-from schools.permissions import IsVerifiedRecruiter
+from schools.permissions import IsSchoolEditor, IsVerifiedRecruiter
 from schools.profiles import get_editable_school, get_visible_school
 
 
@@ -33,7 +33,7 @@ class SchoolListView(SignedInView):
 
 
 class SchoolDetailView(SignedInView):
-    method_permissions = {"PATCH": IsVerifiedRecruiter}
+    method_permissions = {"PATCH": IsSchoolEditor}
 
     @extend_schema(responses=SchoolProfileSerializer)
     def get(self, request: Request, school_id: UUID) -> Response:
@@ -43,10 +43,8 @@ class SchoolDetailView(SignedInView):
     @extend_schema(request=SchoolChangesSerializer, responses=SchoolProfileSerializer)
     def patch(self, request: Request, school_id: UUID) -> Response:
         school = get_editable_school(self.viewer, school_id)
-        changes = validate_data(
-            SchoolChangesSerializer, request.data, partial=True, context={"school": school}
-        )
-        school = school_editing.update_school(school, changes)
+        changes = validate_data(SchoolChangesSerializer, request.data, partial=True)
+        school = school_editing.update_school(self.viewer, school, changes)
         return Response(build_school_profile(self.viewer, school))
 
 

@@ -1,4 +1,4 @@
-"""Organizers' decisions on recruiters and requested schools."""
+"""Organizers' decisions on recruiters and schools."""
 
 from uuid import UUID
 
@@ -13,6 +13,7 @@ from notifications.models import NotificationKind
 from notifications.services import NotificationDraft, send_notifications
 from notifications.tasks import enqueue_account_email
 from schools.models import RecruiterProfile, RecruiterStatus, School
+from schools.profiles import get_school_recruiters, get_visible_school, lock_school
 from schools.recruiter_services import delete_saved_search_notices
 
 STATUS_CONFLICT_MESSAGES = {
@@ -84,7 +85,7 @@ def approve_recruiter(
         raise ConflictError("This recruiter has changed their school. Review them again.")
     if display_name not in (None, recruiter.display_name):
         raise ConflictError("This recruiter has changed their name. Review them again.")
-    School.objects.filter(id=recruiter.school_id).update(verified=True)
+    School.objects.filter(id=recruiter.school_id, rejected=False).update(verified=True)
     recruiter.status = RecruiterStatus.VERIFIED
     recruiter.save(update_fields=["status"])
     record_recruiter_decision(organizer, recruiter, "approve", "Approved a recruiter")
@@ -141,4 +142,36 @@ def reject_school(organizer: User, school_id: UUID, *, reason: str) -> School:
     )
     for recruiter in pending_recruiters:
         mark_recruiter_rejected(recruiter, f"We couldn't add {school.name}", reason)
+    return school
+
+
+@transaction.atomic
+def unlist_school(organizer: User, school_id: UUID, *, reason: str) -> School:
+    """Hide a verified school's page and directory entry. Its recruiters stay verified."""
+    school = lock_school(get_visible_school(organizer, school_id))
+    if not school.verified:
+        raise ConflictError("This school isn't listed.", code="already_reviewed")
+    school.verified, school.rejected = False, True
+    school.save(update_fields=["verified", "rejected"])
+    record_organizer_action(
+        organizer, "school.unlist", school.id, f"Unlisted {school.name}", note=reason
+    )
+    for recruiter in get_school_recruiters(school):
+        notify_recruiter(recruiter, "Your school's page was unlisted", reason)
+    return school
+
+
+@transaction.atomic
+def relist_school(organizer: User, school_id: UUID) -> School:
+    """Verify a school that was unlisted or rejected."""
+    school = lock_school(get_visible_school(organizer, school_id))
+    if not school.rejected:
+        raise ConflictError("This school isn't unlisted.", code="already_reviewed")
+    school.verified, school.rejected = True, False
+    school.save(update_fields=["verified", "rejected"])
+    record_organizer_action(organizer, "school.relist", school.id, f"Relisted {school.name}")
+    for recruiter in get_school_recruiters(school):
+        notify_recruiter(
+            recruiter, "Your school's page is listed again", f"Players can find {school.name}."
+        )
     return school

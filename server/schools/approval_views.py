@@ -92,3 +92,22 @@ class RejectSchoolView(SignedInView):
         data = validate_data(RejectionSerializer, request.data)
         school = approval_services.reject_school(self.viewer, school_id, **data)
         return Response(DirectorySchoolSerializer(school).data)
+
+
+class UnlistSchoolView(SignedInView):
+    permission = IsOrganizer
+
+    @extend_schema(request=RejectionSerializer, responses=DirectorySchoolSerializer)
+    def post(self, request: Request, school_id: UUID) -> Response:
+        data = validate_data(RejectionSerializer, request.data)
+        school = approval_services.unlist_school(self.viewer, school_id, **data)
+        return Response(DirectorySchoolSerializer(school).data)
+
+
+class RelistSchoolView(SignedInView):
+    permission = IsOrganizer
+
+    @extend_schema(request=None, responses=DirectorySchoolSerializer)
+    def post(self, request: Request, school_id: UUID) -> Response:
+        school = approval_services.relist_school(self.viewer, school_id)
+        return Response(DirectorySchoolSerializer(school).data)

@@ -17,13 +17,17 @@ class ImportCounts:
     unchanged: int
 
 
+def is_reviewed(school: School) -> bool:
+    return school.verified or school.rejected
+
+
 def is_outdated(school: School, college: College) -> bool:
     return any(getattr(school, name) != getattr(college, name) for name in IMPORTED_FIELDS)
 
 
 @transaction.atomic
 def import_colleges(colleges: Sequence[College]) -> ImportCounts:
-    """Add and update directory entries. A verified school belongs to its recruiters and is kept."""
+    """Add and update directory entries. A school that an Organizer has reviewed is kept."""
     imported_schools = School.objects.select_for_update(no_key=True).exclude(ipeds_id=None)
     schools_by_ipeds_id = {school.ipeds_id: school for school in imported_schools}
     added_schools, updated_schools = [], []
@@ -33,7 +37,7 @@ def import_colleges(colleges: Sequence[College]) -> ImportCounts:
         existing_school = schools_by_ipeds_id.get(college.ipeds_id)
         if existing_school is None:
             added_schools.append(school)
-        elif not existing_school.verified and is_outdated(existing_school, college):
+        elif not is_reviewed(existing_school) and is_outdated(existing_school, college):
             school.id = existing_school.id
             updated_schools.append(school)
 

@@ -11,7 +11,7 @@ from accounts.base_views import SignedInView
 from core.media import build_media_url
 from core.validation import validate_data
 from schools.logos import NOT_AN_IMAGE_MESSAGE, remove_logo, replace_logo
-from schools.permissions import IsVerifiedRecruiter
+from schools.permissions import IsSchoolEditor
 from schools.profiles import get_editable_school
 
 
@@ -26,16 +26,16 @@ class LogoSerializer(serializers.Serializer[Any]):
 
 
 class SchoolLogoView(SignedInView):
-    permission = IsVerifiedRecruiter
+    permission = IsSchoolEditor
     parser_classes = [MultiPartParser]
 
     @extend_schema(request=LogoUploadSerializer, responses=LogoSerializer)
     def post(self, request: Request, school_id: UUID) -> Response:
         school = get_editable_school(self.viewer, school_id)
-        replace_logo(school, validate_data(LogoUploadSerializer, request.data)["file"])
+        replace_logo(self.viewer, school, validate_data(LogoUploadSerializer, request.data)["file"])
         return Response({"logo_url": build_media_url(school.logo.name)})
 
     @extend_schema(responses={204: None})
     def delete(self, request: Request, school_id: UUID) -> Response:
-        remove_logo(get_editable_school(self.viewer, school_id))
+        remove_logo(self.viewer, get_editable_school(self.viewer, school_id))
         return Response(status=204)

@@ -8,9 +8,10 @@ from django.core.files.storage import default_storage
 from django.db import transaction
 from PIL import Image, ImageOps
 
+from accounts.models import User
 from core.errors import BodyTooLargeError, InvalidFieldError
 from schools.models import School
-from schools.profiles import lock_school
+from schools.profiles import lock_school, record_school_edit
 
 MAX_LOGO_BYTES = 5 * 1024 * 1024
 MAX_LOGO_PIXELS = 25_000_000
@@ -44,20 +45,22 @@ def encode_logo(upload: File[bytes]) -> bytes:
 
 
 @transaction.atomic
-def set_logo_file(school: School, file_name: str) -> None:
+def set_logo_file(editor: User, school: School, file_name: str) -> None:
     """Point school at file_name, which may be empty, and delete its previous logo."""
     previous_name = lock_school(school).logo.name
     school.logo = file_name
     school.save(update_fields=["logo"])
+    verb = "Changed" if file_name else "Removed"
+    record_school_edit(editor, school, f"{verb} the logo of {school.name}")
     if previous_name:
         transaction.on_commit(lambda: default_storage.delete(previous_name), robust=True)
 
 
-def replace_logo(school: School, upload: File[bytes]) -> None:
+def replace_logo(editor: User, school: School, upload: File[bytes]) -> None:
     content = ContentFile(encode_logo(upload))
     # A new name for each upload makes image caches miss.
-    set_logo_file(school, default_storage.save(f"logos/{uuid4()}.png", content))
+    set_logo_file(editor, school, default_storage.save(f"logos/{uuid4()}.png", content))
 
 
-def remove_logo(school: School) -> None:
-    set_logo_file(school, "")
+def remove_logo(editor: User, school: School) -> None:
+    set_logo_file(editor, school, "")

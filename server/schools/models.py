@@ -40,7 +40,7 @@ class School(UuidModel):
     # The IPEDS enrollment category, from 1 (under 1,000) to 5 (20,000 or more). 0 is unknown.
     size_category = models.PositiveSmallIntegerField(default=0)
     verified = models.BooleanField(default=False)
-    # True for a requested school that an Organizer rejected. It leaves the directory.
+    # True for a school that an Organizer rejected or unlisted. It leaves the directory.
     rejected = models.BooleanField(default=False)
     created_at = models.DateTimeField(default=timezone.now)
 

@@ -12,3 +12,8 @@ class IsVerifiedRecruiter(IsSignedIn):
 
     def is_allowed(self, user: User) -> bool:
         return is_verified_recruiter(user)
+
+
+class IsSchoolEditor(IsVerifiedRecruiter):
+    def is_allowed(self, user: User) -> bool:
+        return user.role == Role.ORGANIZER or is_verified_recruiter(user)

@@ -6,6 +6,7 @@ from uuid import UUID
 from django.db.models import Q, QuerySet
 
 from accounts.models import Role, User, UserStatus
+from audit.services import record_organizer_action
 from core.errors import ForbiddenError, NotFoundError
 from schools.directory import build_search_condition
 from schools.models import RecruiterProfile, RecruiterStatus, School
@@ -20,10 +21,11 @@ LOOKUP_BY_FILTER = {
 
 
 def filter_schools(query: dict[str, Any]) -> QuerySet[School]:
-    """Return the verified schools that meet q, game_id, state and offers_scholarship of query."""
+    """Return the verified schools, or with unlisted the rejected ones, that meet query."""
     lookups = {lookup: query[name] for name, lookup in LOOKUP_BY_FILTER.items() if name in query}
     condition = build_search_condition(query.get("q", ""))
-    return School.objects.filter(condition, verified=True, **lookups)
+    listing = Q(rejected=True) if query.get("unlisted") else Q(verified=True)
+    return School.objects.filter(condition, listing, **lookups)
 
 
 def get_verified_school(school_id: UUID) -> School:
@@ -45,13 +47,21 @@ def get_visible_school(viewer: User, school_id: UUID) -> School:
 
 
 def can_edit_school(viewer: User, school_id: UUID) -> bool:
+    if viewer.role == Role.ORGANIZER:
+        return True
     return is_verified_recruiter(viewer) and viewer.recruiter_profile.school_id == school_id
 
 
 def get_editable_school(viewer: User, school_id: UUID) -> School:
     if not can_edit_school(viewer, school_id):
         raise ForbiddenError("Only this school's verified recruiters can edit it.")
-    return School.objects.get(id=school_id)
+    return get_visible_school(viewer, school_id)
+
+
+def record_school_edit(editor: User, school: School, summary: str) -> None:
+    """Audit the edit when editor is an Organizer."""
+    if editor.role == Role.ORGANIZER:
+        record_organizer_action(editor, "school.update", school.id, summary)
 
 
 def lock_school(school: School) -> School:

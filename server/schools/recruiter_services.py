@@ -92,8 +92,13 @@ def update_recruiter(
 ) -> RecruiterProfile:
     """Save the given fields. A new name or school, or any save after a rejection, applies again."""
     recruiter = RecruiterProfile.objects.select_for_update(no_key=True).get(user=user)
-    # Without a new school, this refuses an application to a school that has been rejected.
-    school = resolve_school(user, school_id or recruiter.school_id, school_request)
+    is_same_school = school_request is None and school_id in (None, recruiter.school_id)
+    if is_same_school and recruiter.status == RecruiterStatus.VERIFIED:
+        # Its page may be unlisted, which takes it out of the directory.
+        school = recruiter.school
+    else:
+        # Without a new school, this refuses an application to a school that has been rejected.
+        school = resolve_school(user, school_id or recruiter.school_id, school_request)
     display_name = display_name or recruiter.display_name
     is_new_identity = (display_name, school.id) != (recruiter.display_name, recruiter.school_id)
     if is_new_identity or recruiter.status == RecruiterStatus.REJECTED:

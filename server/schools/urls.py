@@ -12,6 +12,8 @@ urlpatterns = [
     path("recruiters/<uuid:recruiter_id>/revoke", approval_views.RevokeRecruiterView.as_view()),
     path("schools/<uuid:school_id>/approve", approval_views.ApproveSchoolView.as_view()),
     path("schools/<uuid:school_id>/reject", approval_views.RejectSchoolView.as_view()),
+    path("schools/<uuid:school_id>/unlist", approval_views.UnlistSchoolView.as_view()),
+    path("schools/<uuid:school_id>/relist", approval_views.RelistSchoolView.as_view()),
     path("schools/<uuid:school_id>/logo", logo_views.SchoolLogoView.as_view()),
     path("approvals/recruiters", approval_views.PendingRecruiterListView.as_view()),
     path("approvals/schools", approval_views.RequestedSchoolListView.as_view()),

@@ -29,3 +29,11 @@ export async function approveSchool({ schoolId }) {
 export async function rejectSchool({ schoolId, reason }) {
   await apiClient.post(`/schools/${schoolId}/reject`, { reason });
 }
+
+export async function unlistSchool({ schoolId, reason }) {
+  await apiClient.post(`/schools/${schoolId}/unlist`, { reason });
+}
+
+export async function relistSchool({ schoolId }) {
+  await apiClient.post(`/schools/${schoolId}/relist`);
+}

@@ -90,9 +90,10 @@ def test_newer_file_renames_an_unverified_entry(import_file):
     assert School.objects.get(ipeds_id=100001).search_name == "harlow university"
 
 
-def test_never_overwrites_a_recruiters_edits(import_file):
+@pytest.mark.parametrize("review_field", ["verified", "rejected"])
+def test_never_overwrites_a_recruiters_edits(import_file, review_field):
     import_file(CLEAN_TEXT)
-    edits = {"verified": True, "name": "Lakemont Esports", "looking_for": "Calm players"}
+    edits = {review_field: True, "name": "Lakemont Esports", "looking_for": "Calm players"}
     School.objects.filter(ipeds_id=100001).update(**edits)
 
     import_file(CLEAN_TEXT)

@@ -52,6 +52,7 @@ export function buildSchool(overrides) {
     fit: null,
     is_followed: false,
     is_committed: false,
+    is_unlisted: false,
     can_edit: false,
     ...overrides,
   };
@@ -74,7 +75,15 @@ export function buildScoutingActivity(school) {
   };
 }
 
-function buildCard({ scholarship_note, looking_for, openings, recruiters, can_edit, ...card }) {
+function buildCard({
+  scholarship_note,
+  looking_for,
+  openings,
+  recruiters,
+  is_unlisted,
+  can_edit,
+  ...card
+}) {
   return card;
 }
 
@@ -122,6 +131,12 @@ function storeCommitment({ state, body }) {
   });
 }
 
+function setListed(request, isListed) {
+  updateSchool(request, { verified: isListed, is_unlisted: !isListed });
+  const { id, name, city, state, verified } = findSchool(request);
+  return { id, name, city, state, verified, ipeds_id: null, website: '' };
+}
+
 export function createState() {
   return { schools: [], profileViews: [], scoutingActivity: [] };
 }
@@ -130,6 +145,8 @@ export const handlers = {
   'GET /schools': (request) => paginate(filterSchools(request).map(buildCard), request.query),
   'GET /schools/{id}': findSchool,
   'PATCH /schools/{id}': (request) => Object.assign(findSchool(request), request.body),
+  'POST /schools/{id}/unlist': (request) => setListed(request, false),
+  'POST /schools/{id}/relist': (request) => setListed(request, true),
   'POST /schools/{id}/logo': (request) => {
     const logo = { logo_url: 'https://api.firstpick.test/media/logos/new.png' };
     updateSchool(request, logo);

@@ -17,13 +17,13 @@ def add_recruiter_decision_row(decision, status, data=None):
     )
 
 
-def add_school_decision_row(decision, data=None):
+def add_school_decision_row(decision, data=None, **school_fields):
     add_row(
         "POST",
         f"/schools/<uuid:school_id>/{decision}",
         allow=ORGANIZER,
         build_call=lambda world: Call(
-            f"/schools/{SchoolFactory(verified=False).id}/{decision}", data
+            f"/schools/{SchoolFactory(**school_fields).id}/{decision}", data
         ),
     )
 
@@ -48,5 +48,7 @@ add_row("GET", "/approvals/schools", allow=ORGANIZER)
 add_recruiter_decision_row("approve", RecruiterStatus.PENDING)
 add_recruiter_decision_row("reject", RecruiterStatus.PENDING, REASON)
 add_recruiter_decision_row("revoke", RecruiterStatus.VERIFIED, REASON)
-add_school_decision_row("approve")
-add_school_decision_row("reject", REASON)
+add_school_decision_row("approve", verified=False)
+add_school_decision_row("reject", REASON, verified=False)
+add_school_decision_row("unlist", REASON)
+add_school_decision_row("relist", verified=False, rejected=True)

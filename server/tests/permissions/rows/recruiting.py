@@ -15,6 +15,7 @@ from tests.permissions.table import (
 )
 
 VERIFIED = ["verified_recruiter"]
+SCHOOL_EDITORS = [*VERIFIED, "organizer"]
 SCHOOL = "/schools/<uuid:school_id>"
 
 
@@ -55,14 +56,16 @@ def add_owner_row(method, route, build_call):
 
 add_row("GET", "/schools", allow=ONBOARDED)
 add_row("GET", SCHOOL, allow=ONBOARDED, build_call=call_school())
-add_row("PATCH", SCHOOL, allow=VERIFIED, build_call=call_school("", lambda: {"city": "Lakemont"}))
+add_row(
+    "PATCH", SCHOOL, allow=SCHOOL_EDITORS, build_call=call_school("", lambda: {"city": "Lakemont"})
+)
 add_row(
     "POST",
     f"{SCHOOL}/logo",
-    allow=VERIFIED,
+    allow=SCHOOL_EDITORS,
     build_call=call_school("/logo", build_logo_upload, format="multipart"),
 )
-add_row("DELETE", f"{SCHOOL}/logo", allow=VERIFIED, build_call=call_school("/logo"))
+add_row("DELETE", f"{SCHOOL}/logo", allow=SCHOOL_EDITORS, build_call=call_school("/logo"))
 add_row(
     "POST",
     f"{SCHOOL}/openings",
