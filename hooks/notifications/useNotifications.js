@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 
 import { fetchNotifications, markNotificationsRead } from '../../services/api/notifications';
 import { useSocketEvent } from '../realtime/useSocketEvent';
+import { recruitingKeys } from '../recruiting/useRecruitingQueries';
 import { getPagedResults, usePagedQuery } from '../usePagedQuery';
 import { UNREAD_NOTIFICATIONS_QUERY_KEY } from './useUnreadNotificationCount';
 
@@ -15,6 +16,9 @@ export function useNotificationSync() {
     // This kind announces a change to the account or, for an Organizer, to a review queue.
     if (notification.kind === 'account') queryClient.invalidateQueries();
     else queryClient.invalidateQueries({ queryKey: ['notifications'] });
+    if (notification.kind === 'saved_search') {
+      queryClient.invalidateQueries({ queryKey: recruitingKeys.all });
+    }
   });
   // The list is not refetched, so its rows stay marked as new while the user reads them.
   useSocketEvent('notification.read', () => {

@@ -23,7 +23,7 @@ export function useCommitment(school) {
     const isConfirmed = await confirm({
       title: `Committed to ${school.name}?`,
       message:
-        "Your profile will say so, replacing any earlier commitment, and you'll drop out of most coaches' searches. This isn't a contract, and you can undo it.",
+        "We'll tell its coaches, and your profile will say so, replacing any earlier commitment. You'll drop out of most coaches' searches. This isn't a contract, and you can undo it.",
       confirmLabel: 'Mark as committed',
     });
     if (isConfirmed) mutation.mutate(school.id);

@@ -21,8 +21,8 @@ const TOGGLES = {
   clip: { icon: 'movie-open-play', title: 'Clips', subtitle: "When an upload doesn't work out" },
   saved_search: {
     icon: 'account-search',
-    title: 'Saved searches',
-    subtitle: 'New players who match',
+    title: 'Recruiting',
+    subtitle: 'New players for your searches, and commitments',
   },
 };
 

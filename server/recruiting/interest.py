@@ -8,13 +8,16 @@ from django.db.models import QuerySet
 from django.utils import timezone
 
 from accounts.models import User
+from notifications.models import Notification, NotificationKind
+from notifications.services import NotificationDraft, send_notifications
 from players.models import SchoolFollow
 from players.selectors import get_visible_player
 from players.services import mark_player_changed
 from recruiting.fit import get_best_fits
 from recruiting.models import ProfileView
 from recruiting.school_pages import get_viewing_player, summarize_school
-from schools.profiles import get_verified_school
+from schools.models import School
+from schools.profiles import get_school_recruiters, get_verified_school
 from tournaments.choices import UNFINISHED_STATES
 from tournaments.models import Registration, ScoutingSchool
 
@@ -34,8 +37,25 @@ def unfollow_school(viewer: User, school_id: UUID) -> None:
     mark_player_changed(viewer.id)
 
 
+def announce_commitment(player: User, school: School) -> None:
+    """Notify each verified recruiter of school once, however often player commits."""
+    kind, path = NotificationKind.SAVED_SEARCH, f"/players/{player.id}"
+    earlier_notices = Notification.objects.filter(named_users=player, kind=kind, path=path)
+    recruiters = get_school_recruiters(school).exclude(pk__in=earlier_notices.values("recipient"))
+    title = f"{player.player_profile.display_name} committed to your school"
+    send_notifications(
+        [
+            NotificationDraft(recruiter.pk, kind, title, path=path, named_user_ids=[player.id])
+            for recruiter in recruiters
+        ]
+    )
+
+
+@transaction.atomic
 def commit_to_school(viewer: User, school_id: UUID) -> None:
-    mark_player_changed(viewer.id, committed_school=get_verified_school(school_id))
+    school = get_verified_school(school_id)
+    mark_player_changed(viewer.id, committed_school=school)
+    announce_commitment(viewer, school)
 
 
 def withdraw_commitment(viewer: User) -> None:

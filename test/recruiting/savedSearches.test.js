@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { VALORANT } from '../fake-api/handlers/games';
+import { buildNotification } from '../fake-api/handlers/notifications';
 import { buildNewMatch, buildSavedFilter } from '../fake-api/handlers/recruiting';
 import { emitSocketFrame, fakeApi, fillField, getCurrentRoute, press } from '../support';
 import { addPlayer, addSavedPlayer, openAsRecruiter } from './arrange';
@@ -135,13 +136,16 @@ describe('Recruiter Home', () => {
   });
 });
 
-it('shows a new player on Home when the server finds one after the fetch', async () => {
+it.each([
+  ['new_matches.changed', {}],
+  ['notification.new', { notification: buildNotification({ kind: 'saved_search' }) }],
+])('shows a new player on Home after %s', async (type, fields) => {
   const savedFilter = addSavedFilter();
   await openAsRecruiter('Home');
   const player = addPlayer({ display_name: 'Anika V.' });
   fakeApi.state.newMatches.push(buildNewMatch(player, savedFilter, 7));
 
-  await emitSocketFrame({ type: 'new_matches.changed' });
+  await emitSocketFrame({ type, ...fields });
 
   expect(await screen.findByText(/Anika V\./)).toBeOnTheScreen();
 });

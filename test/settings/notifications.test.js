@@ -74,7 +74,7 @@ describe('notification toggles', () => {
   it('saves only the toggle that changed', async () => {
     await renderApp({ user: buildRecruiterUser(), route: 'NotificationSettings' });
 
-    await turnOff('Saved searches');
+    await turnOff('Recruiting');
 
     const [request] = fakeApi.getRequests('PATCH /me/notification-settings');
     expect(request.body).toEqual({ saved_search: false });

@@ -2,6 +2,8 @@ from datetime import UTC, datetime, timedelta
 
 import pytest
 
+from notifications.models import Notification
+from schools.models import RecruiterStatus
 from tests.client import create_client
 from tests.factories.players import GameEntryFactory, PlayerFactory
 from tests.factories.recruiting import OpeningFactory
@@ -83,6 +85,25 @@ def test_withdrawn_commitment_returns_the_player_to_search(recruiter_client, pla
     player_client.delete("/me/commitment")
 
     assert len(list_results(recruiter_client, "/players")) == 1
+
+
+def test_commitment_notifies_only_the_schools_verified_recruiters(recruiter, player, player_client):
+    RecruiterFactory(school=recruiter.school, status=RecruiterStatus.PENDING)
+    RecruiterFactory()
+
+    player_client.put("/me/commitment", {"school_id": recruiter.school_id})
+
+    assert list(Notification.objects.values_list("recipient", "title", "path")) == [
+        (recruiter.pk, f"{player.display_name} committed to your school", f"/players/{player.pk}")
+    ]
+
+
+def test_repeated_commitment_notifies_once(recruiter, player_client):
+    for _ in range(2):
+        player_client.put("/me/commitment", {"school_id": recruiter.school_id})
+        player_client.delete("/me/commitment")
+
+    assert Notification.objects.count() == 1
 
 
 def test_profile_views_are_grouped_by_school_and_day(recruiter, player, time_machine):
