@@ -92,7 +92,7 @@ function NoResults({ hasCriteria, onClear }) {
     <EmptyState
       icon="account-search"
       title="No players match"
-      message="Check the spelling, or remove a filter to see more."
+      message="Try another name or fewer filters. Or save this search, and new players who match show up on Home."
       action={{ label: 'Clear search and filters', variant: 'secondary', onPress: onClear }}
     />
   );
