@@ -5,6 +5,7 @@ import { QueryScreen, Screen, ScreenHeader } from '../../components/layout';
 import { DisputeButton, DisputeDialog } from '../../components/matches/Dispute';
 import { LobbySection } from '../../components/matches/LobbySection';
 import { MatchNotices, ScoreReportNotice } from '../../components/matches/MatchNotices';
+import { NextMatchCard } from '../../components/matches/NextMatchCard';
 import { Scoreboard } from '../../components/matches/Scoreboard';
 import { ScoreReportButton } from '../../components/matches/ScoreReportButton';
 import { OrganizerMatchPanel } from '../../components/organizer/OrganizerMatchPanel';
@@ -17,7 +18,7 @@ import {
   SkeletonCards,
 } from '../../components/ui';
 import { useTournamentSubscription } from '../../hooks/realtime/useTournamentSubscription';
-import { useMatchQuery } from '../../hooks/tournaments/useMatchQuery';
+import { useMatchQuery, useUpcomingMatchesQuery } from '../../hooks/tournaments/useMatchQuery';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { formatDateTime } from '../../utils/dates';
 
@@ -25,6 +26,23 @@ function getTimeRow({ completed_at: completedAt, scheduled_at: scheduledAt }) {
   if (completedAt) return { title: 'Finished', subtitle: formatDateTime(completedAt) };
   if (scheduledAt) return { title: 'Scheduled', subtitle: formatDateTime(scheduledAt) };
   return { title: 'No set time', subtitle: 'It starts once both players are ready' };
+}
+
+/** For the winner of `match`: where they play next in its tournament. */
+function NextMatchSection({ match }) {
+  const nextMatch = useUpcomingMatchesQuery().data?.find(
+    (candidate) =>
+      candidate.tournament_id === match.tournament_id &&
+      candidate.round > match.round &&
+      candidate.outcome === null,
+  );
+  if (!nextMatch) return null;
+
+  return (
+    <Section title="Your next match">
+      <NextMatchCard match={nextMatch} />
+    </Section>
+  );
 }
 
 function DetailsSection({ match }) {
@@ -89,6 +107,7 @@ function MatchDetail({ match, query }) {
       {match.can_report_score && <ScoreReportNotice match={match} viewerId={viewerId} />}
       {isOrganizer && <OrganizerMatchPanel match={match} />}
       {isUnfinished && hasLobbySection && <LobbySection details={match.lobby_details} />}
+      {match.winner === viewerId && <NextMatchSection match={match} />}
       <DetailsSection match={match} />
       {isDisputing && <DisputeDialog matchId={match.id} onClose={() => setIsDisputing(false)} />}
     </Screen>

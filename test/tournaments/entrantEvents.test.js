@@ -27,7 +27,11 @@ it('shows the new count without a request', async () => {
 });
 
 it('stops offering registration when the last spot is taken', async () => {
-  const tournament = await openTournament({ capacity: 32, registered_count: 31 });
+  const tournament = await openTournament({
+    capacity: 32,
+    registered_count: 31,
+    can_register: true,
+  });
   await screen.findByRole('button', { name: 'Register' });
   Object.assign(tournament, { state: 'closed', registered_count: 32, can_register: false });
 

@@ -35,6 +35,18 @@ it('copies the lobby details', async () => {
   expect(Clipboard.setStringAsync).toHaveBeenCalledWith('Code 7KX2QD');
 });
 
+it('leads the winner to their next match', async () => {
+  let nextMatch;
+  await openOwnMatch(({ tournament_id, round, player_b }) => {
+    nextMatch = addMatch({ tournament_id, round: round + 1, round_name: 'Final', player_b });
+    return { state: 'done', outcome: 'played', score_a: 1, score_b: 2, winner: player_b };
+  });
+
+  await press(/· Final/);
+
+  expect(getCurrentRoute().params).toEqual({ matchId: nextMatch.id });
+});
+
 it('shows a spectator no lobby and no player actions', async () => {
   await openMatch(addMatch({ lobby_details: null }), buildRecruiterUser());
 

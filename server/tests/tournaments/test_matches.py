@@ -126,6 +126,12 @@ def test_result_publishes_both_changed_matches_as_the_bracket_shows_them(bracket
     ]
 
 
+def test_champions_last_notice_is_the_award(bracket):
+    bracket.play_to_end()
+
+    assert bracket.list_notice_titles(1)[-1] == f"You won {bracket.tournament.name}"
+
+
 def test_completion_publishes_bracket_changed(bracket, published_frames):
     bracket.play_to_end()
 

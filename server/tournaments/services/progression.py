@@ -161,10 +161,10 @@ def commit_plan(plan: BracketPlan) -> None:
         update_match_points(change.match, change.before, change.after)
         drafts += build_change_drafts(change.match, change.before, change.after)
     publish_match_updates(tournament.id, [change.match.id for change in changes])
+    send_notifications(drafts)
     if plan.affects_standings:
         update_standings(tournament, plan.settled_matches)
         publish_bracket_changed(tournament.id)
-    send_notifications(drafts)
 
 
 def advance_bracket(tournament: Tournament, edits: Sequence[BracketMatch] = ()) -> None:
