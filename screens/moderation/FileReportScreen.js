@@ -7,6 +7,10 @@ import { fileReport } from '../../services/api/moderation';
 import { showToast } from '../../stores/toast';
 
 const MAX_DETAILS_LENGTH = 900;
+const PRIVACY_NOTES = {
+  message: 'FirstPick staff will read this message and the few around it.',
+  user: "Only FirstPick staff will see your report. It doesn't include your messages: to show us one, tap it in the conversation and choose Report message.",
+};
 
 export default function FileReportScreen({ navigation, route }) {
   const { targetType, targetId } = route.params;
@@ -30,11 +34,7 @@ export default function FileReportScreen({ navigation, route }) {
       <Notice
         icon="shield-check"
         title="They won't be told who reported"
-        message={
-          targetType === 'message'
-            ? 'FirstPick staff will read this message and the few around it.'
-            : 'Only FirstPick staff will see your report.'
-        }
+        message={PRIVACY_NOTES[targetType] ?? 'Only FirstPick staff will see your report.'}
       />
       <ChoiceField
         control={form.control}

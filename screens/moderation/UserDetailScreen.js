@@ -47,6 +47,15 @@ export default function UserDetailScreen({ navigation, route }) {
                   onPress={() => navigation.push('PlayerProfile', { playerId: userId })}
                 />
               )}
+              {user.recruiter && (
+                <ListRow
+                  icon="school"
+                  title="School page"
+                  onPress={() =>
+                    navigation.push('SchoolProfile', { schoolId: user.recruiter.school.id })
+                  }
+                />
+              )}
               <ListRow
                 icon="flag"
                 title="Reports about them"

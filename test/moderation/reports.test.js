@@ -55,6 +55,16 @@ describe('filing a report', () => {
     expect(screen.getByDisplayValue('Asked for money')).toBeOnTheScreen();
     expect(fakeApi.getRequests('POST /reports')).toEqual([]);
   });
+
+  it('says how to show staff a message when the target is a user', async () => {
+    await renderApp({
+      user: buildPlayerUser(),
+      route: 'Report',
+      params: { ...params, targetType: 'user' },
+    });
+
+    expect(await screen.findByText(/choose Report message/)).toBeOnTheScreen();
+  });
 });
 
 describe('reviewing reports', () => {

@@ -61,6 +61,15 @@ it('keeps the reason when a revocation is refused', async () => {
   expect(screen.getByDisplayValue('Left in May')).toBeOnTheScreen();
 });
 
+it("opens a recruiter's school page", async () => {
+  const user = buildRecruiterUser();
+  await openAccount(user);
+
+  await press('School page');
+
+  expect(getCurrentRoute().params).toEqual({ schoolId: user.recruiter.school.id });
+});
+
 it("opens the audit log filtered to the account's entries", async () => {
   const player = buildPlayerUser();
   fakeApi.state.auditLog.push(buildAuditLogEntry());
