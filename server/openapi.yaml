@@ -3198,6 +3198,12 @@ paths:
           - PW
           type: string
           minLength: 1
+      - in: query
+        name: unlisted
+        schema:
+          type: boolean
+          default: false
+        description: Organizers only.
       tags:
       - schools
       security:
@@ -3513,6 +3519,68 @@ paths:
   /schools/{school_id}/reject:
     post:
       operationId: schools_reject_create
+      description: The base of every route that needs a session.
+      parameters:
+      - in: path
+        name: school_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - schools
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RejectionRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DirectorySchool'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /schools/{school_id}/relist:
+    post:
+      operationId: schools_relist_create
+      description: The base of every route that needs a session.
+      parameters:
+      - in: path
+        name: school_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - schools
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DirectorySchool'
+          description: ''
+        default:
+          description: Refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+  /schools/{school_id}/unlist:
+    post:
+      operationId: schools_unlist_create
       description: The base of every route that needs a session.
       parameters:
       - in: path
@@ -6469,6 +6537,74 @@ components:
     PatchedSchoolChangesRequest:
       type: object
       properties:
+        name:
+          type: string
+          minLength: 2
+          description: Organizers only.
+          maxLength: 120
+        state:
+          enum:
+          - AL
+          - AK
+          - AZ
+          - AR
+          - CA
+          - CO
+          - CT
+          - DE
+          - DC
+          - FL
+          - GA
+          - HI
+          - ID
+          - IL
+          - IN
+          - IA
+          - KS
+          - KY
+          - LA
+          - ME
+          - MD
+          - MA
+          - MI
+          - MN
+          - MS
+          - MO
+          - MT
+          - NE
+          - NV
+          - NH
+          - NJ
+          - NM
+          - NY
+          - NC
+          - ND
+          - OH
+          - OK
+          - OR
+          - PA
+          - RI
+          - SC
+          - SD
+          - TN
+          - TX
+          - UT
+          - VT
+          - VA
+          - WA
+          - WV
+          - WI
+          - WY
+          - AS
+          - GU
+          - MP
+          - PR
+          - VI
+          - FM
+          - MH
+          - PW
+          type: string
+          description: Organizers only.
         city:
           type: string
           maxLength: 60
@@ -7691,6 +7827,8 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/SchoolRecruiter'
+        is_unlisted:
+          type: boolean
         can_edit:
           type: boolean
       required:
@@ -7702,6 +7840,7 @@ components:
       - id
       - is_committed
       - is_followed
+      - is_unlisted
       - logo_url
       - looking_for
       - name
