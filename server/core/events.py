@@ -1,7 +1,9 @@
 """Publishes socket events to channel layer groups once the current transaction commits."""
 
 import asyncio
+import time
 from collections.abc import Iterable, Sequence
+from contextvars import ContextVar
 from typing import Any
 from uuid import UUID
 
@@ -14,6 +16,9 @@ from core.encoding import encode_json
 PUBLISH_TIMEOUT_SECONDS = 2
 
 GroupMessage = tuple[str, dict[str, Any]]
+
+# When a batch of this request or worker thread last timed out, by time.monotonic().
+last_timeout_time: ContextVar[float] = ContextVar("last_timeout_time", default=0)
 
 
 def get_user_group(user_id: UUID) -> str:
@@ -33,14 +38,27 @@ async def send_to_group(group: str, message: dict[str, Any]) -> None:
 
 
 def send_after_commit(messages: Sequence[GroupMessage]) -> None:
-    """Send messages in order. A failure ends the batch, so a hung Redis costs one timeout."""
+    """Send messages in order. A failure ends the batch.
+
+    A timeout also drops the transaction's later batches, so a hung Redis costs one timeout.
+    """
+    queued_time = time.monotonic()
 
     async def send_messages() -> None:
         for group, message in messages:
             await send_to_group(group, message)
 
+    def send_batch() -> None:
+        if queued_time < last_timeout_time.get():
+            return
+        try:
+            async_to_sync(send_messages)()
+        except TimeoutError:
+            last_timeout_time.set(time.monotonic())
+            raise
+
     # With robust=True a Redis failure is logged and the committed request still succeeds.
-    transaction.on_commit(lambda: async_to_sync(send_messages)(), robust=True)
+    transaction.on_commit(send_batch, robust=True)
 
 
 def publish_frames(frames: Iterable[GroupMessage]) -> None:
