@@ -7,6 +7,7 @@ export default defineConfig({
   outputDir: '../../test-results/e2e',
   globalSetup: './support/globalSetup.js',
   fullyParallel: true,
+  workers: 3,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 180_000,
