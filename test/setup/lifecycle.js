@@ -18,10 +18,12 @@ motion.toastDurationMs = 10 * 60 * 1000;
 apiClient.defaults.adapter = fakeApi.adapter;
 globalThis.WebSocket = FakeWebSocket;
 
-const defaultOptions = queryClient.getDefaultOptions();
+// A finite gcTime starts a timer that can outlive the test and keep jest's worker from exiting.
+const { queries, mutations } = queryClient.getDefaultOptions();
 queryClient.setDefaultOptions({
-  ...defaultOptions,
-  queries: { ...defaultOptions.queries, retryDelay: 0 },
+  queries: { ...queries, gcTime: Infinity, retryDelay: 0 },
+  mutations: { ...mutations, gcTime: Infinity },
+  hydrate: { queries: { gcTime: Infinity } },
 });
 
 // A background refetch may finish between two awaits of a test.

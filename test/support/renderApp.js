@@ -15,6 +15,8 @@ export const SESSION_TOKEN = 'session-token';
 
 async function mountApp(services) {
   render(<App services={services} />);
+  // The first render compiles its screens, which must not count against the timeout of waitFor.
+  await flushUpdates();
   await waitFor(() => expect(navigationRef.isReady()).toBe(true), { interval: 5 });
   await flushUpdates();
 }
