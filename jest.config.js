@@ -12,12 +12,18 @@ function createProject(platform) {
       'openapi\\.yaml$': '<rootDir>/test/setup/openapiTransform.js',
       ...preset.transform,
     },
-    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup/nativeMocks.js'],
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/test/setup/nativeMocks.js',
+      '<rootDir>/test/setup/reactOverhead.js',
+    ],
     setupFilesAfterEnv: [
       '<rootDir>/test/setup/consoleFilter.js',
       '<rootDir>/test/setup/lifecycle.js',
     ],
     clearMocks: true,
+    // Looking up a global is slow in jest's sandbox, and React does it for every element.
+    sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object', 'Reflect', 'Symbol'],
   };
 }
 
@@ -25,6 +31,7 @@ module.exports = {
   projects: [createProject('ios'), createProject('android')],
   // The first test of a file also compiles the screens that it opens.
   testTimeout: 60_000,
+  maxWorkers: '100%',
   collectCoverageFrom: [
     'App.js',
     '{components,constants,hooks,navigation,screens,services,stores,styles,utils}/**/*.js',
