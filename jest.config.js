@@ -32,6 +32,8 @@ module.exports = {
   // The first test of a file also compiles the screens that it opens.
   testTimeout: 60_000,
   maxWorkers: '100%',
+  // A worker's heap grows with every test file, so it is restarted past this size.
+  workerIdleMemoryLimit: '1GB',
   collectCoverageFrom: [
     'App.js',
     '{components,constants,hooks,navigation,screens,services,stores,styles,utils}/**/*.js',
