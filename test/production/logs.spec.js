@@ -16,12 +16,14 @@ const MESSAGE_BODY = 'Our tryout is on Friday';
 const UNSUBSCRIBE_TOKEN = 'an-unsubscribe-token';
 // PostgreSQL's error for a failed check quotes the whole row. The task updates an unread message.
 const MAKE_WRITES_FAIL = `
-from django.db import connection
+from django.db import connection, transaction
 from messaging.tasks import send_unread_message_emails
 cursor = connection.cursor()
-cursor.execute("UPDATE messaging_message SET sent_at = sent_at - interval '1 hour'")
-for table in ["accounts_signincode", "messaging_message"]:
-    cursor.execute(f"ALTER TABLE {table} ADD CHECK (false) NOT VALID")
+# One transaction, so that beat cannot email the message before the check exists.
+with transaction.atomic():
+    cursor.execute("UPDATE messaging_message SET sent_at = sent_at - interval '1 hour'")
+    for table in ["accounts_signincode", "messaging_message"]:
+        cursor.execute(f"ALTER TABLE {table} ADD CHECK (false) NOT VALID")
 send_unread_message_emails.delay()`;
 
 let postgres;
