@@ -3,6 +3,7 @@ const LIBRARY_COMPONENT_NAMES = new Set([
   'Animated(RNSScreen)',
   'Animated(View)',
   'BottomTabView',
+  'ForwardRef(FlashList)',
   'ForwardRef(NavigationContainerInner)',
   'StackView',
   'ViewHolderCollection',
