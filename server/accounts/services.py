@@ -4,9 +4,11 @@ from django.db import transaction
 from django.utils import timezone
 
 from accounts.models import Role, User
-from accounts.sessions import require_active
+from accounts.sessions import end_all_sessions, require_active
+from accounts.tasks import revoke_apple_grants
 from core.errors import ConflictError
 from core.events import get_user_group, publish_frame
+from core.jobs import enqueue_after_commit
 
 
 def announce_account_change(user_id: UUID) -> None:
@@ -29,6 +31,15 @@ def complete_onboarding(user: User, role: Role) -> None:
         raise ConflictError("Your account is already set up.", code="already_onboarded")
     User.objects.filter(id=user.id).update(role=role, terms_accepted_at=timezone.now())
     user.refresh_from_db()
+
+
+@transaction.atomic
+def erase_new_account(user: User) -> None:
+    """Erase user at once, unless onboarding is complete."""
+    if lock_active_user(user.id).role is None:
+        end_all_sessions(user)
+        User.objects.filter(id=user.id).delete()
+        enqueue_after_commit(revoke_apple_grants)
 
 
 @transaction.atomic

@@ -6,8 +6,7 @@ from django.db import IntegrityError, transaction
 from django.utils import timezone
 
 from accounts.models import Role, User
-from accounts.services import complete_onboarding
-from accounts.sessions import end_all_sessions
+from accounts.services import complete_onboarding, erase_new_account
 from audit.services import record_organizer_action
 from core.errors import ConflictError, ForbiddenError, InvalidFieldError, NotFoundError
 from games.models import Game
@@ -42,9 +41,7 @@ def enforce_minimum_age(user: User, *, birth_year: int, birth_month: int) -> Non
     today = timezone.now()
     if (birth_year + MINIMUM_AGE_YEARS, birth_month) < (today.year, today.month):
         return
-    with transaction.atomic():
-        end_all_sessions(user)
-        User.objects.filter(id=user.id, role=None).delete()
+    erase_new_account(user)
     raise ForbiddenError(
         "Sorry, you can't join FirstPick yet. We've erased your account and kept none of "
         "your details.",
