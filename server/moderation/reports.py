@@ -7,7 +7,6 @@ from django.utils import timezone
 from limits import RateLimitItemPerHour
 
 from accounts.models import User, UserStatus
-from accounts.selectors import list_organizer_ids
 from audit.models import AuditLogEntry
 from audit.services import record_organizer_action
 from core.errors import ConflictError, RefusalError
@@ -17,7 +16,7 @@ from moderation.evidence import collect_evidence
 from moderation.models import Report, ReportStatus, TargetType
 from moderation.suspension import lock_user, suspend_user
 from notifications.models import NotificationKind
-from notifications.services import NotificationDraft, send_notifications
+from notifications.services import NotificationDraft, notify_organizers, send_notifications
 
 REPORT_LIMIT = RateLimit(
     "reports",
@@ -25,17 +24,6 @@ REPORT_LIMIT = RateLimit(
     "You've sent 60 reports in the last hour. We're on it. Try again later.",
 )
 READ_MESSAGES_ACTION = "report.read_messages"
-
-
-def notify_organizers(report: Report) -> None:
-    title = f"A {report.target_type} was reported"
-    path = f"/reports/{report.id}"
-    send_notifications(
-        [
-            NotificationDraft(organizer_id, NotificationKind.ACCOUNT, title, path=path)
-            for organizer_id in list_organizer_ids()
-        ]
-    )
 
 
 def file_report(reporter: User, *, target_type: str, target_id: UUID, reason: str) -> Report:
@@ -53,7 +41,8 @@ def file_report(reporter: User, *, target_type: str, target_id: UUID, reason: st
         report = reporter.filed_reports.create(
             reported_user=reported_user, evidence=asdict(evidence), **fields
         )
-        notify_organizers(report)
+        title = f"A {target_type} was reported"
+        notify_organizers(NotificationKind.ACCOUNT, title, path=f"/reports/{report.id}")
     return report
 
 

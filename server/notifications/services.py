@@ -7,7 +7,7 @@ from django.db import transaction
 from django.db.models import Q
 from django.utils import timezone
 
-from accounts.models import Session, User, UserStatus
+from accounts.models import Role, Session, User, UserStatus
 from core.events import get_user_group, publish_frame, publish_frames
 from notifications.models import Device, Notification, NotificationKind, NotificationSettings
 from notifications.selectors import get_notification_settings
@@ -63,6 +63,13 @@ def send_notifications(drafts: Sequence[NotificationDraft]) -> None:
     publish_frames(
         (get_user_group(draft.recipient_id), {"type": "notification.new", "notification": body})
         for draft, body in zip(drafts, bodies, strict=True)
+    )
+
+
+def notify_organizers(kind: NotificationKind, title: str, *, body: str = "", path: str) -> None:
+    organizer_ids = User.objects.filter(role=Role.ORGANIZER).values_list("id", flat=True)
+    send_notifications(
+        [NotificationDraft(organizer_id, kind, title, body, path) for organizer_id in organizer_ids]
     )
 
 

@@ -8,12 +8,11 @@ from django.utils import timezone
 from limits import RateLimitItemPerDay
 
 from accounts.models import Role, User
-from accounts.selectors import list_organizer_ids
 from accounts.services import announce_account_change, complete_onboarding
 from core.errors import InvalidFieldError
 from core.rate_limits import RateLimit
 from notifications.models import Notification, NotificationKind
-from notifications.services import NotificationDraft, send_notifications
+from notifications.services import notify_organizers
 from schools.directory import get_directory, get_or_request_school
 from schools.models import RecruiterProfile, RecruiterStatus, School
 
@@ -38,12 +37,8 @@ def delete_saved_search_notices(recruiter: RecruiterProfile) -> None:
 
 
 def announce_application(school: School) -> None:
-    title = "A recruiter applied"
-    send_notifications(
-        [
-            NotificationDraft(id_, NotificationKind.ACCOUNT, title, school.name, "/approvals")
-            for id_ in list_organizer_ids()
-        ]
+    notify_organizers(
+        NotificationKind.ACCOUNT, "A recruiter applied", body=school.name, path="/approvals"
     )
 
 

@@ -3,9 +3,8 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from accounts.selectors import list_organizer_ids
 from notifications.models import NotificationKind
-from notifications.services import NotificationDraft, send_notifications
+from notifications.services import NotificationDraft, notify_organizers, send_notifications
 from players.ledger import POINTS_BY_REASON
 from players.models import ScoreReason
 from tournaments.bracket.structure import BracketMatch, get_round_name
@@ -52,9 +51,12 @@ def notify_match_players(match: Match, title: str) -> None:
     send_notifications([build_match_draft(match, player_id, title) for player_id in player_ids])
 
 
-def notify_organizers(match: Match, title: str) -> None:
-    send_notifications(
-        [build_match_draft(match, user_id, title) for user_id in list_organizer_ids()]
+def announce_dispute(match: Match) -> None:
+    notify_organizers(
+        NotificationKind.MATCH,
+        "A player disputed a result",
+        body=describe_round(match.tournament, match.round),
+        path=f"/matches/{match.id}",
     )
 
 

@@ -13,7 +13,7 @@ from tournaments.bracket.structure import BracketMatch, get_match_number, get_ro
 from tournaments.bracket.transitions import Result
 from tournaments.choices import DisputeStatus, MatchState
 from tournaments.models import DISPUTE_WINDOW, Match
-from tournaments.notices import notify_organizers
+from tournaments.notices import announce_dispute
 from tournaments.services.matches import (
     describe_entered_result,
     lock_match,
@@ -64,7 +64,7 @@ def dispute_result(player: User, match_id: UUID, reason: str) -> None:
         )
     match.disputes.create(player=player, reason=reason)
     advance_bracket(match.tournament, [disputed_match])
-    notify_organizers(match, "A player disputed a result")
+    announce_dispute(match)
 
 
 def list_voided_matches(plan: BracketPlan) -> list[Match]:
