@@ -1,6 +1,7 @@
 import { getGameArt } from '../../styles';
 import { AppText, Chip, EmptyState, Notice, Row, Section } from '../ui';
 import { CommitmentSection } from './CommitmentSection';
+import { GameEntryLink } from './GameEntryLink';
 import { OpeningCard } from './OpeningCard';
 import { OwnOpeningsSection } from './OwnOpeningsSection';
 import { RecruiterRows } from './RecruiterRows';
@@ -57,7 +58,11 @@ export function SchoolDetails({ school, viewer }) {
       {isOwnSchool && school.can_edit ? (
         <OwnOpeningsSection openings={school.openings} />
       ) : (
-        school.openings.map((opening) => <OpeningCard key={opening.id} opening={opening} />)
+        school.openings.map((opening) => (
+          <OpeningCard key={opening.id} opening={opening}>
+            <GameEntryLink opening={opening} />
+          </OpeningCard>
+        ))
       )}
 
       {school.recruiters.length > 0 && (

@@ -48,6 +48,20 @@ it('marks each requirement as met or not', async () => {
   expect(screen.getByLabelText('Not met')).toBeOnTheScreen();
 });
 
+it('leads from an unmet role to the game entry', async () => {
+  const opening = buildOpening({
+    requirements: [buildRequirement({ kind: 'role', is_met: false })],
+  });
+  await openProfile({ openings: [opening] });
+
+  await press('Update my rank and role in Valorant');
+
+  expect(getCurrentRoute()).toMatchObject({
+    name: 'EditGameEntry',
+    params: { gameId: opening.game_id },
+  });
+});
+
 it('messages the only recruiter directly', async () => {
   const school = await openProfile();
 
