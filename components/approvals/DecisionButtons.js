@@ -40,7 +40,7 @@ export function DecisionButtons({
   }
 
   return (
-    <Row>
+    <Row wrap>
       <Button
         compact
         variant="secondary"
@@ -72,5 +72,5 @@ export function DecisionButtons({
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1 },
+  button: { flexGrow: 1, minWidth: '45%' },
 });

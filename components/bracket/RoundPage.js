@@ -4,12 +4,14 @@ import Animated, { Extrapolation, interpolate, useAnimatedStyle } from 'react-na
 
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../styles';
 import { PullToRefresh } from '../ui';
 import { FinalRow, getPairRowHeight, PairRow } from './BracketRow';
 import { CONNECTOR_WIDTH } from './Connector';
 
-// How much of the next round's cards shows at the right edge, as a share of the page.
+// How much of the next round's cards shows at the right edge, as a share of the page. Large text
+// needs that room for the gamer tags.
 const NEXT_ROUND_WIDTH_RATIO = 0.19;
 const SCROLL_SETTLE_DELAY_MS = 120;
 const ROWS_PER_BATCH = 3;
@@ -38,7 +40,8 @@ export function RoundPage({
   const rowHeight = getPairRowHeight(useWindowDimensions().fontScale);
   const [topRowIndex, setTopRowIndex] = useState(anchorIndex);
   const settledRowIndex = useDebouncedValue(topRowIndex, SCROLL_SETTLE_DELAY_MS);
-  const columnWidth = Math.round(pageWidth * (1 - NEXT_ROUND_WIDTH_RATIO)) - spacing.gutter;
+  const nextRoundRatio = useIsLargeText() ? 0 : NEXT_ROUND_WIDTH_RATIO;
+  const columnWidth = Math.round(pageWidth * (1 - nextRoundRatio)) - spacing.gutter;
   const cardWidth = columnWidth - CONNECTOR_WIDTH;
   const isFinal = rows[0].nextEntry === null;
   const RoundRow = isFinal ? FinalRow : PairRow;

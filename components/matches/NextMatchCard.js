@@ -35,6 +35,7 @@ function Contestant({ contestant, style }) {
         variant={contestant.id ? 'bodyStrong' : 'caption'}
         color={contestant.id ? 'text' : 'dim'}
         numberOfLines={contestant.id ? 1 : 2}
+        align={isStacked ? 'center' : undefined}
         style={styles.name}
       >
         {contestant.name}

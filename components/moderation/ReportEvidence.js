@@ -22,7 +22,7 @@ function EvidenceMessage({ message, senderName }) {
       >
         <AppText>{message.body || REMOVED_MESSAGE_TEXT}</AppText>
       </View>
-      <AppText variant="small" color="dim">
+      <AppText variant="small" color="dim" align={message.is_from_reporter ? 'right' : 'left'}>
         {senderName} · {formatDateTime(message.sent_at)}
       </AppText>
     </View>

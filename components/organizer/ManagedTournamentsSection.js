@@ -23,7 +23,7 @@ function ManagedTournamentRow({ tournament }) {
       tournament={tournament}
       routeName="ManageTournament"
       subtitle={subtitle}
-      trailing={<Badge {...MANAGED_STATE_BADGES[state]} />}
+      badge={<Badge {...MANAGED_STATE_BADGES[state]} />}
     />
   );
 }

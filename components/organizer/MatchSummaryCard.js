@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { formatDateTime } from '../../utils/dates';
 import { describePosition } from '../../utils/matches';
 import { getQueueBadge } from '../../utils/organizerLabels';
@@ -8,6 +9,9 @@ import { MatchupRows } from './MatchupRows';
 
 /** The heading and the two players of a match. `trailing` follows the badge. */
 export function MatchSummary({ match, showsTournament = true, trailing }) {
+  const isLargeText = useIsLargeText();
+  const badge = <Badge {...getQueueBadge(match)} />;
+
   return (
     <Column>
       <Row gap="xs">
@@ -25,8 +29,9 @@ export function MatchSummary({ match, showsTournament = true, trailing }) {
               {formatDateTime(match.scheduled_at)}
             </AppText>
           )}
+          {isLargeText && <Row>{badge}</Row>}
         </Column>
-        <Badge {...getQueueBadge(match)} />
+        {!isLargeText && badge}
         {trailing}
       </Row>
       <MatchupRows match={match} />

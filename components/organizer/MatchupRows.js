@@ -1,12 +1,16 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppText, Column, Row } from '../ui';
 
+const SEED_WIDTH = 26;
+
 /** One line of a matchup. `children` follow the gamer tag. */
 export function SeededPlayerRow({ seed, gamerTag, isDimmed = false, children }) {
+  const { fontScale } = useWindowDimensions();
+
   return (
     <Row>
-      <AppText variant="caption" color="dim" style={styles.seed}>
+      <AppText variant="caption" color="dim" style={{ minWidth: SEED_WIDTH * fontScale }}>
         {seed}
       </AppText>
       <AppText
@@ -51,6 +55,5 @@ export function MatchupRows({ match }) {
 }
 
 const styles = StyleSheet.create({
-  seed: { minWidth: 26 },
   gamerTag: { flex: 1 },
 });

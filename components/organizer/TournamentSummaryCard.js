@@ -14,7 +14,7 @@ export function TournamentSummaryCard({ tournament }) {
         { label: 'Rounds', value: tournament.round_count },
       ]
     : [
-        { label: `of ${capacity} spots`, value: entrantCount },
+        { label: 'Entrants', value: `${entrantCount}/${capacity}` },
         { label: 'Checked in', value: tournament.checked_in_count },
       ];
   const stats = [...stateStats, { label: 'Scouting', value: tournament.scouting_count }];
@@ -39,5 +39,5 @@ export function TournamentSummaryCard({ tournament }) {
 }
 
 const styles = StyleSheet.create({
-  stats: { paddingVertical: spacing.md },
+  stats: { padding: spacing.md },
 });

@@ -1,14 +1,28 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../styles';
-import { AppText, Icon, Row, RowGroup, Section } from '../ui';
+import { AppText, Column, Icon, Row, RowGroup, Section } from '../ui';
 
-function Cell({ cell, description }) {
+function Cell({ cell, playerName, rowLabel }) {
+  const isLargeText = useIsLargeText();
   const { text, detail, isBest } = cell;
-  const label = [`${description}: ${text}`, detail, isBest && 'best'].filter(Boolean).join(', ');
+  const label = [`${playerName}, ${rowLabel}: ${text}`, detail, isBest && 'best']
+    .filter(Boolean)
+    .join(', ');
   return (
-    <View accessible role="group" aria-label={label} style={styles.cell}>
-      <Row gap="xxs">
+    <View
+      accessible
+      role="group"
+      aria-label={label}
+      style={[styles.cell, !isLargeText && styles.column]}
+    >
+      {isLargeText && (
+        <AppText variant="small" color="accent" numberOfLines={1}>
+          {playerName}
+        </AppText>
+      )}
+      <Row gap="xxs" style={styles.fitted}>
         {isBest && <Icon name="crown" size={14} color="gold" />}
         <AppText
           variant="bodyStrong"
@@ -28,8 +42,12 @@ function Cell({ cell, description }) {
   );
 }
 
-/** `rows` come from utils/comparison, with one cell for each of `playerNames`. */
+/**
+ * `rows` come from utils/comparison, with one cell for each of `playerNames`. With large text the
+ * cells of a row stack, each under its player's name.
+ */
 export function ComparisonTable({ title, rows, playerNames }) {
+  const Cells = useIsLargeText() ? Column : Row;
   return (
     <Section title={title}>
       <RowGroup>
@@ -38,11 +56,11 @@ export function ComparisonTable({ title, rows, playerNames }) {
             <AppText variant="small" color="muted" align="center">
               {label}
             </AppText>
-            <Row gap="xs" style={styles.cells}>
+            <Cells gap="xs" style={styles.cells}>
               {cells.map((cell, index) => (
-                <Cell key={index} cell={cell} description={`${playerNames[index]}, ${label}`} />
+                <Cell key={index} cell={cell} playerName={playerNames[index]} rowLabel={label} />
               ))}
-            </Row>
+            </Cells>
           </View>
         ))}
       </RowGroup>
@@ -52,7 +70,9 @@ export function ComparisonTable({ title, rows, playerNames }) {
 
 const styles = StyleSheet.create({
   row: { gap: spacing.xxs, paddingVertical: spacing.sm },
-  cells: { alignItems: 'flex-start' },
-  cell: { flex: 1, alignItems: 'center', paddingHorizontal: spacing.xs },
-  value: { flexShrink: 1 },
+  cells: { alignItems: 'stretch' },
+  column: { flex: 1 },
+  cell: { alignItems: 'center', paddingHorizontal: spacing.xs },
+  fitted: { maxWidth: '100%' },
+  value: { flexShrink: 1, minWidth: 0 },
 });

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { STAGES } from '../../constants/stages';
 import { openPlayerSearch } from '../../hooks/recruiting/openPlayerSearch';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { openScreen } from '../../navigation/navigationRef';
 import { colors, radii, spacing, tones } from '../../styles';
 import { formatNumber } from '../../utils/numbers';
@@ -21,11 +22,13 @@ function StageBar({ stageCounts }) {
 }
 
 function StageCount({ stage, count }) {
+  const minWidth = useIsLargeText() ? '50%' : '33%';
+
   return (
     <Touchable
       aria-label={`${stage.label}: ${formatNumber(count)}`}
       onPress={() => openScreen('Saved', { view: 'players', stage: stage.value })}
-      style={styles.stage}
+      style={[styles.stage, { minWidth }]}
     >
       <AppText variant="heading">{formatNumber(count)}</AppText>
       <Row gap="xs">
@@ -93,6 +96,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   stages: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
-  stage: { minWidth: '33%', paddingRight: spacing.xs, paddingVertical: spacing.xxs },
+  stage: { paddingRight: spacing.xs, paddingVertical: spacing.xxs },
   dot: { width: spacing.sm, height: spacing.sm, borderRadius: radii.round },
 });

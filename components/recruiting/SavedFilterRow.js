@@ -44,11 +44,10 @@ export function SavedFilterRow({ savedFilter }) {
           iconColor={notify ? 'accent' : 'dim'}
           title={name}
           subtitle={summary}
-          trailing={
-            newCount > 0 ? (
-              <Badge tone="success" label={`${formatBadgeCount(newCount)} new`} />
-            ) : null
+          badge={
+            newCount > 0 && <Badge tone="success" label={`${formatBadgeCount(newCount)} new`} />
           }
+          trailing={null}
           onPress={() => openSavedFilter(savedFilter)}
           action={
             <IconButton

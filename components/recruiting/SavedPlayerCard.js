@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { PlayerCard } from '../players/PlayerCard';
 import { AppText, Divider, IconButton, Row } from '../ui';
 import { StageBadge } from './StageBadge';
@@ -10,6 +11,7 @@ export function SavedPlayerCard({ savedPlayer, ...cardProps }) {
   const navigation = useNavigation();
   const { player, stage, note } = savedPlayer;
   const params = { playerId: player.id };
+  const isLargeText = useIsLargeText();
   return (
     <PlayerCard
       player={player}
@@ -25,13 +27,13 @@ export function SavedPlayerCard({ savedPlayer, ...cardProps }) {
       {...cardProps}
     >
       <Divider />
-      <Row>
+      <Row wrap={isLargeText}>
         <StageBadge stage={stage} />
         <AppText
           variant="caption"
           color={note ? 'muted' : 'dim'}
           numberOfLines={2}
-          style={styles.note}
+          style={isLargeText ? styles.noteLine : styles.note}
         >
           {note || 'No note yet'}
         </AppText>
@@ -42,4 +44,5 @@ export function SavedPlayerCard({ savedPlayer, ...cardProps }) {
 
 const styles = StyleSheet.create({
   note: { flex: 1 },
+  noteLine: { width: '100%' },
 });

@@ -1,5 +1,7 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { spacing } from '../../styles';
 import { formatOpeningTitle } from '../../utils/schools';
 import { AppText, Column, HeroCard, Icon, Row } from '../ui';
 import { FitBadge } from './FitBadge';
@@ -15,17 +17,20 @@ const ICONS_BY_KIND = {
 
 function RequirementRow({ requirement }) {
   const { kind, text, is_met: isMet, player_value: playerValue } = requirement;
+  const isLargeText = useIsLargeText();
   const resultIcon = isMet ? MET_ICON : UNMET_ICON;
   const icon = isMet === null ? { name: ICONS_BY_KIND[kind], color: 'accent' } : resultIcon;
   return (
     <Row accessible>
       <Icon {...icon} />
-      <AppText style={styles.text}>{text}</AppText>
-      {playerValue !== null && (
-        <AppText variant="caption" color="dim" align="right" style={styles.value}>
-          {playerValue}
-        </AppText>
-      )}
+      <View style={[styles.texts, !isLargeText && styles.inlineTexts]}>
+        <AppText style={!isLargeText && styles.text}>{text}</AppText>
+        {playerValue !== null && (
+          <AppText variant="caption" color="dim" style={!isLargeText && styles.value}>
+            {playerValue}
+          </AppText>
+        )}
+      </View>
     </Row>
   );
 }
@@ -57,6 +62,8 @@ export function OpeningCard({ opening, children }) {
 
 const styles = StyleSheet.create({
   title: { flexShrink: 1 },
+  texts: { flex: 1 },
+  inlineTexts: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   text: { flex: 1 },
-  value: { maxWidth: '40%' },
+  value: { maxWidth: '45%', textAlign: 'right' },
 });

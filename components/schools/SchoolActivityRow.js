@@ -18,7 +18,7 @@ export function SchoolActivityRow({ activity }) {
           ? `Viewed your profile · ${formatTimeAgo(activity.viewed_at)}`
           : `Scouting ${activity.tournament_name}`
       }
-      trailing={isFullFit(school.fit) ? <FitBadge fit={school.fit} /> : undefined}
+      badge={isFullFit(school.fit) && <FitBadge fit={school.fit} />}
       onPress={() => navigation.navigate('SchoolProfile', { schoolId: school.id })}
     />
   );

@@ -27,7 +27,7 @@ export function LiveTournamentsSection() {
           tournament={tournament}
           routeName="Bracket"
           subtitle={describeTournament(tournament)}
-          trailing={<Badge {...LIVE_BADGE} />}
+          badge={<Badge {...LIVE_BADGE} />}
         />
       )}
       empty={

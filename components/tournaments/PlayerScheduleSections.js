@@ -1,8 +1,12 @@
+import { StyleSheet, View } from 'react-native';
+
 import { useUpcomingMatchesQuery } from '../../hooks/tournaments/useMatchQuery';
 import { useTournamentActions } from '../../hooks/tournaments/useTournamentActions';
 import { useTournamentsQuery } from '../../hooks/tournaments/useTournamentsQuery';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { getPagedResults } from '../../hooks/usePagedQuery';
 import { openScreen } from '../../navigation/navigationRef';
+import { spacing } from '../../styles';
 import { formatDateTime } from '../../utils/dates';
 import { NextMatchCard } from '../matches/NextMatchCard';
 import { Badge, Button, EmptyState, QueryView, RowGroup, Section, SkeletonCards } from '../ui';
@@ -10,6 +14,7 @@ import { TournamentRow } from './TournamentRow';
 
 function RegistrationRow({ tournament }) {
   const { checkIn } = useTournamentActions(tournament);
+  const isLargeText = useIsLargeText();
   const props = { tournament, subtitle: formatDateTime(tournament.starts_at) };
 
   if (tournament.can_check_in) {
@@ -22,10 +27,16 @@ function RegistrationRow({ tournament }) {
         onPress={checkIn}
       />
     );
-    return <TournamentRow {...props} trailing={null} action={button} />;
+    if (!isLargeText) return <TournamentRow {...props} trailing={null} action={button} />;
+    return (
+      <>
+        <TournamentRow {...props} />
+        <View style={styles.buttonLine}>{button}</View>
+      </>
+    );
   }
   if (tournament.registration.status === 'checked_in') {
-    return <TournamentRow {...props} trailing={<Badge label="Checked in" tone="success" />} />;
+    return <TournamentRow {...props} badge={<Badge label="Checked in" tone="success" />} />;
   }
   return <TournamentRow {...props} />;
 }
@@ -99,3 +110,7 @@ export function PlayerScheduleSections() {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  buttonLine: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+});

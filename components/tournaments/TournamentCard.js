@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { useTournamentActions } from '../../hooks/tournaments/useTournamentActions';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../styles';
 import { formatCount, formatOrdinal } from '../../utils/numbers';
 import { hasBracket, isUpcoming } from '../../utils/tournaments';
@@ -62,6 +63,7 @@ function getButtonProps(tournament, { register, checkIn, openBracket, openDetail
 
 export function TournamentCard({ tournament }) {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const params = { tournamentId: tournament.id };
   const openDetail = () => navigation.navigate('TournamentDetail', params);
   const openBracket = () => navigation.navigate('Bracket', params);
@@ -86,7 +88,7 @@ export function TournamentCard({ tournament }) {
           key={tournament.id}
           compact
           aria-label={`${button.label}: ${tournament.name}`}
-          style={styles.button}
+          style={isLargeText ? styles.fullWidthButton : styles.button}
           {...button}
         />
       </Row>
@@ -100,4 +102,5 @@ const styles = StyleSheet.create({
   summary: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
   turnoutText: { flex: 1 },
   button: { minWidth: 124 },
+  fullWidthButton: { width: '100%' },
 });

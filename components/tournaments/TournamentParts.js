@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../styles';
-import { formatDay, formatTime } from '../../utils/dates';
+import { formatDateTime, formatDay, formatTime } from '../../utils/dates';
 import { formatCount } from '../../utils/numbers';
 import { countOpenSpots, FORMAT_LABELS, getTournamentBadge } from '../../utils/tournaments';
 import { AppText, Badge, Column, GameBanner, ProgressBar, Row, StatColumns } from '../ui';
@@ -24,12 +25,18 @@ export function TournamentBanner({ tournament, large = false }) {
 }
 
 export function TournamentFacts({ tournament }) {
+  const isLargeText = useIsLargeText();
+  const startsAt = tournament.starts_at;
+  const startStat = isLargeText
+    ? { label: 'Starts', value: formatDateTime(startsAt) }
+    : { label: formatTime(startsAt), value: formatDay(startsAt) };
+
   return (
     <StatColumns
       compact
-      style={styles.facts}
+      style={!isLargeText && styles.facts}
       stats={[
-        { label: formatTime(tournament.starts_at), value: formatDay(tournament.starts_at) },
+        startStat,
         { label: 'Format', value: FORMAT_LABELS[tournament.format] },
         { label: 'Scouting', value: formatCount(tournament.scouting_count, 'school') },
       ]}

@@ -10,6 +10,7 @@ export function TournamentRow({ tournament, routeName = 'TournamentDetail', ...p
     <ListRow
       leading={<GameGlyph gameName={tournament.game_name} />}
       title={tournament.name}
+      titleLineCount={3}
       onPress={() => navigation.navigate(routeName, { tournamentId: tournament.id })}
       {...props}
     />

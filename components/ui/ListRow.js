@@ -1,12 +1,16 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { DISABLED_OPACITY, sizes, spacing } from '../../styles';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
+// A badge that would leave the text less than this goes below it.
+const MIN_TEXT_WIDTH = 130;
+
 /**
- * A row for RowGroup. A pressable row ends in a chevron unless `trailing` is given (null for none).
+ * A row for RowGroup. A pressable row ends in a chevron unless it has a `badge`, or `trailing` is
+ * given (null for none).
  * `action` is a second control, such as an IconButton, kept outside the pressable area.
  * `titleLineCount={1}` suits a gamer tag, which has no space to wrap at.
  */
@@ -19,13 +23,15 @@ export function ListRow({
   leading,
   value,
   onPress,
-  trailing = onPress ? <Icon name="chevron-right" size={22} color="dim" /> : null,
+  badge,
+  trailing = onPress && !badge ? <Icon name="chevron-right" size={22} color="dim" /> : null,
   action,
   destructive = false,
   disabled = false,
   style,
   ...props
 }) {
+  const { fontScale } = useWindowDimensions();
   const Container = onPress ? Touchable : View;
 
   return (
@@ -37,19 +43,22 @@ export function ListRow({
       >
         {leading}
         {icon && <Icon name={icon} size={22} color={destructive ? 'error' : iconColor} />}
-        <View style={styles.text}>
-          <AppText
-            variant="bodyStrong"
-            color={destructive ? 'error' : 'text'}
-            numberOfLines={titleLineCount}
-          >
-            {title}
-          </AppText>
-          {Boolean(subtitle) && (
-            <AppText variant="caption" color="dim">
-              {subtitle}
+        <View style={styles.content}>
+          <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+            <AppText
+              variant="bodyStrong"
+              color={destructive ? 'error' : 'text'}
+              numberOfLines={titleLineCount}
+            >
+              {title}
             </AppText>
-          )}
+            {Boolean(subtitle) && (
+              <AppText variant="caption" color="dim">
+                {subtitle}
+              </AppText>
+            )}
+          </View>
+          {badge}
         </View>
         {value !== undefined && (
           <AppText color="muted" align="right" style={styles.value}>
@@ -76,7 +85,15 @@ const styles = StyleSheet.create({
   },
   besideAction: { paddingRight: 0 },
   disabled: { opacity: DISABLED_OPACITY },
-  text: { flex: 1 },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  text: { flexGrow: 1, flexShrink: 1 },
   value: { maxWidth: '55%' },
   action: { paddingRight: spacing.sm },
 });

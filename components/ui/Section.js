@@ -8,7 +8,7 @@ import { TextLink } from './TextLink';
 /** `action` holds TextLink's props: `{ label, onPress, icon }`. */
 export function SectionHeading({ title, action }) {
   return (
-    <Row spread style={styles.heading}>
+    <Row spread wrap style={styles.heading}>
       <AppText role="heading" variant="overline" color="teal" style={styles.title}>
         {title}
       </AppText>

@@ -61,7 +61,7 @@ function ResolutionButtons({ report }) {
   }
 
   return (
-    <Row gap="md">
+    <Row wrap>
       <Button variant="secondary" label="Dismiss" onPress={dismiss} style={styles.button} />
       {(report.can_remove_content || report.can_suspend_user) && (
         <Button
@@ -116,4 +116,4 @@ export default function ReportDetailScreen({ route }) {
   );
 }
 
-const styles = StyleSheet.create({ button: { flex: 1 } });
+const styles = StyleSheet.create({ button: { flexGrow: 1, minWidth: '45%' } });

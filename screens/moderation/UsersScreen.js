@@ -53,7 +53,7 @@ export default function UsersScreen({ navigation }) {
               leading={<Avatar name={getAccountName(user)} />}
               title={getAccountName(user)}
               subtitle={describeAccount(user)}
-              trailing={<AccountStatusBadge user={user} />}
+              badge={<AccountStatusBadge user={user} />}
               onPress={() => navigation.navigate('UserDetail', { userId: user.id })}
             />
           </RowGroup>

@@ -18,7 +18,7 @@ import { useConfirm } from '../../hooks/useConfirm';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useSheetTarget } from '../../hooks/useSheetTarget';
 import { startReadyMatches } from '../../services/api/organizerTournaments';
-import { formatCount } from '../../utils/numbers';
+import { formatCount, formatNumber } from '../../utils/numbers';
 import { MATCH_QUEUES } from '../../utils/organizerLabels';
 
 const TITLE = 'Match queue';
@@ -74,7 +74,7 @@ function MatchQueue({ tournamentId, initialQueue, counts }) {
   const forfeitSheet = useSheetTarget();
   const queueOptions = QUEUE_NAMES.map((name) => ({
     value: name,
-    label: `${MATCH_QUEUES[name].label} · ${counts[name]}`,
+    label: `${MATCH_QUEUES[name].label} · ${formatNumber(counts[name])}`,
   }));
   const canStartAll = tournamentId && filters.queue === 'ready' && counts.ready > 1;
 

@@ -18,6 +18,7 @@ import {
 } from '../../components/ui';
 import { useComparisonQuery } from '../../hooks/recruiting/useRecruitingQueries';
 import { useGamesQuery } from '../../hooks/useGamesQuery';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { colors, spacing } from '../../styles';
 import {
   buildGameTables,
@@ -27,6 +28,7 @@ import {
 } from '../../utils/comparison';
 
 function PlayerColumns({ players }) {
+  const isLargeText = useIsLargeText();
   const navigation = useNavigation();
   return (
     <Row gap="xs" style={styles.columns}>
@@ -40,7 +42,7 @@ function PlayerColumns({ players }) {
           <AppText variant="label" align="center" numberOfLines={1} style={styles.name}>
             {profile.display_name}
           </AppText>
-          <StageBadge stage={stage} />
+          {!isLargeText && <StageBadge stage={stage} />}
         </Touchable>
       ))}
     </Row>

@@ -43,6 +43,7 @@ export default function SchoolProfileScreen({ navigation, route }) {
       header={
         <ScreenHeader
           title={school ? undefined : 'School'}
+          scrolledTitle={school?.name}
           backgroundColor={school && gradients.schoolHeader[0]}
           right={school && isPlayer && <FollowSchoolButton school={school} />}
         />

@@ -15,21 +15,25 @@ import {
 import { useTournamentSubscription } from '../../hooks/realtime/useTournamentSubscription';
 import { useBracketQuery } from '../../hooks/tournaments/useMatchQuery';
 import { useTournamentQuery } from '../../hooks/tournaments/useTournamentQuery';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../styles';
 import { formatCount } from '../../utils/numbers';
 import { getTournamentBadge } from '../../utils/tournaments';
 
 function TournamentSummary({ tournament }) {
+  const isLargeText = useIsLargeText();
   const scouts = `${formatCount(tournament.scouting_count, 'school')} scouting`;
 
   return (
     <Row style={styles.shrink}>
       <Badge {...getTournamentBadge(tournament)} />
-      <AppText variant="caption" color="dim" numberOfLines={2} style={styles.shrink}>
-        {tournament.scouting_count > 0
-          ? `${tournament.game_name} · ${scouts}`
-          : tournament.game_name}
-      </AppText>
+      {!isLargeText && (
+        <AppText variant="caption" color="dim" numberOfLines={2} style={styles.shrink}>
+          {tournament.scouting_count > 0
+            ? `${tournament.game_name} · ${scouts}`
+            : tournament.game_name}
+        </AppText>
+      )}
     </Row>
   );
 }

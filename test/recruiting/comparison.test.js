@@ -1,8 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { ROCKET_LEAGUE } from '../fake-api/handlers/games';
 import { buildGameEntry } from '../fake-api/handlers/players';
-import { fakeApi, getCurrentRoute, press } from '../support';
+import { fakeApi, getCurrentRoute, press, setFontScale } from '../support';
 import { addSavedPlayer, openAsRecruiter } from './arrange';
 
 async function openComparison(firstFields, secondFields) {
@@ -23,6 +23,14 @@ it('compares at most three picked players', async () => {
   await press('Compare 3 players');
 
   expect(getCurrentRoute().params).toEqual({ playerIds: ids.slice(0, 3).join(',') });
+});
+
+it('names the player of each value when the text is large', async () => {
+  setFontScale(2);
+
+  await openComparison();
+
+  expect(within(screen.getByLabelText(/^Ana, Varsity Score/)).getByText('Ana')).toBeOnTheScreen();
 });
 
 it('needs two picked players', async () => {

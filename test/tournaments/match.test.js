@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 
 import { getTimeInHours } from '../fake-api/handlers/tournaments';
@@ -12,6 +12,7 @@ import {
   getCurrentRoute,
   press,
   renderApp,
+  setFontScale,
 } from '../support';
 import { addMatch, buildWin, emitMatchUpdate } from './arrange';
 
@@ -45,6 +46,16 @@ it('leads the winner to their next match', async () => {
   await press(/· Final/);
 
   expect(getCurrentRoute().params).toEqual({ matchId: nextMatch.id });
+});
+
+it('gives each player a line with their score when a gamer tag is long', async () => {
+  const scores = { state: 'live', score_a: 13, score_b: 11 };
+  const match = addMatch({ gamer_tag_a: 'TheUnstoppableMoonwalker', ...scores });
+  setFontScale(2);
+  await openMatch(match, buildRecruiterUser());
+
+  const line = await screen.findByRole('button', { name: /^TheUnstoppableMoonwalker/ });
+  expect(within(line).getByText('13')).toBeOnTheScreen();
 });
 
 it('shows a spectator no lobby and no player actions', async () => {
