@@ -2,7 +2,7 @@ import { useSchoolQuery } from '../../hooks/schools/useSchoolQueries';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useGamesQuery } from '../../hooks/useGamesQuery';
 import { Screen } from '../layout';
-import { EmptyState, hasDisplayableData, QueryFallback } from '../ui';
+import { EmptyState, hasDisplayableData, QueryFallback, SkeletonFields } from '../ui';
 
 /** Renders `children({ school, games })` once `schoolId`, or the viewer's own, is editable. */
 export function EditableSchoolLoader({ title, schoolId, children }) {
@@ -17,7 +17,7 @@ export function EditableSchoolLoader({ title, schoolId, children }) {
   return (
     <Screen title={title}>
       {missingQuery ? (
-        <QueryFallback query={missingQuery} />
+        <QueryFallback query={missingQuery} skeleton={<SkeletonFields />} />
       ) : (
         <EmptyState
           icon="shield-lock-outline"

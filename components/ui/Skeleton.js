@@ -8,7 +8,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { colors, radii, spacing } from '../../styles';
+import { colors, radii, sizes, spacing } from '../../styles';
 import { Card } from './Card';
 import { Column } from './Column';
 import { Row } from './Row';
@@ -72,6 +72,20 @@ export function SkeletonCards({ count = 3, height = 140 }) {
           <SkeletonTitle />
           {height >= MIN_HEIGHT_WITH_BODY && <Skeleton style={styles.body} />}
         </Card>
+      ))}
+    </SkeletonGroup>
+  );
+}
+
+/** Stands for the labels and inputs of a form. */
+export function SkeletonFields({ count = 4 }) {
+  return (
+    <SkeletonGroup gap="lg">
+      {Array.from({ length: count }, (_, index) => (
+        <Column key={index} gap="sm">
+          <Skeleton width="30%" />
+          <Skeleton height={sizes.control} radius={radii.chip} />
+        </Column>
       ))}
     </SkeletonGroup>
   );

@@ -3,6 +3,7 @@ import { useForm } from 'react-hook-form';
 
 import { QueryScreen } from '../../components/layout';
 import { TournamentForm } from '../../components/organizer/TournamentForm';
+import { SkeletonFields } from '../../components/ui';
 import { useOrganizerMutation } from '../../hooks/organizer/useOrganizerMutation';
 import { useTournamentQuery } from '../../hooks/tournaments/useTournamentQuery';
 import { updateTournament } from '../../services/api/organizerTournaments';
@@ -30,7 +31,11 @@ function EditForm({ tournament, onSaved }) {
 
 export default function EditTournamentScreen({ navigation, route }) {
   return (
-    <QueryScreen title={TITLE} query={useTournamentQuery(route.params.tournamentId)}>
+    <QueryScreen
+      title={TITLE}
+      query={useTournamentQuery(route.params.tournamentId)}
+      skeleton={<SkeletonFields />}
+    >
       {(tournament) => <EditForm tournament={tournament} onSaved={navigation.goBack} />}
     </QueryScreen>
   );

@@ -9,6 +9,7 @@ import {
   parseScoreValues,
   ScoreFields,
 } from '../../components/matches/ScoreFields';
+import { SkeletonFields } from '../../components/ui';
 import { useOrganizerMutation } from '../../hooks/organizer/useOrganizerMutation';
 import { useFreshMatchQuery, usePinnedMatch } from '../../hooks/organizer/usePinnedMatch';
 import { useConfirm } from '../../hooks/useConfirm';
@@ -134,7 +135,11 @@ function RulingForm({ openedMatch, onSaved }) {
 
 export default function ResolveMatchScreen({ navigation, route }) {
   return (
-    <QueryScreen title="Review result" query={useFreshMatchQuery(route.params.matchId)}>
+    <QueryScreen
+      title="Review result"
+      query={useFreshMatchQuery(route.params.matchId)}
+      skeleton={<SkeletonFields />}
+    >
       {(match) => <RulingForm openedMatch={match} onSaved={navigation.goBack} />}
     </QueryScreen>
   );

@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { DateTimeField, FormScreen, TextField } from '../../components/forms';
 import { MatchSummaryCard } from '../../components/organizer/MatchSummaryCard';
 import { QueryScreen } from '../../components/layout';
+import { SkeletonFields } from '../../components/ui';
 import { useOrganizerMutation } from '../../hooks/organizer/useOrganizerMutation';
 import { useFreshMatchQuery } from '../../hooks/organizer/usePinnedMatch';
 import { updateMatch } from '../../services/api/organizerMatches';
@@ -57,7 +58,11 @@ function ScheduleForm({ match, onSaved }) {
 
 export default function ScheduleMatchScreen({ navigation, route }) {
   return (
-    <QueryScreen title={TITLE} query={useFreshMatchQuery(route.params.matchId)}>
+    <QueryScreen
+      title={TITLE}
+      query={useFreshMatchQuery(route.params.matchId)}
+      skeleton={<SkeletonFields />}
+    >
       {(match) => <ScheduleForm match={match} onSaved={navigation.goBack} />}
     </QueryScreen>
   );

@@ -2,7 +2,14 @@ import { useForm } from 'react-hook-form';
 
 import { ChoiceField, FormScreen, TextField } from '../../components/forms';
 import { Screen } from '../../components/layout';
-import { Avatar, Button, ListRow, QueryFallback, RowGroup } from '../../components/ui';
+import {
+  Avatar,
+  Button,
+  ListRow,
+  QueryFallback,
+  RowGroup,
+  SkeletonFields,
+} from '../../components/ui';
 import { STAGES } from '../../constants/stages';
 import { usePlayerQuery } from '../../hooks/players/usePlayerQuery';
 import { useRecruitingMutation } from '../../hooks/recruiting/useRecruitingMutation';
@@ -65,7 +72,7 @@ export default function SavedPlayerScreen({ route }) {
   if (missingQuery) {
     return (
       <Screen title={TITLE}>
-        <QueryFallback query={missingQuery} />
+        <QueryFallback query={missingQuery} skeleton={<SkeletonFields />} />
       </Screen>
     );
   }

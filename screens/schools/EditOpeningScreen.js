@@ -47,6 +47,7 @@ function OpeningFields({ form, games }) {
         control={control}
         name="game_id"
         label="Game"
+        placeholder="Pick a game"
         options={getGameOptions(games)}
         rules={{ required: 'Choose a game.', onChange: clearGameRequirements }}
       />
