@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 10,
   },
-  besideAction: { paddingRight: 0 },
+  besideAction: { paddingRight: spacing.xs },
   disabled: { opacity: DISABLED_OPACITY },
   content: {
     flex: 1,
