@@ -3,8 +3,8 @@
 Looking stores the filter's whole result as its baseline. After that, only players whose
 changed_at has moved can enter or leave the result, so only those are evaluated again.
 
-A transaction blocks every other writer on SQLite, so a refresh reads outside of one. It writes
-only if each filter still has the revision that it read, and otherwise starts again.
+A transaction blocks every other writer on SQLite, so a refresh evaluates players and reads
+baselines outside of one. It starts again if a filter's revision has changed meanwhile.
 """
 
 from collections.abc import Sequence
@@ -35,9 +35,15 @@ MatchPair = tuple[UUID, UUID]
 
 
 @dataclass(frozen=True)
-class MatchChanges:
-    added_rows: list[NewMatch]
-    removed_row_ids: list[int]
+class Evaluation:
+    """The result of evaluating saved_filters against the players who changed before started_at."""
+
+    started_at: datetime
+    saved_filters: Sequence[SavedFilter]
+    players: QuerySet[PlayerProfile]
+    matches: set[MatchPair]
+    # Those of matches that are not in their filter's baseline.
+    unseen_matches: set[MatchPair]
 
 
 def build_filter_condition(viewer: User, saved_filter: SavedFilter) -> Q:
@@ -95,48 +101,46 @@ def find_matches(
     }
 
 
-def exclude_baseline_matches(matches: set[MatchPair]) -> list[MatchPair]:
+def exclude_baseline_matches(matches: set[MatchPair]) -> set[MatchPair]:
     rows = FilterBaseline.objects.filter(pk__in={filter_id for filter_id, _ in matches})
     baselines = {row.pk: IdSet(bytes(row.packed_player_ids)) for row in rows}
-    return [
+    return {
         (filter_id, player_id)
         for filter_id, player_id in matches
         if filter_id in baselines and player_id not in baselines[filter_id]
-    ]
+    }
 
 
-def compute_match_changes(
-    viewer: User, saved_filters: Sequence[SavedFilter], players: QuerySet[PlayerProfile]
-) -> MatchChanges:
-    """Compare the viewer's NewMatch rows for players with what saved_filters match now."""
-    matches = find_matches(viewer, saved_filters, players)
-    stored_rows = NewMatch.objects.filter(recruiter_id=viewer.id, player__in=players).values_list(
-        "id", "saved_filter_id", "player_id"
-    )
+def update_match_rows(viewer: User, evaluation: Evaluation) -> None:
+    stored_rows = NewMatch.objects.filter(
+        recruiter_id=viewer.id, player__in=evaluation.players
+    ).values_list("id", "saved_filter_id", "player_id")
     row_ids = {(filter_id, player_id): row_id for row_id, filter_id, player_id in stored_rows}
-    return MatchChanges(
-        added_rows=[
+    if removed_pairs := row_ids.keys() - evaluation.matches:
+        NewMatch.objects.filter(id__in=[row_ids[pair] for pair in removed_pairs]).delete()
+    NewMatch.objects.bulk_create(
+        (
             NewMatch(saved_filter_id=filter_id, player_id=player_id, recruiter_id=viewer.id)
-            for filter_id, player_id in exclude_baseline_matches(matches - row_ids.keys())
-        ],
-        removed_row_ids=[row_ids[pair] for pair in row_ids.keys() - matches],
+            for filter_id, player_id in evaluation.unseen_matches - row_ids.keys()
+        ),
+        # A player who has changed again is no longer among evaluation.players, but may have a row.
+        ignore_conflicts=True,
     )
 
 
 @transaction.atomic
-def store_match_changes(
-    viewer: User, saved_filters: Sequence[SavedFilter], changes: MatchChanges, checked_at: datetime
-) -> bool:
-    """Return False, and store nothing, unless saved_filters are still the viewer's current ones."""
+def store_evaluation(viewer: User, evaluation: Evaluation) -> bool:
+    """Return False, and store nothing, if a filter was added, deleted or given a new baseline."""
     lock_recruiter(viewer)
     filter_rows = SavedFilter.objects.filter(recruiter_id=viewer.id)
-    expected_revisions = {saved_filter.id: saved_filter.revision for saved_filter in saved_filters}
+    expected_revisions = {each.id: each.revision for each in evaluation.saved_filters}
     if dict(filter_rows.values_list("id", "revision")) != expected_revisions:
         return False
-    NewMatch.objects.filter(id__in=changes.removed_row_ids).delete()
-    # A player who changed again during compute_match_changes may already have a row.
-    NewMatch.objects.bulk_create(changes.added_rows, ignore_conflicts=True)
-    filter_rows.update(checked_at=checked_at, revision=F("revision") + 1)
+    # No row is updated if a later evaluation has been stored already.
+    if filter_rows.filter(checked_at__lte=evaluation.started_at).update(
+        checked_at=evaluation.started_at
+    ):
+        update_match_rows(viewer, evaluation)
     return True
 
 
@@ -150,8 +154,11 @@ def refresh_new_matches(viewer: User, *, max_backlog: int | None = None) -> None
         backlog = changed_players.count()
         if backlog == 0 or (max_backlog is not None and backlog > max_backlog):
             return
-        changes = compute_match_changes(viewer, saved_filters, changed_players)
-        if store_match_changes(viewer, saved_filters, changes, started_at):
+        matches = find_matches(viewer, saved_filters, changed_players)
+        evaluation = Evaluation(
+            started_at, saved_filters, changed_players, matches, exclude_baseline_matches(matches)
+        )
+        if store_evaluation(viewer, evaluation):
             return
 
 

@@ -76,7 +76,7 @@ class SavedFilter(UuidModel):
     checked_at = models.DateTimeField(default=timezone.now)
     # Whether the recruiter could see recruiters-only profiles when the baseline was taken.
     is_baseline_verified = models.BooleanField(default=False)
-    # Incremented with each new baseline and each refresh, so that a refresh detects a conflict.
+    # Incremented with each new baseline, so that a refresh detects that it read an outdated one.
     revision = models.PositiveIntegerField(default=0)
 
 

@@ -1,5 +1,7 @@
 """What a refresh of saved filters does inside its transaction, and when another write overlaps."""
 
+from unittest.mock import patch
+
 import pytest
 from django.db import connection
 from django.test.utils import CaptureQueriesContext
@@ -20,15 +22,15 @@ pytestmark = pytest.mark.django_db
 @pytest.fixture
 def refresh_with_overlap(recruiter, monkeypatch):
     """Refreshes the recruiter's filters, and calls write between the reads and the transaction."""
-    store_match_changes = match_tracking.store_match_changes
+    store_evaluation = match_tracking.store_evaluation
 
     def refresh(write):
         def store_after_write(*arguments):
-            monkeypatch.setattr(match_tracking, "store_match_changes", store_match_changes)
+            monkeypatch.setattr(match_tracking, "store_evaluation", store_evaluation)
             write()
-            return store_match_changes(*arguments)
+            return store_evaluation(*arguments)
 
-        monkeypatch.setattr(match_tracking, "store_match_changes", store_after_write)
+        monkeypatch.setattr(match_tracking, "store_evaluation", store_after_write)
         refresh_new_matches(recruiter.user)
 
     return refresh
@@ -85,3 +87,14 @@ def test_earlier_refresh_does_not_overwrite_a_later_one(recruiter, refresh_with_
     refresh_with_overlap(move_player_and_refresh)
 
     assert not NewMatch.objects.exists()
+
+
+def test_overlapping_refreshes_evaluate_once_each(recruiter, refresh_with_overlap):
+    create_filter(recruiter)
+    PlayerFactory()
+
+    with patch.object(match_tracking, "find_matches", wraps=match_tracking.find_matches) as spy:
+        refresh_with_overlap(lambda: refresh_new_matches(recruiter.user))
+
+    assert spy.call_count == 2
+    assert NewMatch.objects.count() == 1
