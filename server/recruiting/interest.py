@@ -23,6 +23,8 @@ from tournaments.models import Registration, ScoutingSchool
 
 PROFILE_VIEW_ORDERING = ["-viewed_at", "id"]
 SCOUTING_ORDERING = ["-created_at", "id"]
+# The columns that summarize_school reads.
+SCHOOL_SUMMARY_COLUMNS = ["school__name", "school__logo"]
 
 
 @transaction.atomic
@@ -73,7 +75,7 @@ def record_profile_view(viewer: User, player_id: UUID) -> None:
 
 def get_profile_views(viewer: User) -> QuerySet[ProfileView]:
     views = ProfileView.objects.filter(player_id=viewer.id, school__verified=True)
-    return views.select_related("school")
+    return views.select_related("school").only("viewed_at", *SCHOOL_SUMMARY_COLUMNS)
 
 
 def get_scouting_schools(viewer: User) -> QuerySet[ScoutingSchool]:
@@ -84,7 +86,9 @@ def get_scouting_schools(viewer: User) -> QuerySet[ScoutingSchool]:
     scouting_schools = ScoutingSchool.objects.filter(
         tournament_id__in=registrations.values("tournament_id"), school__verified=True
     )
-    return scouting_schools.select_related("school", "tournament")
+    return scouting_schools.select_related("school", "tournament").only(
+        "created_at", "tournament__name", *SCHOOL_SUMMARY_COLUMNS
+    )
 
 
 def summarize_schools_with_fit(

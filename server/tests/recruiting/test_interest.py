@@ -3,6 +3,7 @@ from datetime import UTC, datetime, timedelta
 import pytest
 
 from notifications.models import Notification
+from recruiting.models import ProfileView
 from schools.models import RecruiterStatus
 from tests.client import create_client
 from tests.factories.players import GameEntryFactory, PlayerFactory
@@ -156,3 +157,14 @@ def test_home_shows_the_three_followers_with_the_highest_scores(recruiter, recru
 
     assert [card["varsity_score"] for card in home["interested_players"]] == [1040, 1030, 1020]
     assert home["interested_player_count"] == 4
+
+
+@pytest.mark.parametrize("path", ["/me/profile-views", "/me/scouting-schools"])
+def test_activity_query_count_does_not_grow(player, player_client, path, django_assert_num_queries):
+    tournament = RegistrationFactory(player=player.user).tournament
+    for school in SchoolFactory.create_batch(3):
+        ScoutingSchool.objects.create(tournament=tournament, school=school)
+        ProfileView.objects.create(player=player, school=school, day=tournament.starts_at.date())
+
+    with django_assert_num_queries(4):
+        assert len(list_results(player_client, path, limit=2)) == 2
