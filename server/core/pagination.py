@@ -83,22 +83,27 @@ def build_ranges_after(sort_key: Sequence[str], ordering: Sequence[str]) -> list
     return ranges
 
 
+def read_page(
+    queryset: QuerySet[Any, Any], ordering: Sequence[str], ranges: Sequence[Q], limit: int
+) -> Page:
+    """Return the first limit rows of queryset that lie in ranges, which are in list order."""
+    rows: list[Any] = []
+    for condition in ranges:
+        rows += queryset.filter(condition).order_by(*ordering)[: limit + 1 - len(rows)]
+        if len(rows) > limit:
+            signer = get_cursor_signer(queryset.model, ordering)
+            return Page(rows[:limit], signer.sign_object(get_sort_key(rows[limit - 1], ordering)))
+    return Page(rows, None)
+
+
 def paginate(queryset: QuerySet[Any, Any], ordering: Sequence[str], query: dict[str, Any]) -> Page:
     """Return one page of queryset, whose rows are model instances or `values()` dictionaries.
 
     ordering names non-null columns or annotations that are unique together. query is the
     validated data of a PageQuerySerializer.
     """
-    signer = get_cursor_signer(queryset.model, ordering)
     ranges = [Q()]
     if "cursor" in query:
         sort_key = read_cursor(query["cursor"], queryset.model, ordering)
         ranges = build_ranges_after(sort_key, ordering)
-
-    limit = query["limit"]
-    rows: list[Any] = []
-    for condition in ranges:
-        rows += queryset.filter(condition).order_by(*ordering)[: limit + 1 - len(rows)]
-        if len(rows) > limit:
-            return Page(rows[:limit], signer.sign_object(get_sort_key(rows[limit - 1], ordering)))
-    return Page(rows, None)
+    return read_page(queryset, ordering, ranges, query["limit"])

@@ -4,12 +4,12 @@ import math
 from collections.abc import Mapping
 from typing import Any
 
-from django.db.models import F, QuerySet
+from django.db.models import F, Model, Q, QuerySet
 
 from accounts.models import User
-from core.pagination import paginate, read_cursor
+from core.pagination import read_cursor, read_page
 from players.cards import build_player_cards
-from players.models import GameEntry, PlayerProfile, SearchTerm
+from players.models import SearchTerm
 from players.search import (
     EXPECTED_PLAYER_COUNT,
     SEARCH_ORDERING,
@@ -20,6 +20,8 @@ from players.search import (
 from players.search_terms import find_terms_starting_with
 
 MAX_SEARCH_COUNT = 1000
+# The largest value of a PositiveIntegerField.
+MAX_STORED_SCORE = 2**31 - 1
 # The number of index rows that SQLite scans in the time of one lookup by player id.
 LOOKUP_COST = 25
 
@@ -50,22 +52,28 @@ def find_search_rows(
     return players.values("varsity_score", "user_id")
 
 
-def remove_passed_max_score(query: dict[str, Any]) -> dict[str, Any]:
-    """Return query without a max_score that its cursor already implies.
+def build_score_ranges(query: Mapping[str, Any], model: type[Model]) -> list[Q]:
+    """Return the index ranges that lie after the cursor and within min_score and max_score.
 
-    Given both bounds, SQLite would scan from max_score instead of from the cursor.
+    Each range bounds the score once on each side. Given two bounds, SQLite may scan from the wider.
     """
-    if "cursor" not in query or "max_score" not in query:
-        return query
-    model = GameEntry if query.get("game_id") else PlayerProfile
-    cursor_score, _ = read_cursor(query["cursor"], model, SEARCH_ORDERING)
-    return query | {"max_score": None} if int(cursor_score) <= query["max_score"] else query
+    min_score = query.get("min_score", 0)
+    max_score = query.get("max_score", MAX_STORED_SCORE)
+    ranges = []
+    if "cursor" in query:
+        score_text, user_id = read_cursor(query["cursor"], model, SEARCH_ORDERING)
+        score = int(score_text)
+        if min_score <= score <= max_score:
+            ranges.append(Q(varsity_score=score, user_id__gt=user_id))
+        max_score = min(max_score, score - 1)
+    return [*ranges, Q(varsity_score__range=(min_score, max_score))]
 
 
 def get_search_page(viewer: User, query: dict[str, Any]) -> dict[str, Any]:
     """query is the validated data of a SearchQuerySerializer."""
-    rows = find_search_rows(viewer, remove_passed_max_score(query), row_limit=query["limit"])
-    page = paginate(rows, SEARCH_ORDERING, query)
+    criteria = query | {"min_score": None, "max_score": None}
+    rows = find_search_rows(viewer, criteria, row_limit=query["limit"])
+    page = read_page(rows, SEARCH_ORDERING, build_score_ranges(query, rows.model), query["limit"])
     player_ids = [row["user_id"] for row in page.rows]
     # This checks visibility on the profile itself, so a player hidden meanwhile has no card.
     cards = build_player_cards(viewer, player_ids)

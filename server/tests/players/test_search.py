@@ -190,15 +190,18 @@ def test_paging_keeps_to_the_score_range(recruiter, has_game):
     assert scores == [1100, 1100, 1050]
 
 
-def test_max_score_applies_to_a_cursor_above_it(recruiter):
-    for score in [1300, 1200, 1000]:
+@pytest.mark.parametrize(
+    ("query", "expected_scores"), [({"max_score": 1100}, [1000]), ({"min_score": 1400}, [])]
+)
+def test_score_range_applies_to_a_cursor_outside_it(recruiter, query, expected_scores):
+    for score in [1300, 1300, 1200, 1000]:
         PlayerFactory(varsity_score=score)
     client = create_client(recruiter)
     cursor = client.get("/players", {"limit": 1}).data["next"]
 
-    page = client.get("/players", {"max_score": 1100, "cursor": cursor}).data
+    page = client.get("/players", {**query, "cursor": cursor}).data
 
-    assert [card["varsity_score"] for card in page["results"]] == [1000]
+    assert [card["varsity_score"] for card in page["results"]] == expected_scores
 
 
 def test_cards_leave_out_players_whom_the_viewer_may_not_see():
