@@ -1,19 +1,20 @@
 """Player cards: the summary that every list of players shows."""
 
-from collections import defaultdict
 from collections.abc import Iterable, Sequence
 from typing import Any
 from uuid import UUID
 
-from django.db.models import F, QuerySet
+from django.db.models import Exists, F, OuterRef, QuerySet
 from rest_framework import serializers
 
 from accounts.models import User
-from players.models import GameEntry, PlayerProfile, SchoolFollow
+from players.models import PlayerProfile, SchoolFollow
 from players.selectors import get_visible_players
 from schools.permissions import is_verified_recruiter
 
 Card = dict[str, Any]
+
+GAME_COLUMNS = ["game_id", "game_name", "tier_names", "rank_tier", "role"]
 
 
 class CardGameSerializer(serializers.Serializer[Any]):
@@ -41,9 +42,23 @@ class PlayerCardSerializer(serializers.Serializer[Any]):
     game_entries = CardGameSerializer(many=True, help_text="Highest tier first.")
 
 
-def select_card_columns(players: QuerySet[PlayerProfile]) -> QuerySet[PlayerProfile, Any]:
+def get_visible_follows(viewer: User) -> QuerySet[SchoolFollow]:
+    """Return the follows of the viewer's school. Only a verified recruiter sees any."""
+    if not is_verified_recruiter(viewer):
+        return SchoolFollow.objects.none()
+    return SchoolFollow.objects.filter(school_id=viewer.recruiter_profile.school_id)
+
+
+def get_interested_player_ids(viewer: User, player_ids: Iterable[UUID]) -> set[UUID]:
+    """Return those of player_ids who follow the school of viewer, a verified recruiter."""
+    follows = get_visible_follows(viewer).filter(player_id__in=player_ids)
+    return set(follows.values_list("player_id", flat=True))
+
+
+def select_card_rows(viewer: User, player_ids: Sequence[UUID]) -> QuerySet[PlayerProfile, Any]:
+    """Return a row for each game entry, and one with null game columns for a player without any."""
+    players = get_visible_players(viewer).filter(user_id__in=player_ids)
     return players.values(
-        "user_id",
         "display_name",
         "gamer_tag",
         "grad_year",
@@ -52,51 +67,26 @@ def select_card_columns(players: QuerySet[PlayerProfile]) -> QuerySet[PlayerProf
         "gpa_verified",
         "varsity_score",
         "ready_clip_count",
+        id=F("user_id"),
         committed_school_name=F("committed_school__name"),
+        is_interested=Exists(get_visible_follows(viewer).filter(player_id=OuterRef("pk"))),
+        game_id=F("game_entries__game_id"),
+        game_name=F("game_entries__game__name"),
+        tier_names=F("game_entries__game__tier_names"),
+        rank_tier=F("game_entries__rank_tier"),
+        role=F("game_entries__role"),
     )
-
-
-def get_card_games(player_ids: Sequence[UUID]) -> dict[UUID, list[dict[str, Any]]]:
-    """Map each of player_ids to its games, highest tier first."""
-    entries = GameEntry.objects.filter(player_id__in=player_ids).values(
-        "player_id",
-        "game_id",
-        "rank_tier",
-        "role",
-        game_name=F("game__name"),
-        tier_names=F("game__tier_names"),
-    )
-    games_by_player_id = defaultdict(list)
-    for entry in sorted(entries, key=lambda entry: (-entry["rank_tier"], entry["game_name"])):
-        game: dict[str, Any] = dict(entry)
-        game["tier_name"] = game.pop("tier_names")[game["rank_tier"] - 1]
-        games_by_player_id[game.pop("player_id")].append(game)
-    return games_by_player_id
-
-
-def get_interested_player_ids(viewer: User, player_ids: Iterable[UUID]) -> set[UUID]:
-    """Return those of player_ids who follow the school of viewer, a verified recruiter."""
-    if not is_verified_recruiter(viewer):
-        return set()
-    follows = SchoolFollow.objects.filter(
-        school_id=viewer.recruiter_profile.school_id, player_id__in=player_ids
-    )
-    return set(follows.values_list("player_id", flat=True))
-
-
-def complete_cards(viewer: User, rows: list[Card]) -> list[Card]:
-    """Turn rows of select_card_columns into cards, in place."""
-    player_ids = [row["user_id"] for row in rows]
-    games_by_player_id = get_card_games(player_ids)
-    interested_player_ids = get_interested_player_ids(viewer, player_ids)
-    for row in rows:
-        row["id"] = row.pop("user_id")
-        row["is_interested"] = row["id"] in interested_player_ids
-        row["game_entries"] = games_by_player_id[row["id"]]
-    return rows
 
 
 def build_player_cards(viewer: User, player_ids: Sequence[UUID]) -> dict[UUID, Card]:
-    """Map each of player_ids that viewer may see to its card, in at most three queries."""
-    rows = list(select_card_columns(get_visible_players(viewer).filter(user_id__in=player_ids)))
-    return {card["id"]: card for card in complete_cards(viewer, rows)}
+    """Map each of player_ids that viewer may see to its card, in one query."""
+    cards: dict[UUID, Card] = {}
+    for row in select_card_rows(viewer, player_ids):
+        game = {column: row.pop(column) for column in GAME_COLUMNS}
+        card = cards.setdefault(row["id"], {**row, "game_entries": []})
+        if game["game_id"] is not None:
+            game["tier_name"] = game.pop("tier_names")[game["rank_tier"] - 1]
+            card["game_entries"].append(game)
+    for card in cards.values():
+        card["game_entries"].sort(key=lambda game: (-game["rank_tier"], game["game_name"]))
+    return cards

@@ -7,7 +7,6 @@ from django.db.models import Exists, F, OuterRef, QuerySet
 from accounts.models import User
 from core.errors import InvalidFieldError
 from core.pagination import paginate
-from players.cards import get_card_games
 from players.models import GameEntry, RankEntry, RankSnapshot
 from players.ranks import get_published_snapshots
 from players.selectors import build_visibility_condition
@@ -39,13 +38,19 @@ def get_cursor_snapshot(snapshot_id: str) -> RankSnapshot:
 
 def add_game_names(rows: list[dict[str, Any]], query: dict[str, Any]) -> None:
     """Name the filtered game on each of rows, or else the player's highest-tier game."""
-    games_by_player_id = get_card_games([row["id"] for row in rows])
+    entries = GameEntry.objects.filter(player_id__in=[row["id"] for row in rows])
+    # A player's last entry wins: the highest tier, and then the first name.
+    games = entries.order_by("rank_tier", "-game__name").values_list(
+        "player_id", "game_id", "game__name"
+    )
+    # Filtered here, because SQLite would scan all of the game's entries.
+    names = {
+        player_id: name
+        for player_id, game_id, name in games
+        if query.get("game_id") in (None, game_id)
+    }
     for row in rows:
-        games = games_by_player_id[row["id"]]
-        names = (
-            game["game_name"] for game in games if query.get("game_id") in (None, game["game_id"])
-        )
-        row["game_name"] = next(names, None)
+        row["game_name"] = names.get(row["id"])
 
 
 def get_rankings_page(viewer: User, query: dict[str, Any]) -> dict[str, Any]:

@@ -154,7 +154,7 @@ def test_query_count_does_not_grow_with_page_size(recruiter, limit, django_asser
     GameEntryFactory.create_batch(30, game=game)
     client = create_client(recruiter)
 
-    with django_assert_num_queries(6):
+    with django_assert_num_queries(4):
         response = client.get("/players", {"game_id": game.id, "limit": limit})
 
     assert len(response.data["results"]) == limit
@@ -202,6 +202,17 @@ def test_score_range_applies_to_a_cursor_outside_it(recruiter, query, expected_s
     page = client.get("/players", {**query, "cursor": cursor}).data
 
     assert [card["varsity_score"] for card in page["results"]] == expected_scores
+
+
+def test_card_lists_games_highest_tier_first():
+    player, player_without_games = PlayerFactory.create_batch(2)
+    for rank_tier in [4, 9, 6]:
+        GameEntryFactory(player=player, rank_tier=rank_tier)
+
+    cards = build_player_cards(player.user, [player.pk, player_without_games.pk])
+
+    assert [game["rank_tier"] for game in cards[player.pk]["game_entries"]] == [9, 6, 4]
+    assert cards[player_without_games.pk]["game_entries"] == []
 
 
 def test_cards_leave_out_players_whom_the_viewer_may_not_see():

@@ -102,7 +102,7 @@ def test_list_filters_by_stage(recruiter, recruiter_client):
 def test_list_query_count_does_not_grow(recruiter, recruiter_client, django_assert_num_queries):
     save_players(recruiter, 5)
 
-    with django_assert_num_queries(6):
+    with django_assert_num_queries(4):
         recruiter_client.get("/saved-players")
 
 
