@@ -5,6 +5,7 @@ import pytest
 from cryptography.hazmat.primitives import serialization
 from django.utils import timezone
 
+from accounts.apple_grants import revoke_grant
 from accounts.models import AppleGrant
 from accounts.tasks import fetch_apple_grant, revoke_apple_grants
 from config import celery_app
@@ -161,6 +162,17 @@ def test_new_sign_in_cancels_a_pending_revocation(apple):
     revoke_apple_grants()
 
     assert len(apple.active_tokens) == 2
+
+
+def test_sign_in_during_a_revocation_run_keeps_its_grant(apple):
+    delete_account_during_outage(apple)
+    loaded_grant = AppleGrant.objects.get()
+    sign_in()
+
+    revoke_grant(loaded_grant)
+
+    assert len(apple.active_tokens) == 2
+    assert AppleGrant.objects.get().user is not None
 
 
 @pytest.mark.parametrize(("elapsed_days", "expected_count"), [(13, 1), (15, 0)])

@@ -5,6 +5,7 @@ import pytest
 from PIL import Image
 
 from clips import video
+from clips.sei import remove_hevc_configuration_sei
 from clips.video import UnusableVideoError, convert_video
 from tests.clips.videos import LOCATION, SEI_UUID, write_filtered_copy, write_video
 
@@ -202,3 +203,15 @@ def test_video_track_without_frames_is_refused(convert, source_path):
 
     with pytest.raises(UnusableVideoError, match=video.NO_VIDEO_MESSAGE):
         convert(bytes(content))
+
+
+def test_truncated_codec_configuration_is_refused():
+    with pytest.raises(ValueError, match="exceed the data length"):
+        remove_hevc_configuration_sei(bytes(10))
+
+
+def test_write_failure_is_not_blamed_on_the_video(source_path, video_path, tmp_path):
+    original = io.BytesIO(write_video(source_path).read_bytes())
+
+    with pytest.raises(FileNotFoundError):
+        convert_video(original, video_path, tmp_path / "missing" / "thumbnail.jpg")

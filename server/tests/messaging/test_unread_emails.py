@@ -107,6 +107,17 @@ def test_one_failed_email_does_not_delay_the_others(conversation, error):
     assert send_email.call_count == 2
 
 
+def test_overlapping_runs_send_each_email_once(conversation):
+    create_old_message(conversation)
+    create_old_message(ConversationFactory())
+
+    with patch("messaging.tasks.send_unread_email") as send_email:
+        send_email.side_effect = lambda message: send_unread_message_emails()
+        send_unread_message_emails()
+
+    assert send_email.call_count == 2
+
+
 def test_deferred_email_is_sent_by_the_next_run(conversation, mailoutbox):
     create_old_message(conversation)
     deferral = SMTPRecipientsRefused({conversation.player.email: (451, b"Try again later")})
