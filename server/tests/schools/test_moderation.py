@@ -92,6 +92,14 @@ def test_relisted_school_is_listed_again(client, unlisted_school):
     assert list_school_ids(create_client(PlayerFactory())) == [str(unlisted_school.id)]
 
 
+def test_relisting_notifies_the_schools_recruiters(client, unlisted_school):
+    recruiter = RecruiterFactory(school=unlisted_school)
+
+    client.post(f"/schools/{unlisted_school.id}/relist")
+
+    assert recruiter.user.notifications.get().title == "Your school's page is listed again"
+
+
 def test_repeated_decision_returns_409(client, unlisted_school):
     assert client.post(f"/schools/{unlisted_school.id}/unlist", REASON).status_code == 409
     assert client.post(f"/schools/{SchoolFactory().id}/relist").status_code == 409

@@ -6,7 +6,7 @@ from tests.client import create_client
 from tests.factories.accounts import OrganizerFactory
 from tests.factories.tournaments import TournamentFactory, create_entrants
 from tests.tournaments.driver import BracketDriver, dump_tables, get_body, get_refusal
-from tournaments.services.seeding import seed_bracket
+from tournaments.services.seeding import announce_seeding, seed_bracket
 from tournaments.tasks import advance_tournaments
 
 pytestmark = pytest.mark.django_db
@@ -107,6 +107,16 @@ def test_periodic_task_sends_the_notices_of_a_lost_task_once(tournament):
         advance_tournaments()
 
     assert player.user.notifications.get().title == "Your match is ready"
+
+
+def test_overlapping_tasks_announce_a_seeding_once(tournament):
+    player, _ = create_entrants(tournament, 2)
+    seed_bracket(OrganizerFactory(), tournament.id)
+
+    for _ in range(2):
+        announce_seeding(tournament.id)
+
+    assert player.user.notifications.count() == 1
 
 
 def test_tournament_cancelled_before_the_task_announces_no_match(organizer_client, tournament):
