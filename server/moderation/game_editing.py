@@ -11,12 +11,16 @@ from games.models import Game
 from games.services import RoleChanges, update_game
 from players.models import GameEntry
 from recruiting.models import Opening, SavedFilter
+from tournaments.services.points import lock_existing_players
 
 
 def apply_role_changes(game: Game, role_changes: RoleChanges) -> None:
     # One UPDATE for all roles, so that two of them can swap names.
     new_role = Case(*(When(role=old, then=Value(new)) for old, new in role_changes.items()))
-    GameEntry.objects.filter(game=game, role__in=role_changes).update(role=new_role)
+    entries = GameEntry.objects.filter(game=game, role__in=role_changes)
+    # A result writes its players' entries too, under these locks.
+    lock_existing_players(entries.values_list("player_id", flat=True))
+    entries.update(role=new_role)
     Opening.objects.filter(game=game, role__in=role_changes).update(role=new_role)
 
     for saved_filter in SavedFilter.objects.filter(criteria__game_id=str(game.id)):
