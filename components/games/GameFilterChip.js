@@ -1,10 +1,13 @@
 import { useGamesQuery } from '../../hooks/useGamesQuery';
 import { getGameOptions } from '../../utils/players';
-import { FilterChip } from '../ui';
+import { FilterChip, GameGlyph } from '../ui';
 
 /** `value` is a game's id, or null for all games. */
 export function GameFilterChip({ value, onChange }) {
-  const options = getGameOptions(useGamesQuery().data);
+  const options = getGameOptions(useGamesQuery().data).map((option) => ({
+    ...option,
+    leading: <GameGlyph gameName={option.label} size={32} />,
+  }));
   return (
     <FilterChip
       label="Game"

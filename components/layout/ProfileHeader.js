@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
   header: {
     gap: 14,
     paddingHorizontal: spacing.gutter,
-    paddingBottom: spacing.sm,
+    paddingVertical: spacing.sm,
   },
   inline: { flexDirection: 'row', alignItems: 'flex-start' },
   text: { flex: 1, alignSelf: 'center' },

@@ -27,6 +27,7 @@ function TabButton({ name, icon, isSelected, unreadCount = 0, onPress }) {
         numberOfLines={1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+        style={styles.label}
       >
         {name}
       </AppText>
@@ -83,11 +84,11 @@ const styles = StyleSheet.create({
   tab: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: 56,
     alignItems: 'center',
     gap: 1,
     paddingTop: spacing.sm,
   },
+  label: { minWidth: 54 },
   badge: { position: 'absolute', top: -4, right: -10 },
   underline: { width: 36, height: 3, marginTop: 5, borderRadius: radii.round },
   selectedUnderline: { backgroundColor: colors.text },

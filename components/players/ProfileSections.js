@@ -10,15 +10,6 @@ import { TournamentHistorySection } from '../tournaments/TournamentHistory';
 import { AppText, Card, EmptyState, Section, StatColumns } from '../ui';
 import { GameEntryCard } from './GameEntryCard';
 
-// A longer rank, such as "Unranked" or "#120,450", needs smaller type to fit a narrow phone.
-const MAX_LARGE_RANK_LENGTH = 6;
-
-function getRankStat(player) {
-  const text = formatNationalRank(player.national_rank);
-  const isLong = text.length > MAX_LARGE_RANK_LENGTH;
-  return { label: 'National rank', value: text, variant: isLong ? 'subheading' : 'heading' };
-}
-
 function getGpaStat(player) {
   if (player.gpa === null) return { label: 'No GPA yet', value: '–', color: 'dim' };
   return {
@@ -68,7 +59,7 @@ export function ProfileSections({ player, isEditable = false }) {
         <StatColumns
           stats={[
             { label: 'Varsity Score', value: formatNumber(player.varsity_score), color: 'gold' },
-            getRankStat(player),
+            { label: 'National rank', value: formatNationalRank(player.national_rank) },
             getGpaStat(player),
           ]}
         />

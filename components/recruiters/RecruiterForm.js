@@ -29,7 +29,9 @@ export function RecruiterForm({ form, intro, onSubmit, children, ...screenProps 
   }
 
   if (school === null || isChangingSchool) {
-    return <SchoolPicker title={screenProps.title} onPick={pickSchool} />;
+    return (
+      <SchoolPicker title={screenProps.title} backdrop={screenProps.backdrop} onPick={pickSchool} />
+    );
   }
 
   return (

@@ -30,7 +30,7 @@ function DirectoryResults({ searchText, onPick, onRequest }) {
 }
 
 /** A whole screen. `onPick` gets a directory entry, or a request: `{ name, state }` without `id`. */
-export function SchoolPicker({ title, onPick }) {
+export function SchoolPicker({ title, backdrop, onPick }) {
   const [inputText, setInputText] = useState('');
   const [isRequesting, setIsRequesting] = useState(false);
   const searchText = useDebouncedValue(inputText.trim());
@@ -39,6 +39,7 @@ export function SchoolPicker({ title, onPick }) {
   return (
     <Screen
       title={title}
+      backdrop={backdrop}
       scroll={false}
       footer={<Button variant="text" label="My school isn't listed" onPress={openRequestSheet} />}
     >

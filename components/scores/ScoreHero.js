@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { radii, spacing } from '../../styles';
+import { colors, radii, spacing } from '../../styles';
 import { formatDay } from '../../utils/dates';
 import { formatNumber } from '../../utils/numbers';
 import { formatNationalRank, formatRankChange } from '../../utils/players';
@@ -87,14 +87,14 @@ export function ScoreHeroSkeleton() {
     <SkeletonGroup>
       <HeroCard>
         <Row spread>
-          <Skeleton width="38%" height={12} />
-          <Skeleton width="38%" height={12} />
+          <Skeleton width="38%" height={12} style={styles.skeleton} />
+          <Skeleton width="38%" height={12} style={styles.skeleton} />
         </Row>
         <Row spread>
-          <Skeleton width="46%" height={48} />
-          <Skeleton width="24%" height={28} />
+          <Skeleton width="46%" height={48} style={styles.skeleton} />
+          <Skeleton width="24%" height={28} style={styles.skeleton} />
         </Row>
-        <Skeleton height={114} radius={radii.row} />
+        <Skeleton height={114} radius={radii.row} style={styles.skeleton} />
       </HeroCard>
     </SkeletonGroup>
   );
@@ -105,5 +105,6 @@ const styles = StyleSheet.create({
   numbers: { gap: spacing.xs },
   inline: { flexDirection: 'row' },
   inlineRank: { flex: 1, alignItems: 'flex-end' },
+  skeleton: { backgroundColor: colors.track },
   stackedRank: { alignItems: 'flex-start' },
 });

@@ -12,7 +12,7 @@ export function AccountCard({ user, children }) {
       <Row gap="md">
         <Avatar name={name} size={56} ringColor="accent" />
         <View style={styles.text}>
-          <AppText variant="subheading">{name}</AppText>
+          <AppText variant={name === user.email ? 'label' : 'subheading'}>{name}</AppText>
           <AppText variant="label" color="accent">
             {describeAccount(user)}
           </AppText>

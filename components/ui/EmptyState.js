@@ -18,7 +18,7 @@ export function EmptyState({ icon, title, message, action, tone = 'accent', comp
       <View style={[styles.iconTile, { backgroundColor: background, padding: iconSize / 2 }]}>
         <Icon name={icon} size={iconSize} color={color} />
       </View>
-      <View style={styles.text}>
+      <View style={[styles.text, !compact && styles.fullText]}>
         <AppText role="heading" variant={compact ? 'bodyStrong' : 'heading'} align="center">
           {title}
         </AppText>
@@ -46,5 +46,6 @@ const styles = StyleSheet.create({
   },
   iconTile: { borderRadius: radii.round },
   text: { gap: spacing.xs, maxWidth: 320 },
+  fullText: { maxWidth: 280 },
   action: { minWidth: 140, paddingHorizontal: spacing.xl },
 });

@@ -4,7 +4,7 @@ import { ListRow } from './ListRow';
 import { RowGroup } from './RowGroup';
 import { Sheet } from './Sheet';
 
-/** Picks one of `options` (`{ value, label, description }`) and closes. */
+/** Picks one of `options` (`{ value, label, description, leading }`) and closes. */
 export function OptionSheet({ options, value, onChange, onClose, ...sheetProps }) {
   function selectOption(option) {
     playSelectionHaptic();
@@ -20,6 +20,7 @@ export function OptionSheet({ options, value, onChange, onClose, ...sheetProps }
             key={String(option.value)}
             role="radio"
             aria-checked={option.value === value}
+            leading={option.leading}
             title={option.label}
             subtitle={option.description}
             trailing={option.value === value && <Icon name="check" size={22} color="accent" />}

@@ -6,6 +6,13 @@ import { AppText } from './AppText';
 import { Column } from './Column';
 import { Row } from './Row';
 
+// A longer value, such as "Unranked" or "#120,450", needs smaller type to fit a narrow phone.
+const MAX_SHORT_VALUE_LENGTH = 6;
+
+function getValueVariant(value) {
+  return String(value).length > MAX_SHORT_VALUE_LENGTH ? 'subheading' : 'heading';
+}
+
 function StatLines({ stats, compact, style }) {
   return (
     <Column gap="sm" style={style}>
@@ -24,7 +31,7 @@ function StatLines({ stats, compact, style }) {
 }
 
 /**
- * `stats` are `{ label, value, color, variant }`. `compact` suits values that are words. With large
+ * `stats` are `{ label, value, color }`. `compact` suits values that are words. With large
  * text, each takes a line.
  */
 export function StatColumns({ stats, compact = false, style }) {
@@ -32,10 +39,10 @@ export function StatColumns({ stats, compact = false, style }) {
 
   return (
     <View style={[styles.row, style]}>
-      {stats.map(({ label, value, color, variant = 'heading' }, index) => (
+      {stats.map(({ label, value, color }, index) => (
         <View key={label} accessible style={[styles.column, index > 0 && styles.divided]}>
           <AppText
-            variant={compact ? 'label' : variant}
+            variant={compact ? 'label' : getValueVariant(value)}
             color={color}
             align="center"
             style={!compact && styles.value}

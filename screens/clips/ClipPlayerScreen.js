@@ -6,6 +6,7 @@ import { ClipVideo } from '../../components/clips/ClipVideo';
 import { Screen, ScreenHeader } from '../../components/layout';
 import {
   AppText,
+  Column,
   EmptyState,
   GameGlyph,
   IconButton,
@@ -58,6 +59,23 @@ function ClipCaption({ clip }) {
   );
 }
 
+function ClipSkeleton() {
+  const paddingBottom = useBottomInset() + spacing.lg;
+
+  return (
+    <SkeletonGroup style={styles.fill}>
+      <Skeleton radius={0} style={styles.videoSkeleton} />
+      <Row gap="md" style={[styles.caption, { paddingBottom }]}>
+        <Skeleton width={44} height={44} />
+        <Column gap="sm" style={styles.fill}>
+          <Skeleton width="70%" />
+          <Skeleton width="40%" height={10} />
+        </Column>
+      </Row>
+    </SkeletonGroup>
+  );
+}
+
 export default function ClipPlayerScreen({ navigation, route }) {
   const user = useCurrentUser();
   const query = useClipQuery(route.params.clipId);
@@ -73,14 +91,7 @@ export default function ClipPlayerScreen({ navigation, route }) {
 
   return (
     <Screen scroll={false} header={<ScreenHeader title="Highlight" right={menuButton} />}>
-      <QueryView
-        query={query}
-        skeleton={
-          <SkeletonGroup style={styles.skeleton}>
-            <Skeleton height={220} radius={0} />
-          </SkeletonGroup>
-        }
-      >
+      <QueryView query={query} skeleton={<ClipSkeleton />}>
         {(clip) => (
           <>
             <ClipContent clip={clip} fetchUrl={fetchUrl} />
@@ -102,5 +113,5 @@ export default function ClipPlayerScreen({ navigation, route }) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   caption: { padding: spacing.gutter },
-  skeleton: { flex: 1, justifyContent: 'center' },
+  videoSkeleton: { flexGrow: 1 },
 });

@@ -5,6 +5,7 @@ import { TermsField } from '../../components/onboarding/TermsField';
 import { RecruiterForm } from '../../components/recruiters/RecruiterForm';
 import { createRecruiter } from '../../services/api/recruiters';
 import { completeOnboarding } from '../../services/onboarding';
+import { gradients } from '../../styles';
 
 export default function RecruiterOnboardingScreen() {
   const form = useForm({
@@ -15,6 +16,7 @@ export default function RecruiterOnboardingScreen() {
     <RecruiterForm
       form={form}
       title="Recruiter sign-up"
+      backdrop={gradients.schoolHeader}
       intro={
         <ScreenTitle
           title="About you"

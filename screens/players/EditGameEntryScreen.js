@@ -118,7 +118,7 @@ export default function EditGameEntryScreen({ route }) {
 
   if (pendingQuery) {
     return (
-      <Screen title="Your games">
+      <Screen title={route.params?.gameId ? 'Edit game' : 'Add a game'}>
         <QueryFallback query={pendingQuery} />
       </Screen>
     );
