@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useNow } from '../../hooks/useNow';
 import { spacing } from '../../styles';
 import { formatTimeUntil, getCountdown } from '../../utils/dates';
@@ -9,6 +10,7 @@ const UNIT_LABELS = { days: 'Days', hours: 'Hours', minutes: 'Min', seconds: 'Se
 
 export function StartCountdown({ startsAt }) {
   const now = useNow();
+  const isLargeText = useIsLargeText();
   const countdown = getCountdown(startsAt, now);
 
   if (!countdown) {
@@ -34,12 +36,18 @@ export function StartCountdown({ startsAt }) {
       <AppText variant="overline" color="teal" align="center">
         Starts in
       </AppText>
-      <StatColumns
-        stats={Object.entries(UNIT_LABELS).map(([unit, label]) => ({
-          label,
-          value: String(countdown[unit]).padStart(2, '0'),
-        }))}
-      />
+      {isLargeText ? (
+        <AppText variant="title" align="center">
+          {formatTimeUntil(startsAt, now)}
+        </AppText>
+      ) : (
+        <StatColumns
+          stats={Object.entries(UNIT_LABELS).map(([unit, label]) => ({
+            label,
+            value: String(countdown[unit]).padStart(2, '0'),
+          }))}
+        />
+      )}
     </HeroCard>
   );
 }

@@ -13,6 +13,7 @@ import {
   getCurrentRoute,
   press,
   renderApp,
+  setFontScale,
 } from '../support';
 import { addTournament, buildParticipant } from './arrange';
 
@@ -32,6 +33,14 @@ it('shows the countdown, schedule and rules', async () => {
   expect(await screen.findByLabelText('Starts in 2 days')).toBeOnTheScreen();
   expect(screen.getByText('Check-in opens')).toBeOnTheScreen();
   expect(screen.getByText('Best of three.')).toBeOnTheScreen();
+});
+
+it('shows the countdown on one line when the text is large', async () => {
+  setFontScale(2);
+
+  await openTournament({ starts_at: getTimeInHours(50) });
+
+  expect(await screen.findByText('2 days')).toBeOnTheScreen();
 });
 
 it("shows the server's points at stake", async () => {
