@@ -1,4 +1,4 @@
-import { capture, clickFirstButton, test } from './support';
+import { capture, clickFirstButton, stubApi, test } from './support';
 
 async function getReportPath(organizer, targetType) {
   const { results } = await organizer.api.get('/reports', { status: 'open' });
@@ -7,6 +7,20 @@ async function getReportPath(organizer, targetType) {
 
 test('console', async ({ captureStates, organizer }) => {
   await captureStates('console', { user: organizer, path: '/', api: '/console' });
+});
+
+test('empty console', async ({ openApp, organizer }) => {
+  async function beforeLoad(page) {
+    const queueCounts = { disputed: 0, conflicting: 0, agreed: 0, ready: 0, live: 0, done: 0 };
+    await stubApi(page, '/matches/counts', queueCounts);
+    await stubApi(page, '/console', {
+      open_reports: 0,
+      pending_recruiters: 0,
+      requested_schools: 0,
+    });
+    await stubApi(page, '/tournaments');
+  }
+  await capture(await openApp(organizer, '/', { beforeLoad }), 'console-empty');
 });
 
 test('file a report', async ({ demo, openApp }) => {
