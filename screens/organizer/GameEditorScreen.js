@@ -1,6 +1,6 @@
 import { GameForm } from '../../components/games/GameForm';
 import { Screen } from '../../components/layout';
-import { EmptyState, QueryView } from '../../components/ui';
+import { EmptyState, QueryView, SkeletonFields } from '../../components/ui';
 import { useGamesQuery } from '../../hooks/useGamesQuery';
 import { showToast } from '../../stores/toast';
 
@@ -18,7 +18,7 @@ export default function GameEditorScreen({ navigation, route }) {
 
   return (
     <Screen title="Edit game">
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<SkeletonFields />}>
         {() => (
           <EmptyState
             icon="controller-off"

@@ -1,4 +1,4 @@
-import { capture, clickFirstButton, test } from './support';
+import { capture, clickFirstButton, findGame, test } from './support';
 
 test('approvals', async ({ captureStates, openApp, demo }) => {
   await captureStates('approvals', {
@@ -19,9 +19,9 @@ test('games', async ({ captureStates, openApp, demo }) => {
   await captureStates('games', { user: demo.organizer, path: '/games', api: '/games' });
 
   await capture(await openApp(demo.organizer, '/games/editor'), 'new-game');
-  const page = await openApp(demo.organizer, '/games');
-  await clickFirstButton(page, /Valorant/);
-  await capture(page, 'game-editor');
+  const path = `/games/editor/${(await findGame(demo.organizer, 'Valorant')).id}`;
+  await captureStates('game-editor', { user: demo.organizer, path, api: '/games' });
+  const page = await openApp(demo.organizer, path);
   await page.getByRole('button', { name: 'Add a role' }).scrollIntoViewIfNeeded();
   await capture(page, 'game-editor-roles');
 });

@@ -1,4 +1,11 @@
-import { capture, clickFirstButton, stubApi, test } from './support';
+import {
+  capture,
+  captureOffline,
+  clickFirstButton,
+  stubApi,
+  stubLongValues,
+  test,
+} from './support';
 
 async function getReportPath(organizer, targetType) {
   const { results } = await organizer.api.get('/reports', { status: 'open' });
@@ -24,11 +31,18 @@ test('empty console', async ({ openApp, organizer }) => {
 });
 
 test('file a report', async ({ demo, openApp }) => {
-  const page = await openApp(demo.recruiter, `/players/${demo.player.id}`);
-  await clickFirstButton(page, /More/);
-  await clickFirstButton(page, /Report/);
-  await page.getByRole('radio', { name: 'Fake profile or stats' }).click();
+  async function openReportForm(beforeLoad) {
+    const page = await openApp(demo.recruiter, `/players/${demo.player.id}`, { beforeLoad });
+    await clickFirstButton(page, /More/);
+    await clickFirstButton(page, /Report/);
+    await page.getByRole('radio', { name: 'Fake profile or stats' }).click();
+    return page;
+  }
+
+  const page = await openReportForm();
   await capture(page, 'file-report');
+  await captureOffline(page, 'file-report-offline');
+  await capture(await openReportForm(stubLongValues), 'file-report-long');
 });
 
 test('reports', async ({ captureStates, organizer }) => {

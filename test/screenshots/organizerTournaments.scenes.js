@@ -1,4 +1,4 @@
-import { capture, clickFirstButton, test } from './support';
+import { capture, captureOffline, clickFirstButton, test } from './support';
 
 async function findTournamentId(demo, name) {
   const { results } = await demo.organizer.api.get('/tournaments');
@@ -30,6 +30,7 @@ test('form', async ({ captureStates, demo, openApp }) => {
   await capture(page, 'new-tournament');
   await page.getByRole('button', { name: 'Create tournament' }).click();
   await capture(page, 'new-tournament-invalid');
+  await captureOffline(page, 'new-tournament-offline');
   await captureStates('edit-tournament', {
     user: demo.organizer,
     path: `${await getManagePath(demo, 'Rising Stars')}/edit`,
