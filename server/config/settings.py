@@ -140,7 +140,6 @@ CELERY_TASK_ROUTES = {
     task_name: {"queue": "batch"}
     for task_name in [
         "accounts.tasks.delete_expired_sign_ins",
-        "accounts.tasks.revoke_apple_grants",
         "clips.tasks.delete_orphan_files",
         "notifications.tasks.delete_old_notifications",
         "privacy.tasks.purge_deleted_users",
