@@ -24,7 +24,7 @@ PROBE_INTERVAL_SECONDS = 0.5
 PROBE_OVERDUE_SECONDS = 5
 SESSION_SWEEP_INTERVAL_SECONDS = 10
 # A result publishes several frames. Those dispatched together cost one write per socket.
-BURST_WAIT_SECONDS = 0.01
+BURST_WAIT_SECONDS = 0.005
 LARGE_GROUP_SIZE = 100
 LAYER_TIMEOUT_SECONDS = 2
 LAYER_ERRORS = (RedisError, OSError)
