@@ -17,6 +17,5 @@ application = build_application(ThreadPoolHandler())
 # A full garbage collection would otherwise pause a request to scan every imported module.
 import_module(settings.ROOT_URLCONF)
 gc.freeze()
-# At the default of 700, one broadcast or large reply triggers many collections. Their survivors
-# soon force a full one, which scans every open socket.
-gc.set_threshold(50_000)
+# A full collection also scans every open socket. Run it a tenth as often as the default (10).
+gc.set_threshold(700, 10, 100)
