@@ -46,7 +46,10 @@ def get_visible_follows(viewer: User) -> QuerySet[SchoolFollow]:
     """Return the follows of the viewer's school. Only a verified recruiter sees any."""
     if not is_verified_recruiter(viewer):
         return SchoolFollow.objects.none()
-    return SchoolFollow.objects.filter(school_id=viewer.recruiter_profile.school_id)
+    # While a school is unlisted, its followers have no page on which to unfollow it.
+    return SchoolFollow.objects.filter(
+        school_id=viewer.recruiter_profile.school_id, school__verified=True
+    )
 
 
 def get_interested_player_ids(viewer: User, player_ids: Iterable[UUID]) -> set[UUID]:

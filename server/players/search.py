@@ -10,6 +10,7 @@ from rest_framework import serializers
 from accounts.models import User
 from core.errors import ForbiddenError
 from core.fields import StateField
+from players.cards import get_visible_follows
 from players.entry_copies import COPY_PREFIX
 from players.fields import GpaField, RankTierField
 from players.models import GameEntry, PlayerProfile, SchoolFollow
@@ -95,7 +96,7 @@ def build_profile_condition(criteria: Mapping[str, Any], *, prefix: str = "") ->
 def get_school_follows(viewer: User) -> QuerySet[SchoolFollow]:
     if not is_verified_recruiter(viewer):
         raise ForbiddenError("Only verified recruiters can see who follows their school.")
-    return SchoolFollow.objects.filter(school_id=viewer.recruiter_profile.school_id)
+    return get_visible_follows(viewer)
 
 
 def list_required_rows(viewer: User, criteria: Mapping[str, Any]) -> list[QuerySet[Any]]:

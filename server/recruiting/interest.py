@@ -74,7 +74,8 @@ def record_profile_view(viewer: User, player_id: UUID) -> None:
 
 
 def get_profile_views(viewer: User) -> QuerySet[ProfileView]:
-    views = ProfileView.objects.filter(player_id=viewer.id, school__verified=True)
+    """Include unlisted schools, whose recruiters can still open the profile."""
+    views = ProfileView.objects.filter(player_id=viewer.id)
     return views.select_related("school").only("viewed_at", *SCHOOL_SUMMARY_COLUMNS)
 
 
