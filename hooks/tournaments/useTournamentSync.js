@@ -1,3 +1,5 @@
+import { isPast } from 'date-fns/isPast';
+
 import { queryClient, restartQueries } from '../../services/queryClient';
 import { refreshCurrentUser } from '../../services/session';
 import { getPlayerSide } from '../../utils/matches';
@@ -39,14 +41,20 @@ function refetchTournament(tournamentId) {
   restartQueries(matchKeys.details);
 }
 
+/** Applying an event restarts the poll's timer, so the poll may never notice that check-in opened. */
+function isCheckInOutdated({ registration, can_check_in, check_in_opens }) {
+  return registration?.status === 'registered' && !can_check_in && isPast(check_in_opens);
+}
+
 /** Each registration reaches every viewer, so most of them take its counts without a request. */
 function applyEntrantCounts(frame, user) {
   const { tournament_id: tournamentId, state, registered_count, checked_in_count } = frame;
   const queryKey = tournamentKeys.detail(tournamentId);
   const cached = queryClient.getQueryData(queryKey);
   const isPreviewAffected = registered_count <= MAX_PREVIEWED_ENTRANT_COUNT;
+  const isOutdated = cached?.state !== state || isCheckInOutdated(cached);
 
-  if (user.role === 'organizer' || cached?.state !== state || isPreviewAffected) {
+  if (user.role === 'organizer' || isOutdated || isPreviewAffected) {
     restartQueries(queryKey);
   } else {
     queryClient.setQueryData(queryKey, { ...cached, registered_count, checked_in_count });

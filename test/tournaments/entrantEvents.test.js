@@ -40,3 +40,19 @@ it('stops offering registration when the last spot is taken', async () => {
   expect(await screen.findByText('Full')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Register' })).toBeNull();
 });
+
+it('offers check-in once another player has checked in', async () => {
+  const tournament = await openTournament({
+    capacity: 32,
+    registered_count: 20,
+    registration: { status: 'registered', seed: null, final_place: null, is_disqualified: false },
+    can_register: false,
+    check_in_opens: new Date(Date.now() - 1000).toISOString(),
+  });
+  await screen.findByText(/20 ?(\/|of) ?32/);
+  Object.assign(tournament, { can_check_in: true, checked_in_count: 1 });
+
+  await emitEntrantCounts(tournament);
+
+  expect(await screen.findByRole('button', { name: 'Check in' })).toBeOnTheScreen();
+});
