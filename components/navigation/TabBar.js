@@ -16,7 +16,7 @@ function TabButton({ name, icon, isSelected, unreadCount = 0, onPress }) {
       onPress={onPress}
       style={styles.tab}
     >
-      <View>
+      <View style={styles.icon}>
         <Icon name={icon} size={25} color={color} />
         <CountBadge count={unreadCount} style={styles.badge} />
       </View>
@@ -89,6 +89,8 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
   },
   label: { minWidth: 54 },
+  // In a column, Yoga would limit the badge to the icon's width and wrap "99+".
+  icon: { flexDirection: 'row' },
   badge: { position: 'absolute', top: -4, right: -10 },
   underline: { width: 36, height: 3, marginTop: 5, borderRadius: radii.round },
   selectedUnderline: { backgroundColor: colors.text },

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import iconPaths from '../../assets/iconPaths.json';
@@ -10,8 +10,9 @@ export function Icon({ name, size = 20, color = 'text', label, style }) {
     throw new Error(`Icon "${name}" is not in assets/iconPaths.json. Run npm run icons:generate.`);
   }
 
+  // On Android, `accessible` would split the label from the row that holds the icon.
   const accessibilityProps = label
-    ? { accessible: true, role: 'img', 'aria-label': label }
+    ? { accessible: Platform.OS === 'ios', role: 'img', 'aria-label': label }
     : { 'aria-hidden': true };
   return (
     <View style={[styles.icon, style]} {...accessibilityProps}>

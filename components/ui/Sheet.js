@@ -70,6 +70,8 @@ function SheetContent({ sheetId, title, footer, onClose, children }) {
 
   return (
     <View
+      // A flattened view would lose onAccessibilityEscape.
+      collapsable={false}
       role="dialog"
       aria-modal
       aria-label={title}
