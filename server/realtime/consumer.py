@@ -59,16 +59,21 @@ class SocketConsumer(AsyncWebsocketConsumer):
         self.reported_gap_count = 0
         self.frame_times: deque[float] = deque(maxlen=MAX_FRAMES_PER_MINUTE)
         self.is_closed = False
+        self.auth_timeout_task: asyncio.Task[None] | None = None
 
     async def __call__(self, scope: Any, receive: Any, send: Any) -> None:
-        self.auth_timeout_task = asyncio.create_task(self.close_after_auth_timeout())
         try:
             await super().__call__(scope, receive, send)
         finally:
             self.is_closed = True
-            self.auth_timeout_task.cancel()
+            self.cancel_auth_timeout()
             for group in list(self.joined_groups):
                 await self.leave_group(group)
+
+    async def connect(self) -> None:
+        await self.accept()
+        # Started only now, because its error frame cannot be sent before the accept.
+        self.auth_timeout_task = asyncio.create_task(self.close_after_auth_timeout())
 
     async def receive(self, text_data: str | None = None, bytes_data: bytes | None = None) -> None:
         if self.is_closed:
@@ -119,7 +124,7 @@ class SocketConsumer(AsyncWebsocketConsumer):
     async def authenticate(self, frame: dict[str, Any]) -> None:
         if frame["type"] != "auth":
             raise UnauthenticatedError()
-        self.auth_timeout_task.cancel()
+        self.cancel_auth_timeout()
         token = validate_data(AuthFrameSerializer, frame)["token"]
         session = await operations.load_session(token)
         await self.hub.start()
@@ -179,6 +184,10 @@ class SocketConsumer(AsyncWebsocketConsumer):
     async def close_after_auth_timeout(self) -> None:
         await asyncio.sleep(AUTH_TIMEOUT_SECONDS)
         await self.close_with(AuthTimeoutError())
+
+    def cancel_auth_timeout(self) -> None:
+        if self.auth_timeout_task:
+            self.auth_timeout_task.cancel()
 
     async def close_with(self, refusal: RefusalError) -> None:
         await self.send_frame(build_error_frame(refusal, {}))

@@ -116,7 +116,7 @@ async def test_first_frame_without_a_valid_token_closes_the_socket(connect, fram
 
 
 async def test_silent_socket_closes_after_the_auth_timeout(connect, monkeypatch):
-    monkeypatch.setattr(consumer, "AUTH_TIMEOUT_SECONDS", 0.01)
+    monkeypatch.setattr(consumer, "AUTH_TIMEOUT_SECONDS", 0)
     socket = await connect()
 
     assert (await socket.receive_frame())["code"] == "auth_timeout"
